@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { OverlayHost } from './components/OverlayHost';
+import { StartupGate } from './components/StartupGate';
+import { StorageBanner } from './components/StorageBanner';
+import { AdaptersContext } from './context/AdaptersContext';
+import { OverlaysProvider } from './context/OverlaysContext';
+import { ThemeProvider } from './context/ThemeContext';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { RootStack } from './navigation/RootStack';
+
+/** `adapters` is described in `platform/index.js`. `children` render inside every provider. */
+export function App({ adapters, children }) {
+  return (
+    <AdaptersContext value={adapters}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <StartupGate>
+                <ErrorBoundary>
+                  <OverlaysProvider>
+                    <NavigationRoot>
+                      <OverlayHost>
+                        <RootStack />
+                        <StorageBanner />
+                        {children}
+                      </OverlayHost>
+                    </NavigationRoot>
+                  </OverlaysProvider>
+                </ErrorBoundary>
+              </StartupGate>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AdaptersContext>
+  );
+}

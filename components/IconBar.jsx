@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Capsule } from './Capsule';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useAdapters } from '../context/AdaptersContext';
+import { createStylesHook } from '../context/ThemeContext';
+import { CAPSULE_HEIGHT, DURATIONS_MS, SPACING } from '../theme/metrics';
+
+export const ICON_SLOT_WIDTH = 48;
+const INDICATOR_SIZE = 46;
+const TIMING = { duration: DURATIONS_MS.medium, easing: Easing.out(Easing.cubic) };
+
+/**
+ * A capsule of icon buttons with one indicator that slides to the selected one.
+ * `slots` is `[{id, label, icon, onPress}]`.
+ */
+export function IconBar({ slots, selectedId, slotWidth = ICON_SLOT_WIDTH, role = 'toolbar' }) {
+  const { haptics } = useAdapters();
+  const styles = useStyles();
+  const selectedIndex = slots.findIndex((slot) => slot.id === selectedId);
+  const indicatorX = selectedIndex * slotWidth + (slotWidth - INDICATOR_SIZE) / 2;
+  const indicatorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(indicatorX, TIMING) }],
+  }));
+
+  function pressSlot(slot) {
+    haptics.playSelection();
+    slot.onPress();
+  }
+
+  return (
+    <Capsule style={styles.bar}>
+      <View role={role} style={styles.slots}>
+        {selectedIndex >= 0 && <Animated.View style={[styles.indicator, indicatorStyle]} />}
+        {slots.map((slot) => (
+          <Touchable
+            key={slot.id}
+            role={role === 'tablist' ? 'tab' : 'button'}
+            aria-label={slot.label}
+            aria-selected={slot.id === selectedId}
+            onPress={() => pressSlot(slot)}
+            style={[styles.slot, { width: slotWidth }]}
+          >
+            <Icon name={slot.icon} size={24} color={slot.id === selectedId ? 'onAccent' : 'capsuleIcon'} />
+          </Touchable>
+        ))}
+      </View>
+    </Capsule>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { height: CAPSULE_HEIGHT, paddingHorizontal: SPACING.sm },
+  slots: { flexDirection: 'row' },
+  slot: { height: INDICATOR_SIZE, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    position: 'absolute',
+    left: 0,
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    borderRadius: 19,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+
+/** The header of a tab. `children` are its trailing buttons. */
+export function LargeHeader({ title, children }) {
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MIN_TABLET_SIDE } from '../../theme/metrics';
+
+/** Describes the window. Layout follows its size, never the device type. */
+export function useLayout() {
+  const { width, height } = useWindowDimensions();
+  return { width, height, isTablet: Math.min(width, height) >= MIN_TABLET_SIDE, isLandscape: width > height };
+}

@@ -1,0 +1,9 @@
+import { withFullDiskFault } from './fakes/withFullDiskFault';
+
+/** Returns `adapters` with the fakes that both the phone and the browser use in development. */
+export function addFakes(adapters) {
+  return {
+    ...adapters,
+    fileStore: withFullDiskFault(adapters.fileStore),
+  };
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { clipboard } from '../../platform/clipboard';
+import { network } from '../../platform/network';
+import { addFakes } from '../addFakes';
+import { assets } from './assets';
+import { createIndexedDbFileStore } from './createIndexedDbFileStore';
+import { documentPicker } from './documentPicker';
+import { linking } from './linking';
+import { sharing } from './sharing';
+
+/** Stand-ins for what a browser lacks. The interfaces are described in `platform/`. */
+export function createPreviewAdapters() {
+  return addFakes({
+    assets,
+    cacheStore: createIndexedDbFileStore('nibfolio-cache'),
+    clipboard,
+    clock: { now: () => Date.now() },
+    documentPicker,
+    fileStore: createIndexedDbFileStore('nibfolio-documents'),
+    haptics: { playImpact() {}, playSelection() {} },
+    keyValueStore: AsyncStorage,
+    linking,
+    network,
+    sharing,
+  });
+}

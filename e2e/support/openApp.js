@@ -1,0 +1,77 @@
+import { createPointer } from './createPointer';
+
+/** Opens the preview in `page` and returns the driver that tests use it through. */
+export async function openApp(page, safeAreaInsets) {
+  const devTools = await page.context().newCDPSession(page);
+  if (safeAreaInsets) await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  const waitForStartup = () => page.waitForFunction(() => window.nibfolioDev, null, { timeout: 90_000 });
+  await page.goto('/');
+  await waitForStartup();
+
+  function getButton(name, role = 'button') {
+    return page.getByRole(role, { name, exact: true });
+  }
+
+  async function getPointIn(locator, fractionX = 0.5, fractionY = 0.5) {
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width * fractionX, y: y + height * fractionY };
+  }
+
+  return {
+    page,
+    ...createPointer(devTools),
+    isTablet: Math.min(...Object.values(page.viewportSize())) >= 600,
+    getButton,
+    /** Returns the window point at the given fractions of the element's width and height. */
+    getPointIn,
+    tapButton: (name, role) => getButton(name, role).tap(),
+    runDevCommand: (label) =>
+      page.evaluate((commandLabel) => window.nibfolioDev.runCommand(commandLabel), label),
+
+    /** Returns window points for `[dx, dy]` offsets from the center of the editor. */
+    async getEditorPoints(offsets) {
+      const center = await getPointIn(page.getByTestId('editor'));
+      return offsets.map(([dx, dy]) => ({ x: center.x + dx, y: center.y + dy }));
+    },
+
+    /** Taps the canvas over `locator`, an accessibility element that takes no touches itself. */
+    async tapOver(locator) {
+      const { x, y } = await getPointIn(locator);
+      await page.touchscreen.tap(x, y);
+    },
+
+    /** Creates and opens a notebook from the Library, whether that is empty or not. */
+    async createNotebook(kind) {
+      const kindButton = getButton(`New ${kind} notebook`);
+      if (!(await kindButton.isVisible())) await getButton('New').tap();
+      await kindButton.tap();
+      await getButton('More').waitFor();
+    },
+
+    async openNotebook(title) {
+      await page.getByTestId('notebook-card').getByText(title, { exact: true }).tap();
+      await getButton('More').waitFor();
+    },
+
+    /** Returns the stored live records of one `type` in all notebooks. */
+    readRecords: (type) =>
+      page.evaluate(async (recordType) => {
+        const { store, library } = window.nibfolioDev.services;
+        const keys = await Promise.all(
+          library.getRecords('notebook').map(({ id }) => store.listPartitionKeys(id)),
+        );
+        return store.withPartitions(['library', ...keys.flat()], (partitions) =>
+          partitions
+            .flatMap(({ records }) => [...records.values()])
+            .filter((record) => record.type === recordType),
+        );
+      }, type),
+
+    /** Reloads the page once the writes in flight have landed; a browser, unlike the phone, writes asynchronously. */
+    async restartApp() {
+      await page.evaluate(() => window.nibfolioDev.services.store.flush());
+      await page.reload();
+      await waitForStartup();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { OpenErrorState } from '../../components/OpenErrorState';
+import { CAPSULE_CLEARANCE, SPACING } from '../../theme/metrics';
+import { SURFACE_OVERLAYS } from '../registry';
+import { EditorCanvas } from './EditorCanvas';
+import { ItemAccessibilityLayer } from './ItemAccessibilityLayer';
+import { SelectionOverlay } from './SelectionOverlay';
+import { Toolbar } from './Toolbar';
+
+const MIN_AREA_LENGTH = 80;
+
+function getUncoveredArea({ w, h }, bottomInset) {
+  return {
+    x: SPACING.sm,
+    y: SPACING.sm,
+    w: Math.max(MIN_AREA_LENGTH, w - 2 * SPACING.sm),
+    h: Math.max(MIN_AREA_LENGTH, h - 2 * SPACING.sm - bottomInset - CAPSULE_CLEARANCE),
+  };
+}
+
+function SurfaceOverlays({ editor, area }) {
+  const surfaceId = useStore(editor.state, (state) => state.scene?.surfaceId);
+  const selection = useStore(editor.state, (state) => state.selection);
+  if (!surfaceId) return null;
+  return (
+    <>
+      <ItemAccessibilityLayer editor={editor} surfaceId={surfaceId} />
+      {SURFACE_OVERLAYS.map((Overlay, index) => (
+        <Overlay key={index} editor={editor} surfaceId={surfaceId} area={area} />
+      ))}
+      {selection && <SelectionOverlay editor={editor} selection={selection} area={area} />}
+    </>
+  );
+}
+
+/** The drawing surface and toolbar of `editor` (see `useEditor`). It fills its parent. */
+export function EditorView({ editor }) {
+  const [size, setSize] = useState(null);
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const openError = useStore(editor.state, (state) => state.openError);
+  const area = useMemo(() => size && getUncoveredArea(size, bottomInset), [size, bottomInset]);
+
+  useEffect(() => {
+    if (!size) return;
+    editor.layers.setViewSize(size);
+    editor.view.setArea(area);
+  }, [editor, size, area]);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setSize({ w: layout.width, h: layout.height });
+  }
+
+  if (openError)
+    return <OpenErrorState error={openError} subject="this page" onRetry={editor.navigation.goBack} />;
+  return (
+    <View testID="editor" onLayout={handleLayout} style={styles.container}>
+      <GestureDetector gesture={editor.input.gesture}>
+        <View collapsable={false} style={styles.container}>
+          <EditorCanvas editor={editor} />
+        </View>
+      </GestureDetector>
+      {area && <SurfaceOverlays editor={editor} area={area} />}
+      {size && <Toolbar editor={editor} availableWidth={size.w} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,123 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { ActionBar } from '../../components/ActionBar';
+import { createStylesHook } from '../../context/ThemeContext';
+import { clampNumber } from '../../model/geometry/bounds';
+import { toViewBounds } from '../../model/geometry/viewport';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { bindActions } from '../bindActions';
+import { EMPTY_SELECTION_ACTIONS, SELECTION_ACTIONS } from '../registry';
+import { getResizeMode, SELECTION_PADDING } from '../selection/selectionGeometry';
+
+const HANDLE_SIZE = 14;
+const HANDLE_OFFSET = -HANDLE_SIZE / 2 - 1;
+const HANDLE_POSITIONS = ['top left', 'top right', 'bottom right', 'bottom left'];
+const BAR_GAP = SELECTION_PADDING + SPACING.lg;
+
+function listActions(editor, { items }) {
+  if (items.length === 0) return EMPTY_SELECTION_ACTIONS;
+  const itemActions = items.length === 1 ? editor.itemBehaviors[items[0].type]?.actions : null;
+  return [...(itemActions ?? []), ...SELECTION_ACTIONS];
+}
+
+function SelectionOutline({ viewBounds, hasHandles }) {
+  const styles = useStyles();
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y, w, h } = viewBounds.get();
+    return {
+      left: x - SELECTION_PADDING,
+      top: y - SELECTION_PADDING,
+      width: w + 2 * SELECTION_PADDING,
+      height: h + 2 * SELECTION_PADDING,
+    };
+  });
+  return (
+    <Animated.View testID="selection-outline" style={[styles.outline, positionStyle]}>
+      {hasHandles &&
+        HANDLE_POSITIONS.map((position) => (
+          <View
+            key={position}
+            style={[
+              styles.handle,
+              Object.fromEntries(position.split(' ').map((side) => [side, HANDLE_OFFSET])),
+            ]}
+          />
+        ))}
+    </Animated.View>
+  );
+}
+
+/** Sits above the selection, or below it where there is no room, and always inside `area`. */
+function SelectionActions({ actions, viewBounds, area }) {
+  const styles = useStyles();
+  const [barWidth, setBarWidth] = useState(0);
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y, w, h } = viewBounds.get();
+    const topIfAbove = y - BAR_GAP - MIN_TOUCH_SIZE;
+    const top = topIfAbove >= area.y ? topIfAbove : y + h + BAR_GAP;
+    return {
+      opacity: barWidth > 0 ? 1 : 0,
+      transform: [
+        { translateX: clampNumber(x + (w - barWidth) / 2, area.x, area.x + area.w - barWidth) },
+        { translateY: clampNumber(top, area.y, area.y + area.h - MIN_TOUCH_SIZE) },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+      style={[styles.bar, { maxWidth: area.w }, positionStyle]}
+    >
+      <ActionBar label="Selection" actions={actions} />
+    </Animated.View>
+  );
+}
+
+/** The outline, resize handles and actions of `selection`. They follow the viewport on the UI thread. */
+export function SelectionOverlay({ editor, selection, area }) {
+  const isDragging = useStore(editor.state, (state) => state.isDraggingSelection);
+  const { draggedBounds } = editor;
+  const { viewport } = editor.view;
+  const { bounds } = selection;
+  const viewBounds = useDerivedValue(() => toViewBounds(viewport.get(), draggedBounds.get() ?? bounds));
+  const actions = bindActions(listActions(editor, selection), editor);
+
+  // Cleared only after the moved selection has rendered, so that the outline does not jump back.
+  useEffect(() => {
+    if (!isDragging) draggedBounds.set(null);
+  }, [draggedBounds, isDragging, selection]);
+
+  return (
+    <>
+      {selection.items.length > 0 && (
+        <SelectionOutline viewBounds={viewBounds} hasHandles={getResizeMode(selection) !== 'none'} />
+      )}
+      {!isDragging && actions.length > 0 && (
+        <SelectionActions actions={actions} viewBounds={viewBounds} area={area} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  outline: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: SPACING.xs,
+    pointerEvents: 'none',
+  },
+  handle: {
+    position: 'absolute',
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onAccent,
+  },
+  bar: { position: 'absolute', top: 0, left: 0 },
+}));

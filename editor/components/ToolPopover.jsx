@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../components/AppText';
+import { Capsule } from '../../components/Capsule';
+import { FadeView } from '../../components/FadeView';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { useActiveTool } from '../hooks/useActiveTool';
+
+/** The active tool's options or hint, above the toolbar. */
+export function ToolPopover({ editor }) {
+  const toolPopover = useStore(editor.state, (state) => state.toolPopover);
+  const { tool, options } = useActiveTool(editor);
+
+  if (toolPopover === 'options' && tool.Options) {
+    return (
+      <FadeView key="options" style={styles.container}>
+        <Capsule role="toolbar" aria-label={`${tool.label} options`} style={styles.options}>
+          <tool.Options options={options} onChange={editor.setToolOptions} />
+        </Capsule>
+      </FadeView>
+    );
+  }
+  if (!toolPopover || !tool.hint) return null;
+  return (
+    <FadeView key="hint" style={[styles.container, styles.inert]}>
+      <Capsule style={styles.hint}>
+        <AppText variant="caption" color="capsuleText" style={styles.hintText}>
+          {tool.hint}
+        </AppText>
+      </Capsule>
+    </FadeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+  inert: { pointerEvents: 'none' },
+  options: {
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: MIN_TOUCH_SIZE / 2 + 1,
+  },
+  hint: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  hintText: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import { constrainBounds, getCenter } from '../model/geometry/bounds';
+import { createItem, getItemsBounds } from '../model/items/items';
+import { getSurfaceBounds } from '../model/records/surfaceTypes';
+
+/** In view points. */
+const TOUCH_RADIUS = 10;
+const CASCADE_OFFSET = 24;
+const MAX_CASCADE_COUNT = 8;
+
+/** The editor's methods for finding, adding and selecting items on the open surface. */
+export function createItemOperations({ state, session, view }) {
+  const getScene = () => state.getState().scene;
+  const getSurface = () => state.getState().surface;
+
+  /** Returns the selection of those of `itemIds` that exist, or null if none does. */
+  function buildSelection(itemIds, lassoPolygon = null) {
+    const items = itemIds.map(getScene().getItem).filter(Boolean);
+    return items.length === 0
+      ? null
+      : { items, bounds: getItemsBounds(items, session.getRecord), lassoPolygon };
+  }
+
+  /** Returns a new topmost item for the open surface from `fields`, which include `type`. Saves nothing. */
+  function buildItem(fields) {
+    return createItem(fields, getSurface(), getScene().getNextOrder());
+  }
+
+  return {
+    getScene,
+    getSurface,
+    buildItem,
+
+    /** Saves a new item as one undo step and returns it. */
+    addItem(fields) {
+      const item = buildItem(fields);
+      session.commitChange({ upserts: [item] });
+      return item;
+    },
+
+    /** Returns the items under the pointer `sample`, topmost first. */
+    findItemsAtPoint: (sample) =>
+      getScene().findItemsHitBy({ start: sample, end: sample, radius: TOUCH_RADIUS / sample.scale }),
+
+    /** Returns bounds of size `{w, h}` near the center of the view, not exactly on an earlier insertion. */
+    getInsertionBounds({ w, h }) {
+      const center = getCenter(view.getVisibleBounds());
+      const occupiedCenters = session
+        .getNonInkItems(getSurface().id)
+        .map((item) => getCenter(getItemsBounds([item], session.getRecord)));
+      const offsets = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) => index * CASCADE_OFFSET);
+      const isFree = (offset) =>
+        occupiedCenters.every(({ x, y }) => Math.hypot(x - center.x - offset, y - center.y - offset) > 2);
+      const offset = offsets.find(isFree) ?? 0;
+      const bounds = { x: center.x + offset - w / 2, y: center.y + offset - h / 2, w, h };
+      const { x, y } = constrainBounds(bounds, getSurfaceBounds(getSurface()) ?? bounds);
+      return { x, y, w, h };
+    },
+
+    /** Selects items and activates the lasso. `lassoPolygon` is the loop that the user drew, if any. */
+    selectItems(itemIds, lassoPolygon) {
+      state.setState({
+        toolId: 'lasso',
+        toolPopover: null,
+        selection: buildSelection(itemIds, lassoPolygon),
+      });
+    },
+
+    getSelectedItems: () => state.getState().selection?.items ?? [],
+    clearSelection: () => state.setState({ selection: null }),
+
+    /** Brings the selection up to date after the items `itemIds` changed. */
+    refreshSelection({ itemIds }) {
+      const selectedIds = state.getState().selection?.items.map((item) => item.id) ?? [];
+      const changedIds = new Set(itemIds);
+      if (selectedIds.some((id) => changedIds.has(id)))
+        state.setState({ selection: buildSelection(selectedIds) });
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { useOverlays } from '../../context/OverlaysContext';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { getItemBounds } from '../../model/items/items';
+import { getRecordType } from '../../model/records/recordTypes';
+import { createEditor } from '../createEditor';
+import { ITEM_BEHAVIORS } from '../registry';
+
+/**
+ * Returns the editor of `session`, showing `surface`. `tools` and `itemBehaviors` are read once.
+ * Each new `target` (`{surfaceId, itemId}`) is scrolled to and selected when its surface is open.
+ */
+export function useEditor({ session, surface, tools, itemBehaviors, target }) {
+  const dependencies = {
+    services: useServices(),
+    adapters: useAdapters(),
+    overlays: useOverlays(),
+    navigation: useNavigation(),
+  };
+  const { colors } = useTheme();
+  const [editor] = useState(() =>
+    createEditor({ session, tools, itemBehaviors: { ...ITEM_BEHAVIORS, ...itemBehaviors }, ...dependencies }),
+  );
+
+  useEffect(() => {
+    if (!surface) return undefined;
+    let isCurrent = true;
+    editor.state.setState({ openError: null });
+    session.loadInk(surface.id).then(
+      () => isCurrent && editor.openSurface(surface, colors),
+      (openError) => isCurrent && editor.state.setState({ openError }),
+    );
+    return () => {
+      isCurrent = false;
+      editor.closeSurface();
+    };
+  }, [editor, session, surface, colors]);
+
+  const isTargetOpen = useStore(
+    editor.state,
+    ({ scene }) => scene !== null && scene.surfaceId === target?.surfaceId,
+  );
+  useEffect(() => {
+    const item = isTargetOpen && editor.getScene()?.getItem(target.itemId);
+    if (!item) return;
+    editor.view.revealBounds(getItemBounds(item, session.getRecord));
+    if (getRecordType(item.type).isSelectable) editor.selectItems([item.id]);
+  }, [editor, session, target, isTargetOpen]);
+
+  return editor;
+}

@@ -1,0 +1,49 @@
+// Everything that plugs into the editor of every notebook kind.
+import {
+  copyAction,
+  cutAction,
+  deleteAction,
+  duplicateAction,
+  pasteAction,
+  pasteHereAction,
+} from './selection/editActions';
+import { recolorAction } from './selection/recolorAction';
+import { eraserTool } from './tools/eraserTool';
+import { highlighterTool, penTool } from './tools/inkTools';
+import { lassoTool } from './tools/lassoTool';
+
+/**
+ * @typedef {object} EditorAction
+ * @property {string} label
+ * @property {string} icon
+ * @property {(editor: object) => void} run
+ * @property {(editor: object) => boolean} [isAvailable]
+ * @property {boolean} [isIconOnly] In the selection's action bar.
+ */
+
+/** Tools (see `Tool`) in toolbar order. Those that do not fit move to the Insert menu. */
+export const FRAME_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
+export const PAGE_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
+
+/** Actions of the Insert menu. */
+export const INSERT_ACTIONS = [pasteAction];
+
+/** Actions on a selection, after those of the selected item's behavior. */
+export const SELECTION_ACTIONS = [recolorAction, duplicateAction, copyAction, cutAction, deleteAction];
+
+/** Actions offered where the lasso taps empty space. */
+export const EMPTY_SELECTION_ACTIONS = [pasteHereAction, pasteAction];
+
+/** Actions of the header's menu. */
+export const NOTEBOOK_ACTIONS = [];
+
+/**
+ * By item type, how the editor responds to an item:
+ * `onTap(editor, item, point)` for a tap with a drawing tool, which then draws nothing;
+ * `onOpen(editor, item)` for a tap on the item when it is already selected;
+ * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
+ */
+export const ITEM_BEHAVIORS = {};
+
+/** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
+export const SURFACE_OVERLAYS = [];

@@ -1,0 +1,57 @@
+import { clampNumber, expandBounds, getCenter, getCorners, getDistance } from '../../model/geometry/bounds';
+import { createScaling, createTranslation } from '../../model/geometry/transform';
+import { getRecordType } from '../../model/records/recordTypes';
+import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+
+// In view points.
+export const SELECTION_PADDING = 6;
+const HANDLE_TOUCH_RADIUS = 22;
+/** In surface units. */
+const MIN_RESIZED_LENGTH = 16;
+
+export function getResizeMode({ items }) {
+  const modes = items.map((item) => getRecordType(item.type).resizeMode);
+  if (modes.every((mode) => mode === 'none')) return 'none';
+  return items.length === 1 ? modes[0] : 'proportional';
+}
+
+/** Returns the index (see `getCorners`) of the resize handle under `sample`, or -1. */
+export function findHandleIndex(selection, sample) {
+  if (getResizeMode(selection) === 'none') return -1;
+  // On a small selection the handles' touch areas cover it all, so the center must still win.
+  const reach = Math.min(
+    HANDLE_TOUCH_RADIUS / sample.scale,
+    getDistance(getCenter(selection.bounds), sample),
+  );
+  const corners = getCorners(expandBounds(selection.bounds, SELECTION_PADDING / sample.scale));
+  return corners.findIndex((corner) => getDistance(corner, sample) < reach);
+}
+
+/** Returns the translation by `offset`, limited so that the center of `bounds` stays on `surface`. */
+export function getMoveTransform(bounds, offset, surface) {
+  const surfaceBounds = getSurfaceBounds(surface);
+  if (!surfaceBounds) return createTranslation(offset.x, offset.y);
+  const center = getCenter(bounds);
+  return createTranslation(
+    clampNumber(offset.x, -center.x, surfaceBounds.w - center.x),
+    clampNumber(offset.y, -center.y, surfaceBounds.h - center.y),
+  );
+}
+
+function getAxisScale(length, growth) {
+  return length === 0 ? 1 : Math.max(length + growth, Math.min(length, MIN_RESIZED_LENGTH)) / length;
+}
+
+/** Returns the scaling that moves the corner `handleIndex` by `offset` and keeps the opposite one. */
+export function getResizeTransform(selection, handleIndex, offset) {
+  const { w, h } = selection.bounds;
+  const corners = getCorners(selection.bounds);
+  const origin = corners[(handleIndex + 2) % 4];
+  const growthX = offset.x * Math.sign(corners[handleIndex].x - origin.x);
+  const growthY = offset.y * Math.sign(corners[handleIndex].y - origin.y);
+  if (getResizeMode(selection) === 'free')
+    return createScaling(origin, getAxisScale(w, growthX), getAxisScale(h, growthY));
+  const diagonal = Math.hypot(w, h);
+  const scale = getAxisScale(diagonal, (growthX * w + growthY * h) / diagonal);
+  return createScaling(origin, scale, scale);
+}

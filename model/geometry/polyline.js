@@ -1,0 +1,61 @@
+import { containsPoint, getCorners } from './bounds';
+
+/** Returns the distance from `point` to the segment between `start` and `end`. */
+export function getDistanceToSegment(point, start, end) {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const squaredLength = dx * dx + dy * dy;
+  const projection = (point.x - start.x) * dx + (point.y - start.y) * dy;
+  const fraction = squaredLength === 0 ? 0 : Math.min(Math.max(projection / squaredLength, 0), 1);
+  return Math.hypot(start.x + fraction * dx - point.x, start.y + fraction * dy - point.y);
+}
+
+function getOrientation(first, second, third) {
+  return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
+}
+
+function getSegmentDistance(firstStart, firstEnd, secondStart, secondEnd) {
+  const isCrossing =
+    getOrientation(firstStart, firstEnd, secondStart) * getOrientation(firstStart, firstEnd, secondEnd) < 0 &&
+    getOrientation(secondStart, secondEnd, firstStart) * getOrientation(secondStart, secondEnd, firstEnd) < 0;
+  if (isCrossing) return 0;
+  return Math.min(
+    getDistanceToSegment(firstStart, secondStart, secondEnd),
+    getDistanceToSegment(firstEnd, secondStart, secondEnd),
+    getDistanceToSegment(secondStart, firstStart, firstEnd),
+    getDistanceToSegment(secondEnd, firstStart, firstEnd),
+  );
+}
+
+/**
+ * The area that a pointer of `radius` covers between two samples. A tap has `start` equal to `end`.
+ * @typedef {{start: {x: number, y: number}, end: {x: number, y: number}, radius: number}} Sweep
+ */
+
+/** Returns whether `sweep` overlaps the polyline through `points`, which may be a single point. */
+export function sweepHitsPolyline({ start, end, radius }, points) {
+  return points.some(
+    (point, index) => getSegmentDistance(start, end, points[index - 1] ?? point, point) <= radius,
+  );
+}
+
+/** Returns whether `sweep` overlaps the filled rectangle `bounds`. */
+export function sweepHitsBounds(sweep, bounds) {
+  const corners = getCorners(bounds);
+  return containsPoint(bounds, sweep.start) || sweepHitsPolyline(sweep, [...corners, corners[0]]);
+}
+
+/** Returns whether `polygon`, implicitly closed, winds around `point` (the nonzero rule). */
+export function polygonContainsPoint(polygon, point) {
+  let windingNumber = 0;
+  let start = polygon[polygon.length - 1];
+  for (const end of polygon) {
+    if (start.y <= point.y) {
+      if (end.y > point.y && getOrientation(start, end, point) > 0) windingNumber += 1;
+    } else if (end.y <= point.y && getOrientation(start, end, point) < 0) {
+      windingNumber -= 1;
+    }
+    start = end;
+  }
+  return windingNumber !== 0;
+}

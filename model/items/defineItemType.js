@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { getCenter } from '../geometry/bounds';
+import { polygonContainsPoint, sweepHitsBounds } from '../geometry/polyline';
+import { transformBounds } from '../geometry/transform';
+import { idSchema } from '../records/fieldSchemas';
+
+/** Items are drawn by layer, then by `order`, so ink always shows on top of images and cards. */
+export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
+
+/**
+ * Draw commands are plain data, in surface coordinates, for the renderers in `services/rendering/`.
+ * Colors are `#RRGGBB`. Lines have round caps and joins. `matrix` is SVG's `[a, b, c, d, e, f]`.
+ *
+ * @typedef {{kind: 'path', path: string, fill?: string, stroke?: string, strokeWidth?: number,
+ *   dash?: number[], opacity?: number, blur?: number}
+ * | {kind: 'text', text: string, x: number, y: number, width: number, fontSize: number, color: string,
+ *   font?: 'regular' | 'medium' | 'semibold' | 'bold' | 'monospace', lineHeight?: number,
+ *   align?: 'left' | 'center' | 'right', maxLines?: number}
+ * | {kind: 'image', fileName: string, bounds: object}
+ * | {kind: 'group', commands: DrawCommand[], matrix?: number[], clipPath?: string, opacity?: number}
+ * } DrawCommand
+ *
+ * @typedef {object} DrawContext
+ * @property {object} colors One palette of `theme/colors.js`.
+ * @property {(id: string) => object | undefined} getRecord Finds another record of the notebook.
+ * @property {(textCommand: object) => {width: number, height: number}} measureText
+ * @property {number} [pixelSize] Surface units per output pixel, set where detail may be dropped.
+ */
+
+/**
+ * Completes the definition of a record type (see `RecordType`) that is drawn on a frame or page.
+ * `definition` needs `type`, `parentField`, `fields`, `label` and `getDrawCommands(item, drawContext)`.
+ * The defaults below suit an item that fills its `bounds` field.
+ */
+export function defineItemType(definition) {
+  const { label, getBounds = (item) => item.bounds, getPlainText = () => '' } = definition;
+  return {
+    /** How far drawing may extend beyond `getBounds`, for shadows and labels. */
+    paintMargin: 2,
+    /** 'free', 'proportional' or 'none': what a resize handle does when only this item is selected. */
+    resizeMode: 'proportional',
+    isSelectable: true,
+    isErasable: false,
+    /** Left out of Play and thumbnails. */
+    isEditorOnly: false,
+    /** Whether the `color` field is an ink color that a selection can change. */
+    hasInkColor: false,
+    getLayer: () => LAYERS.card,
+    getBounds,
+    getPlainText,
+    getAccessibilityLabel: (item) => [label, getPlainText(item)].filter(Boolean).join(': '),
+    isHit: (item, sweep, getRecord) => sweepHitsBounds(sweep, getBounds(item, getRecord)),
+    isInsidePolygon: (item, polygon, getRecord) =>
+      polygonContainsPoint(polygon, getCenter(getBounds(item, getRecord))),
+    /** Also receives the surface, for types that must stay inside it. */
+    applyTransform: (item, transform) => ({ ...item, bounds: transformBounds(item.bounds, transform) }),
+    /** Whether a copy of the item may be pasted on the surface given as second argument. */
+    isAllowedOnSurface: () => true,
+    ...definition,
+    fields: {
+      notebookId: idSchema,
+      [definition.parentField]: idSchema,
+      order: z.number(),
+      ...definition.fields,
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { defineItemType, LAYERS } from './defineItemType';
+import { constrainBounds } from '../geometry/bounds';
+import { buildRectanglePath } from '../geometry/pathData';
+import { transformBounds } from '../geometry/transform';
+import { fitHotspotBounds } from '../prototype/hotspots';
+import { boundsSchema, idSchema } from '../records/fieldSchemas';
+import { getSurfaceBounds } from '../records/surfaceTypes';
+
+const LABEL = { height: 28, padding: 11, maxTextWidth: 170, fontSize: 17 };
+
+/** Returns the draw commands of the tinted rectangle that marks a tappable area. */
+export function getHotspotAreaCommands(bounds, colors) {
+  const path = buildRectanglePath(bounds, 10);
+  return [
+    { kind: 'path', path, fill: colors.link, opacity: 0.16 },
+    { kind: 'path', path, stroke: colors.link, strokeWidth: 2.5 },
+  ];
+}
+
+function getLabelCommands(hotspot, { colors, getRecord, measureText }) {
+  const text = {
+    kind: 'text',
+    text: `→ ${getRecord(hotspot.targetFrameId).name}`,
+    width: LABEL.maxTextWidth,
+    font: 'semibold',
+    fontSize: LABEL.fontSize,
+    lineHeight: LABEL.height,
+    maxLines: 1,
+    color: colors.onAccent,
+  };
+  const width = measureText(text).width + 2 * LABEL.padding;
+  const { x, y, w } = hotspot.bounds;
+  const bounds = constrainBounds(
+    { x: x + w + LABEL.padding - width, y: y - LABEL.height * 0.6, w: width, h: LABEL.height },
+    getSurfaceBounds(getRecord(hotspot.frameId)),
+  );
+  return [
+    { kind: 'path', path: buildRectanglePath(bounds, LABEL.height / 2), fill: colors.linkFill },
+    { ...text, x: bounds.x + LABEL.padding, y: bounds.y },
+  ];
+}
+
+export const hotspotType = defineItemType({
+  type: 'hotspot',
+  label: 'Link',
+  parentField: 'frameId',
+  referenceFields: ['targetFrameId'],
+  fields: { bounds: boundsSchema, targetFrameId: idSchema },
+  paintMargin: LABEL.maxTextWidth + 2 * LABEL.padding,
+  resizeMode: 'free',
+  isEditorOnly: true,
+  getLayer: () => LAYERS.link,
+  getAccessibilityLabel: (hotspot, getRecord) => `Link to ${getRecord(hotspot.targetFrameId).name}`,
+  getDrawCommands: (hotspot, drawContext) => [
+    ...getHotspotAreaCommands(hotspot.bounds, drawContext.colors),
+    ...getLabelCommands(hotspot, drawContext),
+  ],
+  applyTransform: (hotspot, transform, frame) => ({
+    ...hotspot,
+    bounds: fitHotspotBounds(transformBounds(hotspot.bounds, transform), frame),
+  }),
+  isAllowedOnSurface: (hotspot, frame) => hotspot.targetFrameId !== frame.id,
+});

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { MainTabs } from './MainTabs';
+import { NotebookRoute } from './NotebookRoute';
+import { PlayScreen } from '../screens/PlayScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** iOS's swipe-back would capture a stroke that starts near the left edge. */
+const EDITOR_OPTIONS = { gestureEnabled: false };
+
+// No screen is presented as a native modal: that would cover the app's sheets, dialogs and toasts.
+export function RootStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Notebook" component={NotebookRoute} options={EDITOR_OPTIONS} />
+      <Stack.Screen name="Play" component={PlayScreen} options={{ ...EDITOR_OPTIONS, animation: 'fade' }} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
+
+/** The system clipboard. */
+export const clipboard = {
+  copyText: (text) => setStringAsync(text),
+};

@@ -1,0 +1,70 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FrameTile } from './FrameTile';
+import { useLayout } from '../../../components/hooks/useLayout';
+import { IconButton } from '../../../components/IconButton';
+import { findStartFrame } from '../../../model/prototype/frames';
+import { SPACING } from '../../../theme/metrics';
+
+const PHONE_TILE_SIZE = { width: 66, height: 96 };
+const TABLET_TILE_SIZE = { width: 116, height: 164 };
+
+/** The notebook's frames in order. A tap opens one; a second tap or a long press shows its menu. */
+export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu, onAdd }) {
+  const listRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const tileSize = useLayout().isTablet ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
+  const tileLength = isVertical ? tileSize.height : tileSize.width;
+  const startFrame = findStartFrame(frames);
+
+  useEffect(() => {
+    listRef.current.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
+  }, [activeIndex]);
+
+  function renderFrame({ item: frame, index }) {
+    const isActive = index === activeIndex;
+    return (
+      <FrameTile
+        {...tileSize}
+        frame={frame}
+        isActive={isActive}
+        isStart={frame === startFrame}
+        onPress={() => (isActive ? onShowMenu(frame) : onOpen(frame.id))}
+        onLongPress={() => onShowMenu(frame)}
+      />
+    );
+  }
+
+  return (
+    <View style={isVertical ? [styles.column, { paddingBottom: insets.bottom + SPACING.md }] : styles.row}>
+      <FlatList
+        ref={listRef}
+        key={isVertical}
+        aria-label="Frames"
+        data={frames}
+        horizontal={!isVertical}
+        renderItem={renderFrame}
+        getItemLayout={(_, index) => ({ length: tileLength, offset: index * tileLength, index })}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        style={styles.list}
+      />
+      <IconButton icon="plus" label="Add frame" background="surfaceRaised" onPress={onAdd} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
+  column: { alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.xs },
+  list: { flexGrow: 0 },
+});

@@ -1,0 +1,51 @@
+import { LinkTargetSheet, NEW_FRAME } from './components/LinkTargetSheet';
+import { clampNumber, expandBounds, getPointsBounds } from '../../model/geometry/bounds';
+import { getHotspotAreaCommands } from '../../model/items/hotspot';
+import { createFrame } from '../../model/prototype/frames';
+import { createHotspot, fitHotspotBounds } from '../../model/prototype/hotspots';
+
+/** A tap makes a hotspot that extends this far around it, the size of an icon button. */
+const TAP_HOTSPOT_RADIUS = 24;
+
+async function linkArea(editor, frame, bounds) {
+  const { session, overlays } = editor;
+  const order = editor.getScene().getNextOrder();
+  const choice = await overlays.showOverlay(LinkTargetSheet, { session, sourceFrame: frame });
+  if (!choice) return;
+  const newFrames =
+    choice === NEW_FRAME ? [createFrame({ ...frame, frames: session.getRecords('frame') })] : [];
+  const hotspot = createHotspot({ frame, bounds, order, targetFrameId: newFrames[0]?.id ?? choice });
+  session.commitChange({ upserts: [...newFrames, hotspot] });
+}
+
+function startGesture(editor, startSample) {
+  const frame = editor.getSurface();
+
+  function getDraggedBounds(sample) {
+    const corners = [startSample, sample].map(({ x, y }) => ({
+      x: clampNumber(x, 0, frame.width),
+      y: clampNumber(y, 0, frame.height),
+    }));
+    return getPointsBounds(corners);
+  }
+
+  return {
+    onMove(sample) {
+      const bounds = fitHotspotBounds(getDraggedBounds(sample), frame);
+      editor.layers.showPreview(getHotspotAreaCommands(bounds, editor.getDrawContext().colors));
+    },
+    onEnd(sample, isTap) {
+      const tappedHotspot = isTap && editor.findItemsAtPoint(sample).find((item) => item.type === 'hotspot');
+      if (tappedHotspot) editor.selectItems([tappedHotspot.id]);
+      else linkArea(editor, frame, expandBounds(getDraggedBounds(sample), isTap ? TAP_HOTSPOT_RADIUS : 0));
+    },
+  };
+}
+
+export const linkTool = {
+  id: 'link',
+  label: 'Link',
+  icon: 'link-variant',
+  hint: 'Drag over a button to link it',
+  startGesture,
+};

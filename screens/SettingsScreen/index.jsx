@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LargeHeader } from '../../components/LargeHeader';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useSetting } from '../../context/ServicesContext';
+import { CAPSULE_CLEARANCE, MAX_READABLE_WIDTH, SPACING } from '../../theme/metrics';
+
+export function SettingsScreen() {
+  const [drawWithFinger, setDrawWithFinger] = useSetting('drawWithFinger');
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + CAPSULE_CLEARANCE }]}
+      >
+        <LargeHeader title="Settings" />
+        <View style={styles.groups}>
+          <ListGroup title="This device">
+            <SwitchRow
+              icon="gesture-tap"
+              title="Draw with finger"
+              value={drawWithFinger}
+              onChange={setDrawWithFinger}
+            />
+            <ListRow icon="theme-light-dark" title="Appearance" value="Automatic" />
+          </ListGroup>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: MAX_READABLE_WIDTH, alignSelf: 'center' },
+  groups: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

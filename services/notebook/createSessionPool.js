@@ -1,0 +1,26 @@
+import { openNotebookSession } from './openNotebookSession';
+
+/** Shares one session, and so one undo history, among the screens that show the same notebook. */
+export function createSessionPool(store) {
+  const entries = new Map();
+  return {
+    /** Returns `{opening, release}`: a promise of the session, and the function that gives it up. */
+    acquireSession(notebookId) {
+      if (!entries.has(notebookId)) {
+        entries.set(notebookId, { referenceCount: 0, opening: openNotebookSession(store, notebookId) });
+      }
+      const entry = entries.get(notebookId);
+      entry.referenceCount += 1;
+      return {
+        opening: entry.opening,
+        async release() {
+          const [result] = await Promise.allSettled([entry.opening]);
+          entry.referenceCount -= 1;
+          if (entry.referenceCount > 0) return;
+          entries.delete(notebookId);
+          result.value?.close();
+        },
+      };
+    },
+  };
+}

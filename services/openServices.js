@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createLibrary } from './library/createLibrary';
+import { openEditTimes } from './library/openEditTimes';
+import { createSessionPool } from './notebook/createSessionPool';
+import { openSettings } from './openSettings';
+import { createImageCache } from './rendering/createImageCache';
+import { createSkiaRenderer } from './rendering/createSkiaRenderer';
+import { createThumbnailCache } from './rendering/createThumbnailCache';
+import { loadSkiaFonts } from './rendering/loadSkiaFonts';
+import { loadDeviceId } from './storage/loadDeviceId';
+import { openMediaFiles } from './storage/openMediaFiles';
+import { openPersistentState } from './storage/openPersistentState';
+import { openRecordStore } from './storage/openRecordStore';
+
+/** Builds the app's long-lived services on top of `adapters`. Screens reach them with `useServices`. */
+export async function openServices(adapters) {
+  const { fileStore, cacheStore, keyValueStore, clock, assets } = adapters;
+  const deviceId = await loadDeviceId({ fileStore, cacheStore });
+  const [store, settings, media, fontProvider] = await Promise.all([
+    openRecordStore({ fileStore, deviceId, clock }),
+    openSettings(keyValueStore),
+    openMediaFiles(fileStore),
+    loadSkiaFonts(assets),
+  ]);
+  const library = createLibrary({ store, clock });
+  const renderer = createSkiaRenderer({ fontProvider, imageCache: createImageCache({ fileStore, media }) });
+
+  return {
+    store,
+    settings,
+    media,
+    library,
+    renderer,
+    sessions: createSessionPool(store),
+    editTimes: await openEditTimes({ store, keyValueStore }),
+    canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
+    itemClipboard: createStore(() => ({ items: [], bounds: null })),
+    thumbnails: createThumbnailCache({ store, cacheStore, renderer, library }),
+  };
+}

@@ -1,0 +1,14 @@
+import { openPersistentState } from './storage/openPersistentState';
+
+const DEFAULT_SETTINGS = {
+  drawWithFinger: true,
+  hasUsedStylus: false,
+  isFrameStripCollapsed: false,
+  /** Options that the user changed, by tool id. */
+  toolOptions: {},
+};
+
+/** Returns the zustand store of this device's settings. */
+export function openSettings(keyValueStore) {
+  return openPersistentState(keyValueStore, 'settings', { defaults: DEFAULT_SETTINGS });
+}

@@ -1,0 +1,39 @@
+import { getItemCommands } from '../../model/items/items';
+
+/** Caches the compiled drawable of each item. `getOpacity(itemId)` is 1 unless the item is dimmed or hidden. */
+export function createDrawableCache({ renderer, drawContext, getOpacity }) {
+  const drawables = new Map();
+
+  function getCommands(item) {
+    const opacity = getOpacity(item.id);
+    if (opacity === 0) return [];
+    const commands = getItemCommands(item, drawContext);
+    if (opacity === 1) return commands;
+    // A translucent group needs an offscreen layer, which a lone path can do without.
+    const [first] = commands;
+    if (commands.length === 1 && first.kind === 'path')
+      return [{ ...first, opacity: (first.opacity ?? 1) * opacity }];
+    return [{ kind: 'group', commands, opacity }];
+  }
+
+  function evictItem(itemId) {
+    drawables.get(itemId)?.dispose();
+    drawables.delete(itemId);
+  }
+
+  return {
+    evictItem,
+    getDrawable: (item) => drawables.get(item.id),
+    dispose: () => [...drawables.keys()].forEach(evictItem),
+
+    /** Compiles those of `items` that are not cached. Returns false if it stopped at `deadline`. */
+    compileItems(items, deadline) {
+      for (const item of items) {
+        if (drawables.has(item.id)) continue;
+        drawables.set(item.id, renderer.compileCommands(getCommands(item)));
+        if (performance.now() > deadline) return false;
+      }
+      return true;
+    },
+  };
+}

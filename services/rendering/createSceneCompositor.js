@@ -1,0 +1,113 @@
+import { createDrawableCache } from './createDrawableCache';
+import { createTileGrid, drawClipped } from './createTileGrid';
+import { recordPicture } from './skiaCanvas';
+import { expandBounds, intersectsBounds } from '../../model/geometry/bounds';
+
+/** Zoomed out, replaying thousands of paths per frame is too slow, so tiles become bitmaps. */
+const DETAIL_LEVELS = [
+  { minScale: 0.4, tileSize: 256 },
+  { minScale: 0.2, tileSize: 512, bitmapScale: 0.75 },
+  { minScale: 0, tileSize: 512, bitmapScale: 0.375 },
+];
+const BITMAP_PIXEL_SIZE = 2;
+/** Tiles within this many tile sizes of the view stay cached. */
+const RETAINED_TILE_DISTANCE = 6;
+
+/**
+ * Composes the picture of `scene` around the view from cached tiles. The owner calls `setView` as the
+ * viewport moves, and `buildTiles` followed by `composePicture` after each `onInvalidate`.
+ */
+export function createSceneCompositor({ scene, renderer, drawContext, allowsBitmaps, onInvalidate }) {
+  let opacitiesById = new Map();
+  const getOpacity = (itemId) => opacitiesById.get(itemId) ?? 1;
+  const [vectorCache, bitmapCache] = [drawContext, { ...drawContext, pixelSize: BITMAP_PIXEL_SIZE }].map(
+    (context) => createDrawableCache({ renderer, drawContext: context, getOpacity }),
+  );
+  const grids = DETAIL_LEVELS.map((level) =>
+    createTileGrid({ scene, ...level, drawableCache: level.bitmapScale ? bitmapCache : vectorCache }),
+  );
+  let activeGrid = grids[0];
+  /** Tiles of the previous detail level. They fill in for tiles that are not built yet. */
+  let fallbackTiles = [];
+  let visibleTiles = [];
+  let nearbyTiles = [];
+  let isPictureStale = true;
+
+  function invalidateItems({ itemIds, dirtyBounds }) {
+    [vectorCache, bitmapCache].forEach((cache) => itemIds.forEach(cache.evictItem));
+    grids.forEach((grid) => dirtyBounds.forEach(grid.invalidateBounds));
+    onInvalidate();
+  }
+
+  function drawFallbackTile(canvas, { bounds, picture }) {
+    const missingTiles = activeGrid.getTiles(expandBounds(bounds, -1)).filter((tile) => !tile.isBuilt);
+    missingTiles.forEach((tile) => drawClipped(canvas, tile.bounds, () => canvas.drawPicture(picture)));
+  }
+
+  function buildStaleTiles(tiles, deadline) {
+    for (const tile of tiles) {
+      if (!tile.isStale) continue;
+      if (performance.now() > deadline || !activeGrid.buildTile(tile, deadline)) return false;
+      isPictureStale = true;
+    }
+    return true;
+  }
+
+  const unsubscribe = scene.subscribe(invalidateItems);
+
+  return {
+    /** Sets the visible surface `bounds` and the zoom `scale`. */
+    setView(bounds, scale) {
+      const grid = grids[allowsBitmaps ? DETAIL_LEVELS.findIndex((level) => scale >= level.minScale) : 0];
+      if (grid !== activeGrid) fallbackTiles = nearbyTiles.filter((tile) => tile.picture);
+      activeGrid = grid;
+      const tiles = grid.getTiles(expandBounds(bounds, grid.tileSize));
+      if (tiles[0] !== nearbyTiles[0] || tiles.at(-1) !== nearbyTiles.at(-1)) {
+        isPictureStale = true;
+        grid.evictTiles(expandBounds(bounds, RETAINED_TILE_DISTANCE * grid.tileSize));
+      }
+      nearbyTiles = tiles;
+      visibleTiles = tiles.filter((tile) => intersectsBounds(tile.bounds, bounds));
+    },
+
+    /** Rebuilds the visible tiles that an edit made stale, so that the edit shows in one step. */
+    rebuildEditedTiles: () =>
+      buildStaleTiles(
+        visibleTiles.filter((tile) => tile.isBuilt),
+        Infinity,
+      ),
+
+    /** Builds visible tiles for up to `budgetMs`, and returns whether all of them are up to date. */
+    buildVisibleTiles: (budgetMs) => buildStaleTiles(visibleTiles, performance.now() + budgetMs),
+
+    /** Like `buildVisibleTiles`, and then builds the tiles that a pan would reveal next. */
+    buildTiles: (budgetMs) =>
+      buildStaleTiles([...visibleTiles, ...nearbyTiles], performance.now() + budgetMs),
+
+    /** Returns a new picture, which the caller disposes, or null if the last one is still current. */
+    composePicture() {
+      if (!isPictureStale) return null;
+      isPictureStale = false;
+      if (nearbyTiles.every((tile) => tile.isBuilt)) fallbackTiles = [];
+      return recordPicture((canvas) => {
+        nearbyTiles.forEach(({ picture }) => picture && canvas.drawPicture(picture));
+        fallbackTiles.forEach((tile) => drawFallbackTile(canvas, tile));
+      });
+    },
+
+    /** Dims or hides items without editing them. `opacities` maps item ids to values from 0 to 1. */
+    setItemOpacities(opacities) {
+      const itemIds = [...new Set([...opacitiesById.keys(), ...opacities.keys()])].filter(
+        (id) => opacitiesById.get(id) !== opacities.get(id) && scene.getItem(id),
+      );
+      opacitiesById = opacities;
+      if (itemIds.length > 0) invalidateItems({ itemIds, dirtyBounds: itemIds.map(scene.getPaintBounds) });
+    },
+
+    dispose() {
+      unsubscribe();
+      grids.forEach((grid) => grid.evictTiles());
+      [vectorCache, bitmapCache].forEach((cache) => cache.dispose());
+    },
+  };
+}

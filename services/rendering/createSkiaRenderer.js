@@ -1,0 +1,112 @@
+import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+
+import { createPaintCache } from './createPaintCache';
+import { layoutParagraph } from './layoutParagraph';
+import { toSkiaRect } from './skiaCanvas';
+
+/**
+ * Draws draw commands (see `DrawCommand`) on Skia canvases. `compileCommands` returns a drawable,
+ * `{draw(canvas), dispose()}`, that holds the parsed paths and laid-out text for repeated drawing.
+ */
+export function createSkiaRenderer({ fontProvider, imageCache }) {
+  const { createPaintGetter } = createPaintCache();
+  const getImagePaint = createPaintGetter({ color: '#000000' });
+  const getPlaceholderPaint = createPaintGetter({ color: '#808080', opacity: 0.18 });
+
+  function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur }) {
+    const path = Skia.Path.MakeFromSVGString(pathData);
+    const getFillPaint = fill && createPaintGetter({ color: fill, opacity, blur });
+    const getStrokePaint = stroke && createPaintGetter({ color: stroke, opacity, strokeWidth, dash });
+    return {
+      draw(canvas) {
+        if (getFillPaint) canvas.drawPath(path, getFillPaint());
+        if (getStrokePaint) canvas.drawPath(path, getStrokePaint());
+      },
+      dispose: () => path.dispose(),
+    };
+  }
+
+  function compileText(command) {
+    const paragraph = layoutParagraph(command, fontProvider);
+    return {
+      draw: (canvas) => paragraph.paint(canvas, command.x, command.y),
+      dispose: () => paragraph.dispose(),
+    };
+  }
+
+  function compileImage({ fileName, bounds }) {
+    const target = toSkiaRect(bounds);
+    return {
+      draw(canvas) {
+        const image = imageCache.getImage(fileName);
+        if (image) {
+          const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+          canvas.drawImageRectOptions(
+            image,
+            source,
+            target,
+            FilterMode.Linear,
+            MipmapMode.Linear,
+            getImagePaint(),
+          );
+        } else {
+          canvas.drawRect(target, getPlaceholderPaint());
+        }
+      },
+    };
+  }
+
+  function compileGroup({ commands, matrix, clipPath, opacity }) {
+    const content = compileCommands(commands);
+    const clip = clipPath && Skia.Path.MakeFromSVGString(clipPath);
+    const getLayerPaint = opacity < 1 && createPaintGetter({ color: '#000000', opacity });
+    return {
+      draw(canvas) {
+        if (getLayerPaint) canvas.saveLayer(getLayerPaint());
+        else canvas.save();
+        if (matrix)
+          canvas.concat([matrix[0], matrix[2], matrix[4], matrix[1], matrix[3], matrix[5], 0, 0, 1]);
+        if (clip) canvas.clipPath(clip, ClipOp.Intersect, true);
+        content.draw(canvas);
+        canvas.restore();
+      },
+      dispose() {
+        content.dispose();
+        if (clip) clip.dispose();
+      },
+    };
+  }
+
+  const compilersByKind = { path: compilePath, text: compileText, image: compileImage, group: compileGroup };
+
+  function compileCommands(commands) {
+    const drawables = commands.map((command) => compilersByKind[command.kind](command));
+    return {
+      draw: (canvas) => drawables.forEach((drawable) => drawable.draw(canvas)),
+      dispose: () => drawables.forEach((drawable) => drawable.dispose?.()),
+    };
+  }
+
+  function measureText(command) {
+    const paragraph = layoutParagraph(command, fontProvider);
+    const size = { width: Math.max(0, Math.ceil(paragraph.getLongestLine())), height: paragraph.getHeight() };
+    paragraph.dispose();
+    return size;
+  }
+
+  return {
+    fontProvider,
+    imageCache,
+    compileCommands,
+    measureText,
+
+    drawCommands(canvas, commands) {
+      const drawable = compileCommands(commands);
+      drawable.draw(canvas);
+      drawable.dispose();
+    },
+
+    /** Returns the `DrawContext` for the items of `session`. */
+    createDrawContext: (session, colors) => ({ colors, getRecord: session.getRecord, measureText }),
+  };
+}

@@ -1,0 +1,93 @@
+import { renderSurfacePng } from './drawSurface';
+import { renderCoverPng } from './renderCoverPng';
+import { getSurfaceId } from '../../model/records/recordTypes';
+import { COLORS_BY_SCHEME } from '../../theme/colors';
+import { createEmitter } from '../../utils/createEmitter';
+import { createId } from '../../utils/createId';
+import { withNotebookSession } from '../notebook/openNotebookSession';
+
+const THUMBNAIL_MAX_SIDE = 640;
+
+/** Returns the cache directory of a surface's thumbnails or, without `surfaceId`, of the notebook's covers. */
+export function getThumbnailKey({ notebookId, surfaceId }) {
+  return `thumbnails/${notebookId}/${surfaceId ?? 'cover'}`;
+}
+
+function listAffectedKeys(record) {
+  const { notebookId } = record;
+  if (!notebookId) return [];
+  const surfaceId = record.type === 'page' ? record.id : getSurfaceId(record);
+  return [getThumbnailKey({ notebookId }), getThumbnailKey({ notebookId, surfaceId })];
+}
+
+/** Renders covers and surface thumbnails on demand, one at a time, and keeps them as files until an edit. */
+export function createThumbnailCache({ store, cacheStore, renderer, library }) {
+  const emitter = createEmitter();
+  /** By key, the promised URI for each scheme. An empty entry means that the key's files are removed. */
+  const urisByKey = new Map();
+  let lastTask = Promise.resolve();
+
+  function enqueueTask(task) {
+    lastTask = lastTask.then(task).catch((error) => {
+      console.warn('thumbnail task failed', error);
+      return null;
+    });
+    return lastTask;
+  }
+
+  function renderThumbnail({ notebookId, surfaceId }, colors) {
+    return withNotebookSession(store, notebookId, async (session) => {
+      const subject = surfaceId ? session.getRecord(surfaceId) : library.getRecord(notebookId);
+      if (!subject) return null;
+      if (!surfaceId) return renderCoverPng({ renderer, session, kind: subject.kind, colors });
+      return (
+        await renderSurfacePng({ renderer, session, surface: subject, colors, maxSide: THUMBNAIL_MAX_SIDE })
+      ).bytes;
+    });
+  }
+
+  async function findOrRenderThumbnail(target, scheme) {
+    const key = getThumbnailKey(target);
+    const cachedName = (await cacheStore.list(key)).find((name) => name.startsWith(scheme));
+    if (cachedName) return cacheStore.getUri(`${key}/${cachedName}`);
+
+    const bytes = await renderThumbnail(target, COLORS_BY_SCHEME[scheme]);
+    if (!bytes) return null;
+    // Image views cache by URI, so each rendering gets a new file name.
+    const path = `${key}/${scheme}-${createId()}.png`;
+    await cacheStore.write(`${key}/incomplete`, bytes);
+    await cacheStore.rename(`${key}/incomplete`, path);
+    return cacheStore.getUri(path);
+  }
+
+  /** Discards the thumbnails that show any of `records`. */
+  function invalidateRecords(records) {
+    for (const key of new Set(records.flatMap(listAffectedKeys))) {
+      const mayHaveFiles = urisByKey.get(key)?.size !== 0;
+      if (mayHaveFiles) enqueueTask(() => cacheStore.remove(key));
+      urisByKey.set(key, new Map());
+      emitter.emit(key);
+    }
+  }
+
+  store.subscribe(({ revisions }) => invalidateRecords(revisions));
+
+  return {
+    /** Calls the listener with the key of each thumbnail that becomes stale. */
+    subscribe: emitter.subscribe,
+    invalidateRecords,
+
+    /** Resolves to an image URI for `target` (`{notebookId, surfaceId?}`), or null if none can be made. */
+    getUri(target, scheme) {
+      const key = getThumbnailKey(target);
+      if (!urisByKey.has(key)) urisByKey.set(key, new Map());
+      const uris = urisByKey.get(key);
+      if (!uris.has(scheme))
+        uris.set(
+          scheme,
+          enqueueTask(() => findOrRenderThumbnail(target, scheme)),
+        );
+      return uris.get(scheme);
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { ClipOp, Skia } from '@shopify/react-native-skia';
+
+import { renderPng, toSkiaRect } from './skiaCanvas';
+import { expandBounds } from '../../model/geometry/bounds';
+import { getItemCommands, getItemsBounds, sortItems } from '../../model/items/items';
+import { getPaperCommands } from '../../model/items/paper';
+import { getMediaFileNames, getRecordType } from '../../model/records/recordTypes';
+import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { createTimeSlicer } from '../../utils/createTimeSlicer';
+
+const CONTENT_MARGIN = 32;
+
+/** Returns the user's content on `surface` in drawing order, without editor-only items such as hotspots. */
+export async function loadContentItems(session, surface) {
+  const items = await session.loadItems(surface.id);
+  return sortItems(items.filter((item) => !getRecordType(item.type).isEditorOnly));
+}
+
+/** Returns the area that a picture of `surface` shows: all of it, or the content of an unbounded page. */
+export async function loadPictureBounds(session, surface) {
+  if (!surface.isUnbounded) return getSurfaceBounds(surface);
+  const contentBounds = getItemsBounds(await session.loadItems(surface.id), session.getRecord);
+  return contentBounds
+    ? expandBounds(contentBounds, CONTENT_MARGIN)
+    : { x: 0, y: 0, w: surface.width, h: surface.height };
+}
+
+/** Draws the paper and content of `surface` within `bounds` on `canvas`, yielding between items. */
+export async function drawSurface(canvas, { renderer, session, surface, bounds, colors, pixelSize }) {
+  const drawContext = { ...renderer.createDrawContext(session, colors), pixelSize };
+  const items = await loadContentItems(session, surface);
+  const yieldIfDue = createTimeSlicer();
+
+  canvas.save();
+  canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, true);
+  canvas.drawColor(Skia.Color(colors.pageBackground));
+  if (!surface.isUnbounded) renderer.drawCommands(canvas, getPaperCommands(surface, colors));
+  for (const item of items) {
+    for (const fileName of getMediaFileNames(item).filter(isImageFile))
+      await renderer.imageCache.loadImage(fileName);
+    // A referenced record may have been deleted while this loop was suspended.
+    if (session.isVisible(item)) renderer.drawCommands(canvas, getItemCommands(item, drawContext));
+    await yieldIfDue();
+  }
+  canvas.restore();
+}
+
+function isImageFile(fileName) {
+  return /\.(jpg|png)$/.test(fileName);
+}
+
+/** Returns `{bytes, bounds}`: a PNG of `surface` whose longer side has `maxSide` pixels, and the area it shows. */
+export async function renderSurfacePng({ renderer, session, surface, colors, maxSide }) {
+  const bounds = await loadPictureBounds(session, surface);
+  const pixelSize = Math.max(bounds.w, bounds.h) / maxSide;
+  const bytes = await renderPng(bounds, 1 / pixelSize, (canvas) =>
+    drawSurface(canvas, { renderer, session, surface, bounds, colors, pixelSize }),
+  );
+  return { bytes, bounds };
+}

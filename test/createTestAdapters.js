@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+
+import { createMemoryFileStore } from './createMemoryFileStore';
+import { createEmitter } from '../utils/createEmitter';
+
+const FONT_PATH = require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
+
+/** A clock that moves only when a test calls `advanceBy`. */
+export function createTestClock(startTime = Date.UTC(2027, 0, 15, 12)) {
+  let time = startTime;
+  return {
+    now: () => time,
+    advanceBy(durationMs) {
+      time += durationMs;
+    },
+  };
+}
+
+export function createMemoryKeyValueStore() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+}
+
+function createTestNetwork() {
+  const emitter = createEmitter();
+  let isOnline = true;
+  return {
+    isOnline: async () => isOnline,
+    subscribe: emitter.subscribe,
+    setIsOnline(value) {
+      isOnline = value;
+      emitter.emit(value);
+    },
+  };
+}
+
+function createTestLinking() {
+  const emitter = createEmitter();
+  return {
+    getInitialUrl: async () => null,
+    subscribe: emitter.subscribe,
+    receiveUrl: emitter.emit,
+    openUrl: jest.fn(),
+    openSystemSettings: jest.fn(),
+  };
+}
+
+export function createTestAdapters(overrides) {
+  return {
+    // Jest turns every asset module into the same placeholder, so each font loads as Figtree.
+    assets: { readBytes: async () => new Uint8Array(readFileSync(FONT_PATH)), readText: async () => '' },
+    cacheStore: createMemoryFileStore(),
+    clipboard: { copyText: jest.fn() },
+    clock: createTestClock(),
+    documentPicker: { pickFiles: jest.fn(async () => []) },
+    fileStore: createMemoryFileStore(),
+    haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    keyValueStore: createMemoryKeyValueStore(),
+    linking: createTestLinking(),
+    network: createTestNetwork(),
+    sharing: { shareFile: jest.fn() },
+    ...overrides,
+  };
+}

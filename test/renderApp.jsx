@@ -1,0 +1,51 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { Dimensions } from 'react-native';
+
+import { App } from '../App';
+import { createTestAdapters } from './createTestAdapters';
+import { useServices } from '../context/ServicesContext';
+
+export const PHONE_WINDOW = { width: 390, height: 844 };
+export const TABLET_WINDOW = { width: 1180, height: 820 };
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+function ServicesProbe({ onServices }) {
+  const services = useServices();
+  useEffect(() => onServices(services), [onServices, services]);
+  return null;
+}
+
+/** Advances the fake timers by `durationMs` and lets pending promises and renders finish. */
+export function advanceTime(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app, on fake timers, and waits until it has started. */
+export async function renderApp({ adapters = createTestAdapters(), window = PHONE_WINDOW } = {}) {
+  let services;
+  function setServices(value) {
+    services = value;
+  }
+  act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
+  render(
+    <App adapters={adapters}>
+      <ServicesProbe onServices={setServices} />
+    </App>,
+  );
+  await advanceTime();
+  return { adapters, services };
+}
+
+/** Presses the element with the accessible `name` and `role`, and waits for what follows at once. */
+export async function pressButton(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
