@@ -18,7 +18,7 @@ export function OpenErrorState({ error, subject, onRetry }) {
       title={`Couldn’t open ${subject}`}
       message="This device’s storage couldn’t be read. Nothing has been changed."
     >
-      <Button label="Try again" onPress={onRetry} />
+      {onRetry && <Button label="Try again" onPress={onRetry} />}
     </EmptyState>
   );
 }

@@ -53,6 +53,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     ...createItemOperations({ state, session, view }),
     getDrawContext: () => state.getState().drawContext,
     openSurface,
+    repaintSurface,
     closeSurface,
   };
   const dispatcher = createToolDispatcher(editor);
@@ -66,17 +67,29 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     dispatcher.handleToolEvent(type, sample);
   }
 
-  /** Shows `surface`, whose ink must be loaded, in the palette `colors`. */
-  function openSurface(surface, colors) {
-    const isSameSurface = state.getState().surface?.id === surface.id;
-    const savedViewport = isSameSurface ? view.getViewport() : canvasViewports.getState()[surface.id];
-    const scene = createScene(session, surface.id);
+  function paintSurface(surface, scene, colors) {
     const drawContext = renderer.createDrawContext(session, colors);
-    scene.subscribe(editor.refreshSelection);
     layers.showBackground(surface, colors);
     layers.startScene({ surface, scene, drawContext });
-    view.setContent({ surface, scene, savedViewport });
-    state.setState({ surface, scene, drawContext });
+    return { surface, scene, drawContext };
+  }
+
+  /** Shows `surface`, whose ink must be loaded, in the palette `colors`. */
+  function openSurface(surface, colors) {
+    const scene = createScene(session, surface.id);
+    scene.subscribe(editor.refreshSelection);
+    const content = paintSurface(surface, scene, colors);
+    view.setContent({ surface, scene, savedViewport: canvasViewports.getState()[surface.id] });
+    state.setState(content);
+  }
+
+  /** Redraws the open surface from a newer record of it or in another palette, keeping all other state. */
+  function repaintSurface(surface, colors) {
+    const { scene } = state.getState();
+    if (!scene) return;
+    layers.stopScene();
+    state.setState(paintSurface(surface, scene, colors));
+    layers.setViewport(view.getViewport());
   }
 
   function closeSurface() {

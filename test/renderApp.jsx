@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { Profiler, useEffect } from 'react';
 import { Dimensions } from 'react-native';
 
 import { App } from '../App';
@@ -28,20 +28,23 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders the whole app, on fake timers, and waits until it has started. */
+/** Renders the whole app, on fake timers, and waits until it has started. `onRender` counts React commits. */
 export async function renderApp({ adapters = createTestAdapters(), window = PHONE_WINDOW } = {}) {
+  const onRender = jest.fn();
   let services;
   function setServices(value) {
     services = value;
   }
   act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
   render(
-    <App adapters={adapters}>
-      <ServicesProbe onServices={setServices} />
-    </App>,
+    <Profiler id="app" onRender={onRender}>
+      <App adapters={adapters}>
+        <ServicesProbe onServices={setServices} />
+      </App>
+    </Profiler>,
   );
   await advanceTime();
-  return { adapters, services };
+  return { adapters, services, onRender };
 }
 
 /** Presses the element with the accessible `name` and `role`, and waits for what follows at once. */

@@ -33,7 +33,7 @@ export function assertCallsOnlyWorklets(worklet) {
 }
 
 /** Returns `worklet` rebuilt from its serialized code in a new runtime, where captured non-worklets throw. */
-export function isolateWorklet(worklet, runtime = createContext({})) {
+export function isolateWorklet(worklet, runtime = createContext({ Date })) {
   if (!isWorklet(worklet)) throw new Error(`${worklet.name} is not a worklet`);
 
   function isolateValue(name, value) {

@@ -2,13 +2,19 @@ import { TextInput } from 'react-native';
 
 import { loadScript } from './loadScript';
 
+// The last rule matches the phone, where a closing overlay's children cannot take touches either.
+const PAGE_STYLE = `
+  input, textarea { outline: none }
+  body { user-select: none }
+  #root { overflow: clip }
+  [role='dialog'][aria-hidden='true'] * { pointer-events: none !important }`;
+
 /** Gives the browser what the app expects of a phone before any app module loads. */
 export async function preparePreview() {
   // @gorhom/bottom-sheet calls this name, which react-native-web lacks.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
-  const textContent = 'input, textarea { outline: none } body { user-select: none } #root { overflow: clip }';
-  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
 
   await loadScript('/canvaskit/canvaskit.js');
   globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (name) => `/canvaskit/${name}` });

@@ -1,4 +1,8 @@
-const STEP_LENGTH = 30;
+import { setTimeout } from 'node:timers/promises';
+
+const STEP_LENGTH = 40;
+/** A finger that lifts while moving starts a fling, and Chromium then discards the next tap. */
+const FLING_TIMEOUT_MS = 120;
 
 function interpolatePath(points) {
   return points.flatMap((point, index) => {
@@ -42,6 +46,7 @@ export function createPointer(devTools) {
       await afterPress?.();
       for (const point of rest) await sendTouches('touchMove', [point]);
       await beforeLift?.();
+      if (rest.length > 0) await setTimeout(FLING_TIMEOUT_MS);
       await sendTouches('touchEnd', []);
     },
 

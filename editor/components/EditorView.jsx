@@ -55,8 +55,7 @@ export function EditorView({ editor }) {
     if (layout.width > 0) setSize({ w: layout.width, h: layout.height });
   }
 
-  if (openError)
-    return <OpenErrorState error={openError} subject="this page" onRetry={editor.navigation.goBack} />;
+  if (openError) return <OpenErrorState error={openError} subject="this page" />;
   return (
     <View testID="editor" onLayout={handleLayout} style={styles.container}>
       <GestureDetector gesture={editor.input.gesture}>

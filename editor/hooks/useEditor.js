@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAdapters } from '../../context/AdaptersContext';
@@ -27,19 +27,23 @@ export function useEditor({ session, surface, tools, itemBehaviors, target }) {
     createEditor({ session, tools, itemBehaviors: { ...ITEM_BEHAVIORS, ...itemBehaviors }, ...dependencies }),
   );
 
+  const surfaceId = surface?.id;
+  const openSurface = useEffectEvent(() => editor.openSurface(surface, colors));
   useEffect(() => {
-    if (!surface) return undefined;
+    if (!surfaceId) return undefined;
     let isCurrent = true;
     editor.state.setState({ openError: null });
-    session.loadInk(surface.id).then(
-      () => isCurrent && editor.openSurface(surface, colors),
+    session.loadInk(surfaceId).then(
+      () => isCurrent && openSurface(),
       (openError) => isCurrent && editor.state.setState({ openError }),
     );
     return () => {
       isCurrent = false;
       editor.closeSurface();
     };
-  }, [editor, session, surface, colors]);
+  }, [editor, session, surfaceId]);
+
+  useEffect(() => editor.repaintSurface(surface, colors), [editor, surface, colors]);
 
   const isTargetOpen = useStore(
     editor.state,

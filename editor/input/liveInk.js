@@ -22,7 +22,7 @@ function joinPaths(paths) {
 
 function buildRangePath(points, paint, startIndex, endIndex) {
   'worklet';
-  return Skia.Path.MakeFromSVGString(
+  return Skia.Path.MakeFromCmds(
     paint.isOutline
       ? buildOutlinePath(points, paint.width, startIndex, endIndex)
       : buildCenterLinePath(points, startIndex, endIndex),

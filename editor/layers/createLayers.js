@@ -57,6 +57,7 @@ export function createLayers({ session, renderer }) {
     clip,
     /** Replaces the preview with what `drawContent(canvas)` draws, in surface coordinates. */
     drawPreview,
+    drawItems: (canvas, items) => sceneLayer.drawItems(canvas, items),
     showPreview: (commands) => drawPreview((canvas) => renderer.drawCommands(canvas, commands)),
 
     /** Clears the preview and shows hidden items again, in one visual step with any pending edit. */
@@ -90,6 +91,7 @@ export function createLayers({ session, renderer }) {
     /** Starts drawing `{surface, scene, drawContext}` at the next `setViewport`. */
     startScene(content) {
       sceneLayer = startSceneLayer({ ...content, session, renderer, slot: slots.scene });
+      applyOpacities();
     },
 
     stopScene() {

@@ -3,8 +3,8 @@ import { getMediaFileNames } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createSceneCompositor } from '../../services/rendering/createSceneCompositor';
 
-const VISIBLE_TILE_BUDGET_MS = 7;
-const PREFETCH_BUDGET_MS = 2;
+const VISIBLE_TILE_BUDGET_MS = 5;
+const PREFETCH_BUDGET_MS = 2.5;
 /** A surface of ordinary size appears whole instead of tile by tile. */
 const FIRST_PAINT_BUDGET_MS = 120;
 
@@ -61,6 +61,8 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
     /** Redraws pending edits now instead of at the end of the present task. */
     presentEdits,
     setItemOpacities: compositor.setItemOpacities,
+    drawItems: compositor.drawItems,
+    isViewComplete: compositor.isViewComplete,
 
     setView(visibleBounds, scale) {
       compositor.setView(

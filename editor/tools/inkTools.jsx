@@ -25,7 +25,7 @@ export const PEN_WIDTHS = [1.5, 3, 6];
 export const penTool = {
   id: 'pen',
   label: 'Pen',
-  icon: 'fountain-pen',
+  icon: 'pen',
   drawsInk: true,
   defaultOptions: { color: 'black', width: 3 },
   Options: (props) => <InkOptions {...props} colors={PEN_COLORS} widths={PEN_WIDTHS} />,

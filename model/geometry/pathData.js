@@ -1,13 +1,18 @@
-// Builders of SVG path data, the path format of draw commands.
+// The `path` of a draw command is SVG path data or, where parsing text would be too slow, an array of
+// segments `[verb, ...coordinates]`. The verbs have Skia's values.
+export const MOVE_TO = 0;
+export const LINE_TO = 1;
+export const QUAD_TO = 2;
+export const CUBIC_TO = 4;
+export const CLOSE = 5;
 
 /** Returns "x y" rounded to 0.01. */
 export function formatPoint(x, y) {
-  'worklet';
   return Math.round(x * 100) / 100 + ' ' + Math.round(y * 100) / 100;
 }
 
 export function buildPolylinePath(points) {
-  return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${formatPoint(x, y)}`).join('');
+  return points.map(({ x, y }, index) => [index === 0 ? MOVE_TO : LINE_TO, x, y]);
 }
 
 export function buildRectanglePath({ x, y, w, h }, cornerRadius = 0) {

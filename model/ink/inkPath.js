@@ -1,6 +1,6 @@
 // Ink follows a quadratic B-spline: the piece for point i runs from the midpoint of edge i-1 to the
 // midpoint of edge i. Pieces depend only on their neighbors, so a live stroke is built in ranges.
-import { formatPoint } from '../geometry/pathData';
+import { CLOSE, CUBIC_TO, MOVE_TO, QUAD_TO } from '../geometry/pathData';
 
 /** A turn whose cosine is below this is drawn as a corner instead of a curve. */
 const CORNER_COSINE = 0.2;
@@ -33,38 +33,44 @@ function describeEndpoint(point, edge, width) {
   return { x: point[0], y: point[1], radius, normalX: edge.normalX, normalY: edge.normalY };
 }
 
-/** Returns the left (`side` 1) or right (`side` -1) end of a cross-section. */
-function formatSide(section, side) {
+/** Returns the curve along the left (`side` 1) or right (`side` -1) edge through two cross-sections. */
+function createSideCurve(control, end, side) {
   'worklet';
-  const offset = section.radius * side;
-  return formatPoint(section.x + section.normalX * offset, section.y + section.normalY * offset);
+  const controlOffset = control.radius * side;
+  const endOffset = end.radius * side;
+  return [
+    QUAD_TO,
+    control.x + control.normalX * controlOffset,
+    control.y + control.normalY * controlOffset,
+    end.x + end.normalX * endOffset,
+    end.y + end.normalY * endOffset,
+  ];
 }
 
-/** Returns a round cap from `side` of `section` to its other side. */
-function formatCap(section, side) {
+/** Returns a round cap from `side` of a cross-section to its other side. */
+function createCap({ x, y, radius, normalX, normalY }, side) {
   'worklet';
-  const offsetX = section.normalX * section.radius * side;
-  const offsetY = section.normalY * section.radius * side;
-  const tipX = section.x - (offsetY * 4) / 3;
-  const tipY = section.y + (offsetX * 4) / 3;
-  const firstControl = formatPoint(tipX + offsetX, tipY + offsetY);
-  const secondControl = formatPoint(tipX - offsetX, tipY - offsetY);
-  return `C${firstControl} ${secondControl} ${formatSide(section, -side)}`;
+  const offsetX = normalX * radius * side;
+  const offsetY = normalY * radius * side;
+  const tipX = x - (offsetY * 4) / 3;
+  const tipY = y + (offsetX * 4) / 3;
+  return [CUBIC_TO, tipX + offsetX, tipY + offsetY, tipX - offsetX, tipY - offsetY, x - offsetX, y - offsetY];
 }
 
-/** Returns one closed clockwise contour. `sections` alternate on-curve and control cross-sections. */
-function formatContour(sections) {
+/** Appends one closed clockwise contour. `sections` alternate on-curve and control cross-sections. */
+function appendContour(path, sections) {
   'worklet';
   const lastIndex = sections.length - 1;
-  let path = 'M' + formatSide(sections[0], 1);
+  const startCap = createCap(sections[0], -1);
+  path.push([MOVE_TO, startCap[5], startCap[6]]);
   for (let index = 1; index < lastIndex; index += 2) {
-    path += 'Q' + formatSide(sections[index], 1) + ' ' + formatSide(sections[index + 1], 1);
+    path.push(createSideCurve(sections[index], sections[index + 1], 1));
   }
-  path += formatCap(sections[lastIndex], 1);
+  path.push(createCap(sections[lastIndex], 1));
   for (let index = lastIndex - 1; index > 0; index -= 2) {
-    path += 'Q' + formatSide(sections[index], -1) + ' ' + formatSide(sections[index - 1], -1);
+    path.push(createSideCurve(sections[index], sections[index - 1], -1));
   }
-  return path + formatCap(sections[0], -1) + 'Z';
+  path.push(startCap, [CLOSE]);
 }
 
 /** Returns the pressure-aware outline, to be filled, of `points` from `startIndex` up to `endIndex`. */
@@ -72,17 +78,18 @@ export function buildOutlinePath(points, width, startIndex, endIndex) {
   'worklet';
   const lastIndex = points.length - 1;
   const firstIndex = Math.max(startIndex, 1);
+  const stopIndex = Math.min(endIndex, lastIndex);
+  const path = [];
   let incoming = describeEdge(points[firstIndex - 1], points[Math.min(firstIndex, lastIndex)], width);
   let sections =
     startIndex === 0 ? [describeEndpoint(points[0], incoming, width), incoming, incoming] : [incoming];
-  let path = '';
-  for (let index = firstIndex; index < Math.min(endIndex, lastIndex); index += 1) {
+  for (let index = firstIndex; index < stopIndex; index += 1) {
     const outgoing = describeEdge(points[index], points[index + 1], width);
     const control = describeEndpoint(points[index], incoming, width);
     const cosine = incoming.normalX * outgoing.normalX + incoming.normalY * outgoing.normalY;
     if (cosine < CORNER_COSINE) {
       sections.push(control, control);
-      path += formatContour(sections);
+      appendContour(path, sections);
       sections = [describeEndpoint(points[index], outgoing, width), outgoing, outgoing];
     } else {
       control.normalX = (incoming.normalX + outgoing.normalX) / (1 + cosine);
@@ -92,38 +99,21 @@ export function buildOutlinePath(points, width, startIndex, endIndex) {
     incoming = outgoing;
   }
   if (endIndex > lastIndex) sections.push(incoming, describeEndpoint(points[lastIndex], incoming, width));
-  return path + formatContour(sections);
-}
-
-function formatMidpoint(first, second) {
-  'worklet';
-  return formatPoint((first[0] + second[0]) / 2, (first[1] + second[1]) / 2);
+  appendContour(path, sections);
+  return path;
 }
 
 /** Returns the center line, to be stroked, of `points` from `startIndex` up to `endIndex`. */
 export function buildCenterLinePath(points, startIndex, endIndex) {
   'worklet';
-  let path = 'M' + formatMidpoint(points[Math.max(startIndex - 1, 0)], points[startIndex]);
+  const previous = points[Math.max(startIndex - 1, 0)];
+  const path = [
+    [MOVE_TO, (previous[0] + points[startIndex][0]) / 2, (previous[1] + points[startIndex][1]) / 2],
+  ];
   for (let index = startIndex; index < endIndex; index += 1) {
     const point = points[index];
-    path += 'Q' + formatPoint(point[0], point[1]) + ' ' + formatMidpoint(point, points[index + 1] ?? point);
-  }
-  return path;
-}
-
-/** Returns a polyline in whole units through `points`, skipping those within `tolerance` of the last. */
-export function buildCoarsePath(points, tolerance) {
-  let previous = points[0];
-  let path = 'M' + Math.round(previous[0]) + ' ' + Math.round(previous[1]);
-  const lastIndex = points.length - 1;
-  for (let index = 0; index <= lastIndex; index += 1) {
-    const point = points[index];
-    const dx = point[0] - previous[0];
-    const dy = point[1] - previous[1];
-    if (index === lastIndex || dx * dx + dy * dy >= tolerance * tolerance) {
-      path += 'L' + Math.round(point[0]) + ' ' + Math.round(point[1]);
-      previous = point;
-    }
+    const next = points[index + 1] ?? point;
+    path.push([QUAD_TO, point[0], point[1], (point[0] + next[0]) / 2, (point[1] + next[1]) / 2]);
   }
   return path;
 }

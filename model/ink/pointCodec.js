@@ -28,3 +28,25 @@ export function decodePoints(encodedPoints) {
   }
   return points;
 }
+
+/** Returns the positions `{x, y}` of the first point, the last, and those at least `spacing` apart between them. */
+export function decodeSparsePositions(encodedPoints, spacing) {
+  const deltas = decode(encodedPoints);
+  const squaredSpacing = (spacing * POSITION_STEPS) ** 2;
+  let position = { x: deltas[0] / POSITION_STEPS, y: deltas[1] / POSITION_STEPS };
+  const positions = [position];
+  let dx = 0;
+  let dy = 0;
+  for (let index = 4; index + 3 < deltas.length; index += 4) {
+    if (dx * dx + dy * dy >= squaredSpacing) {
+      position = { x: position.x + dx / POSITION_STEPS, y: position.y + dy / POSITION_STEPS };
+      positions.push(position);
+      dx = 0;
+      dy = 0;
+    }
+    dx += deltas[index];
+    dy += deltas[index + 1];
+  }
+  positions.push({ x: position.x + dx / POSITION_STEPS, y: position.y + dy / POSITION_STEPS });
+  return positions;
+}

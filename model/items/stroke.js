@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { getPointsBounds } from '../geometry/bounds';
+import { buildPolylinePath } from '../geometry/pathData';
 import { polygonContainsPoint, sweepHitsPolyline } from '../geometry/polyline';
-import { buildCenterLinePath, buildCoarsePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
-import { decodePoints, encodePoints } from '../ink/pointCodec';
+import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
+import { decodePoints, decodeSparsePositions, encodePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
 
 const HIGHLIGHTER_OPACITY = 0.34;
+const COARSE_SPACING_PIXELS = 2.5;
 const LASSO_SAMPLE_COUNT = 8;
 const MIN_LASSO_COVERAGE = 0.6;
 
@@ -33,11 +35,11 @@ export function getInkPaint({ tool, color, width }, colors) {
 
 function getDrawCommands(stroke, { colors, pixelSize }) {
   const { isOutline, width, color, opacity } = getInkPaint(stroke, colors);
-  const points = decodePoints(stroke.points);
   if (pixelSize > 1) {
-    const path = buildCoarsePath(points, 1.5 * pixelSize);
+    const path = buildPolylinePath(decodeSparsePositions(stroke.points, COARSE_SPACING_PIXELS * pixelSize));
     return [{ kind: 'path', path, stroke: color, strokeWidth: Math.max(width, pixelSize), opacity }];
   }
+  const points = decodePoints(stroke.points);
   if (isOutline)
     return [{ kind: 'path', path: buildOutlinePath(points, width, 0, points.length), fill: color }];
   // One path is painted once, so translucent ink does not darken where it crosses itself.

@@ -9,7 +9,6 @@ const DETAIL_LEVELS = [
   { minScale: 0.2, tileSize: 512, bitmapScale: 0.75 },
   { minScale: 0, tileSize: 512, bitmapScale: 0.375 },
 ];
-const BITMAP_PIXEL_SIZE = 2;
 /** Tiles within this many tile sizes of the view stay cached. */
 const RETAINED_TILE_DISTANCE = 6;
 
@@ -20,11 +19,15 @@ const RETAINED_TILE_DISTANCE = 6;
 export function createSceneCompositor({ scene, renderer, drawContext, allowsBitmaps, onInvalidate }) {
   let opacitiesById = new Map();
   const getOpacity = (itemId) => opacitiesById.get(itemId) ?? 1;
-  const [vectorCache, bitmapCache] = [drawContext, { ...drawContext, pixelSize: BITMAP_PIXEL_SIZE }].map(
-    (context) => createDrawableCache({ renderer, drawContext: context, getOpacity }),
+  const drawableCaches = DETAIL_LEVELS.map(({ bitmapScale }) =>
+    createDrawableCache({
+      renderer,
+      getOpacity,
+      drawContext: { ...drawContext, pixelSize: bitmapScale && 1 / bitmapScale },
+    }),
   );
-  const grids = DETAIL_LEVELS.map((level) =>
-    createTileGrid({ scene, ...level, drawableCache: level.bitmapScale ? bitmapCache : vectorCache }),
+  const grids = DETAIL_LEVELS.map((level, index) =>
+    createTileGrid({ scene, ...level, drawableCache: drawableCaches[index] }),
   );
   let activeGrid = grids[0];
   /** Tiles of the previous detail level. They fill in for tiles that are not built yet. */
@@ -34,7 +37,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
   let isPictureStale = true;
 
   function invalidateItems({ itemIds, dirtyBounds }) {
-    [vectorCache, bitmapCache].forEach((cache) => itemIds.forEach(cache.evictItem));
+    drawableCaches.forEach((cache) => itemIds.forEach(cache.evictItem));
     grids.forEach((grid) => dirtyBounds.forEach(grid.invalidateBounds));
     onInvalidate();
   }
@@ -95,6 +98,15 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
       });
     },
 
+    isViewComplete: () => visibleTiles.every((tile) => !tile.isStale),
+
+    /** Draws `items` as the tiles show them, reusing their cached drawables. */
+    drawItems(canvas, items) {
+      const cache = drawableCaches[grids.indexOf(activeGrid)];
+      cache.compileItems(items, Infinity);
+      items.forEach((item) => cache.getDrawable(item).draw(canvas));
+    },
+
     /** Dims or hides items without editing them. `opacities` maps item ids to values from 0 to 1. */
     setItemOpacities(opacities) {
       const itemIds = [...new Set([...opacitiesById.keys(), ...opacities.keys()])].filter(
@@ -107,7 +119,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     dispose() {
       unsubscribe();
       grids.forEach((grid) => grid.evictTiles());
-      [vectorCache, bitmapCache].forEach((cache) => cache.dispose());
+      drawableCaches.forEach((cache) => cache.dispose());
     },
   };
 }

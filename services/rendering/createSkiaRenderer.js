@@ -4,6 +4,10 @@ import { createPaintCache } from './createPaintCache';
 import { layoutParagraph } from './layoutParagraph';
 import { toSkiaRect } from './skiaCanvas';
 
+function createSkiaPath(path) {
+  return Array.isArray(path) ? Skia.Path.MakeFromCmds(path) : Skia.Path.MakeFromSVGString(path);
+}
+
 /**
  * Draws draw commands (see `DrawCommand`) on Skia canvases. `compileCommands` returns a drawable,
  * `{draw(canvas), dispose()}`, that holds the parsed paths and laid-out text for repeated drawing.
@@ -14,7 +18,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
   const getPlaceholderPaint = createPaintGetter({ color: '#808080', opacity: 0.18 });
 
   function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur }) {
-    const path = Skia.Path.MakeFromSVGString(pathData);
+    const path = createSkiaPath(pathData);
     const getFillPaint = fill && createPaintGetter({ color: fill, opacity, blur });
     const getStrokePaint = stroke && createPaintGetter({ color: stroke, opacity, strokeWidth, dash });
     return {
@@ -58,7 +62,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
 
   function compileGroup({ commands, matrix, clipPath, opacity }) {
     const content = compileCommands(commands);
-    const clip = clipPath && Skia.Path.MakeFromSVGString(clipPath);
+    const clip = clipPath && createSkiaPath(clipPath);
     const getLayerPaint = opacity < 1 && createPaintGetter({ color: '#000000', opacity });
     return {
       draw(canvas) {

@@ -17,7 +17,7 @@ export function LinkTargetSheet({ session, sourceFrame, onClose }) {
   const styles = useStyles();
   const frames = useRecords(session, 'frame').filter((frame) => frame.id !== sourceFrame.id);
   return (
-    <Sheet title="Link to" subtitle="Choose the screen that opens when this area is tapped.">
+    <Sheet title="Link to" subtitle="Which frame does a tap here open?">
       <View style={styles.grid}>
         <Touchable onPress={() => onClose(NEW_FRAME)} style={styles.newTile}>
           <View style={styles.newFrame}>

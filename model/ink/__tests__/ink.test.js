@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+
+import { assertProperty } from '../../../test/assertProperty';
+import { isolateWorklet } from '../../../test/worklets';
+import { buildCenterLinePath, buildOutlinePath } from '../inkPath';
+import { decodePoints, encodePoints } from '../pointCodec';
+import { appendInkPoint } from '../sampling';
+
+const coordinate = fc.double({ min: -1e6, max: 1e6, noNaN: true });
+const inkPoints = fc.array(
+  fc.tuple(coordinate, coordinate, fc.double({ min: 0, max: 1, noNaN: true }), fc.nat(1e6)),
+  { minLength: 1 },
+);
+const POINTS = [
+  [0, 0, 0.2, 0],
+  [10, 5, 0.5, 8],
+  [20, 0, 0.9, 16],
+  [5, 0, 0.5, 24],
+];
+
+test('decoded points are within 1/64 of the encoded ones', () => {
+  assertProperty(
+    fc.property(inkPoints, (points) => {
+      const values = points.flat();
+      const errors = decodePoints(encodePoints(points))
+        .flat()
+        .map((value, index) => Math.abs(value - values[index]));
+      expect(errors.filter((error) => error <= 1 / 64)).toHaveLength(values.length);
+    }),
+  );
+});
+
+test('the outline of any points, repeated ones included, has only finite numbers', () => {
+  assertProperty(
+    fc.property(inkPoints, (points) => {
+      expect(buildOutlinePath([points[0], ...points], 3, 0, points.length + 1)).not.toMatch(
+        /NaN|Infinity|undefined/,
+      );
+    }),
+  );
+});
+
+test('the outline is the same in an isolated worklet runtime', () => {
+  expect(isolateWorklet(buildOutlinePath)(POINTS, 3, 0, 4)).toBe(buildOutlinePath(POINTS, 3, 0, 4));
+});
+
+test('the center line is the same in an isolated worklet runtime', () => {
+  expect(isolateWorklet(buildCenterLinePath)(POINTS, 0, 4)).toBe(buildCenterLinePath(POINTS, 0, 4));
+});
+
+test('an isolated worklet that calls an ordinary function throws', () => {
+  function encodeOnUiThread(points) {
+    'worklet';
+    return encodePoints(points);
+  }
+
+  expect(() => isolateWorklet(encodeOnUiThread)(POINTS)).toThrow('calls non-worklet encodePoints');
+});
+
+test('a sample within jitter distance adds no point', () => {
+  const points = [[0, 0, 0.5, 0]];
+
+  appendInkPoint(points, { x: 1, y: 0, pressure: 0.5, elapsedMs: 8, scale: 1 }, false);
+
+  expect(points).toHaveLength(1);
+});
+
+test('a stroke ends exactly where the pointer lifts', () => {
+  const points = [[0, 0, 0.5, 0]];
+
+  appendInkPoint(points, { x: 3, y: 2, pressure: 0.5, elapsedMs: 8, scale: 1 }, true);
+
+  expect(points.at(-1)).toEqual([3, 2, 0.5, 8]);
+});

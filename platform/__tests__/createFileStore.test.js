@@ -1,0 +1,83 @@
+import { Directory, File } from 'expo-file-system';
+import { mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { createMemoryFileStore } from '../../test/createMemoryFileStore';
+import { createFileStore } from '../createFileStore';
+
+jest.mock('expo-file-system', () => require('../../test/expoFileSystemOnNode'));
+
+let temporaryDirectory;
+
+beforeEach(() => {
+  temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'nibfolio-'));
+});
+
+afterEach(() => rmSync(temporaryDirectory, { recursive: true }));
+
+function openStore(rootName = 'root') {
+  return createFileStore(new Directory(pathToFileURL(temporaryDirectory).href, rootName));
+}
+
+describe.each([
+  ['expo-file-system', openStore],
+  ['memory', createMemoryFileStore],
+])('the FileStore on %s', (_, createStore) => {
+  test('append creates a missing file and then extends it', async () => {
+    const store = createStore();
+
+    await store.append('a/b/log', 'é');
+    await store.append('a/b/log', new Uint8Array([33]));
+
+    expect(await store.readText('a/b/log')).toBe('é!');
+  });
+
+  test('readRange stops at the end of the file', async () => {
+    const store = createStore();
+    await store.write('a/file', new Uint8Array([1, 2, 3, 4]));
+
+    expect([...(await store.readRange('a/file', 2, 10))]).toEqual([3, 4]);
+  });
+
+  test('rename refuses to replace a file', async () => {
+    const store = createStore();
+    await Promise.all([store.write('source', 'new'), store.write('target', 'old')]);
+
+    await expect(store.rename('source', 'target')).rejects.toThrow();
+  });
+
+  test('list names files and subdirectories', async () => {
+    const store = createStore();
+    await Promise.all([store.write('a/file', ''), store.write('a/nested/file', '')]);
+
+    expect((await store.list('a')).sort()).toEqual(['file', 'nested']);
+  });
+
+  test('getSize sums a directory tree', async () => {
+    const store = createStore();
+    await Promise.all([store.write('a/file', '12'), store.write('a/nested/file', '345')]);
+
+    expect(await store.getSize('a')).toBe(5);
+  });
+
+  test('a removed directory has no size and no entries', async () => {
+    const store = createStore();
+    await store.write('a/nested/file', '1');
+
+    await store.remove('a');
+
+    expect([await store.getSize('a'), await store.list('a')]).toEqual([null, []]);
+  });
+});
+
+test('an imported PDF is found by its relative name after the storage root moves', async () => {
+  const pickedFile = new File(pathToFileURL(temporaryDirectory).href, 'Lecture 1.pdf');
+  pickedFile.write('%PDF-1.7');
+  await openStore('before').importFile(pickedFile.uri, 'media/book.pdf');
+
+  renameSync(path.join(temporaryDirectory, 'before'), path.join(temporaryDirectory, 'after'));
+
+  expect(await openStore('after').readText('media/book.pdf')).toBe('%PDF-1.7');
+});

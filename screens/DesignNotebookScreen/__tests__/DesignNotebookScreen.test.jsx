@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton } from '../../../test/renderApp';
+import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
+
+test('linking to a new frame is one undo step', async () => {
+  const { session } = await renderLinkedFrames();
+
+  await pressButton('Undo');
+
+  expect([session.getRecords('frame').length, session.getRecords('hotspot').length]).toEqual([1, 0]);
+});
+
+test('the target picker does not offer the frame that the link is on', async () => {
+  const { dragPointer } = await renderLinkedFrames();
+
+  await dragPointer([
+    [50, 400],
+    [150, 450],
+  ]);
+
+  expect(screen.getByRole('button', { name: 'Frame 2' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Frame 1/ })).toBeNull();
+});
+
+test('a tablet frame is 820×1180', async () => {
+  const { editor } = await renderLinkedFrames();
+
+  await pressButton('Add frame');
+  await pressButton(/Tablet/);
+
+  expect(editor.getSurface()).toMatchObject({ device: 'tablet', width: 820, height: 1180 });
+});
+
+test('cancelling the deletion warning keeps the frame', async () => {
+  const { session } = await renderLinkedFrames();
+  await pressButton('Frame 2');
+  await pressButton('Frame 2');
+  await pressButton('Delete frame');
+  expect(screen.getByText(/1 link points to this frame/)).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+
+  expect(session.getRecords('frame')).toHaveLength(2);
+});
+
+test('Play is disabled once the last frame is deleted', async () => {
+  await renderLinkedFrames();
+
+  for (const name of ['Frame 1, start frame', 'Frame 2, start frame']) {
+    await pressButton(name);
+    await pressButton('Delete frame');
+    await advanceTime(500);
+  }
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeDisabled();
+});

@@ -1,0 +1,89 @@
+import { buildStroke } from '../../../test/builders';
+import { openTestNotebook } from '../../../test/openTestNotebook';
+import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
+import { LIGHT_COLORS } from '../../../theme/colors';
+import { createScene } from '../../notebook/createScene';
+import { createSceneCompositor } from '../createSceneCompositor';
+
+const VIEW_BOUNDS = { x: 0, y: 0, w: 600, h: 600 };
+
+/** Opens a canvas with one highlighter stroke along y = 100 that crosses the tile edge at x = 256. */
+async function openCompositor() {
+  const { session, surface } = await openTestNotebook({ kind: 'canvas' });
+  const stroke = buildStroke(surface, {
+    tool: 'highlighter',
+    width: 20,
+    positions: [
+      [200, 100],
+      [300, 100],
+    ],
+  });
+  session.commitChange({ upserts: [stroke] });
+  const renderer = await createTestRenderer();
+  const drawContext = renderer.createDrawContext(session, LIGHT_COLORS);
+  const compositor = createSceneCompositor({
+    scene: createScene(session, surface.id),
+    renderer,
+    drawContext,
+    allowsBitmaps: true,
+    onInvalidate() {},
+  });
+  compositor.setView(VIEW_BOUNDS, 1);
+  compositor.buildTiles(Infinity);
+  const rasterizeScene = () =>
+    rasterizeDrawing((canvas) => canvas.drawPicture(compositor.composePicture()), 600);
+  return { session, surface, stroke, renderer, compositor, rasterizeScene };
+}
+
+test('translucent ink has no seam at a tile edge', async () => {
+  const { getAlpha } = (await openCompositor()).rasterizeScene();
+
+  expect([255, 256].map((x) => getAlpha(x, 100) / getAlpha(220, 100))).toEqual([1, 1]);
+});
+
+test('a new stroke is the only item compiled for the next picture', async () => {
+  const { session, surface, renderer, compositor } = await openCompositor();
+  jest.spyOn(renderer, 'compileCommands');
+
+  session.commitChange({ upserts: [buildStroke(surface)] });
+  compositor.rebuildEditedTiles();
+
+  expect(renderer.compileCommands).toHaveBeenCalledTimes(1);
+});
+
+test('an undone stroke leaves every tile that showed it', async () => {
+  const { session, compositor, rasterizeScene } = await openCompositor();
+
+  session.undo();
+  compositor.rebuildEditedTiles();
+
+  const { getAlpha } = rasterizeScene();
+  expect([getAlpha(220, 100), getAlpha(280, 100)]).toEqual([0, 0]);
+});
+
+test('a hidden item is not drawn', async () => {
+  const { stroke, compositor, rasterizeScene } = await openCompositor();
+
+  compositor.setItemOpacities(new Map([[stroke.id, 0]]));
+  compositor.rebuildEditedTiles();
+
+  expect(rasterizeScene().getAlpha(220, 100)).toBe(0);
+});
+
+test('ink stays visible while the tiles of a new zoom level are not built yet', async () => {
+  const { compositor, rasterizeScene } = await openCompositor();
+
+  compositor.setView(VIEW_BOUNDS, 0.25);
+
+  expect(rasterizeScene().getAlpha(220, 100)).toBeGreaterThan(0);
+});
+
+test('bitmap tiles show ink at its position', async () => {
+  const { compositor, rasterizeScene } = await openCompositor();
+
+  compositor.setView(VIEW_BOUNDS, 0.25);
+  compositor.buildTiles(Infinity);
+
+  const { getAlpha } = rasterizeScene();
+  expect([getAlpha(220, 100) > 0, getAlpha(220, 130) > 0]).toEqual([true, false]);
+});
