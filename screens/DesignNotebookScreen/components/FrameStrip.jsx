@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FrameTile } from './FrameTile';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { IconButton } from '../../../components/IconButton';
+import { SurfaceTile } from '../../../components/SurfaceTile';
 import { findStartFrame } from '../../../model/prototype/frames';
 import { SPACING } from '../../../theme/metrics';
 
@@ -26,9 +26,9 @@ export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu
   function renderFrame({ item: frame, index }) {
     const isActive = index === activeIndex;
     return (
-      <FrameTile
+      <SurfaceTile
         {...tileSize}
-        frame={frame}
+        surface={frame}
         isActive={isActive}
         isStart={frame === startFrame}
         onPress={() => (isActive ? onShowMenu(frame) : onOpen(frame.id))}

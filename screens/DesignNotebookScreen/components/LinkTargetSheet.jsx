@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { FrameTile, TILE_LABEL_HEIGHT } from './FrameTile';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
+import { SurfaceTile, TILE_LABEL_HEIGHT } from '../../../components/SurfaceTile';
 import { Touchable } from '../../../components/Touchable';
 import { useRecords } from '../../../context/ServicesContext';
 import { createStylesHook } from '../../../context/ThemeContext';
@@ -34,7 +34,7 @@ export function LinkTargetSheet({ session, sourceFrame, onClose }) {
           </AppText>
         </Touchable>
         {frames.map((frame) => (
-          <FrameTile key={frame.id} {...TILE_SIZE} frame={frame} onPress={() => onClose(frame.id)} />
+          <SurfaceTile key={frame.id} {...TILE_SIZE} surface={frame} onPress={() => onClose(frame.id)} />
         ))}
       </View>
     </Sheet>

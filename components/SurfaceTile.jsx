@@ -1,28 +1,36 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { SurfaceThumbnail } from '../../../components/SurfaceThumbnail';
-import { Touchable } from '../../../components/Touchable';
-import { createStylesHook } from '../../../context/ThemeContext';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SurfaceThumbnail } from './SurfaceThumbnail';
+import { Touchable } from './Touchable';
+import { createStylesHook } from '../context/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 const OUTLINE_WIDTH = 2;
 export const TILE_LABEL_HEIGHT = 24;
 
-/** A frame's thumbnail above its name, in a cell of `width` × `height`. */
-export function FrameTile({ frame, width, height, isActive, isStart, ...touchableProps }) {
+/** The thumbnail of a frame or page above its `name`, in a cell of `width` × `height`. */
+export function SurfaceTile({
+  surface,
+  name = surface.name,
+  width,
+  height,
+  isActive,
+  isStart,
+  ...touchableProps
+}) {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={isStart ? `${frame.name}, start frame` : frame.name}
+      aria-label={isStart ? `${name}, start frame` : name}
       aria-selected={isActive}
       {...touchableProps}
       style={[styles.tile, { width, height }]}
     >
       <View style={[styles.outline, isActive && styles.activeOutline]}>
         <SurfaceThumbnail
-          surface={frame}
+          surface={surface}
           maxWidth={width - 12}
           maxHeight={height - TILE_LABEL_HEIGHT - 4 * OUTLINE_WIDTH}
         />
@@ -36,7 +44,7 @@ export function FrameTile({ frame, width, height, isActive, isStart, ...touchabl
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.name}
         >
-          {frame.name}
+          {name}
         </AppText>
       </View>
     </Touchable>
@@ -44,8 +52,8 @@ export function FrameTile({ frame, width, height, isActive, isStart, ...touchabl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tile: { alignItems: 'center', justifyContent: 'flex-end' },
-  outline: { borderWidth: OUTLINE_WIDTH, borderColor: 'transparent', borderRadius: 8 },
+  tile: { alignItems: 'center', alignSelf: 'center', justifyContent: 'flex-end' },
+  outline: { borderWidth: OUTLINE_WIDTH, borderColor: 'transparent', borderRadius: 8, pointerEvents: 'none' },
   activeOutline: { borderColor: colors.accent },
   label: {
     height: TILE_LABEL_HEIGHT,
