@@ -4,6 +4,12 @@ import { openNotebookSession } from './openNotebookSession';
 export function createSessionPool(store) {
   const entries = new Map();
   return {
+    /** Returns every record that an undo or redo in an open session could bring back. */
+    async listHistoryRecords() {
+      const results = await Promise.allSettled([...entries.values()].map((entry) => entry.opening));
+      return results.flatMap((result) => result.value?.listHistoryRecords() ?? []);
+    },
+
     /** Returns `{opening, release}`: a promise of the session, and the function that gives it up. */
     acquireSession(notebookId) {
       if (!entries.has(notebookId)) {

@@ -12,7 +12,7 @@ export async function openNotebookSession(store, notebookId) {
   const itemsPartition = await store.acquirePartition(getItemsKey(notebookId));
   const inkPartitions = new Map();
   const typeIndex = createTypeIndex(itemsPartition, isVisible);
-  const history = createUndoHistory(store.applyChange);
+  const history = createUndoHistory({ applyChange: store.applyChange, getRecord });
   const emitter = createEmitter();
   let isClosed = false;
 
@@ -82,6 +82,7 @@ export async function openNotebookSession(store, notebookId) {
     historyState: history.state,
     undo: history.undo,
     redo: history.redo,
+    listHistoryRecords: history.listRecords,
     /** Calls the listener with the `updates` of each store event that concerns this notebook. */
     subscribe: emitter.subscribe,
     /**

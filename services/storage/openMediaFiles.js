@@ -10,6 +10,7 @@ const STAGING_DIRECTORY = 'staging';
  */
 export async function openMediaFiles(fileStore) {
   const emitter = createEmitter();
+  const newFileNames = new Set();
   await fileStore.remove(STAGING_DIRECTORY);
 
   function createStagingPath(extension) {
@@ -18,6 +19,7 @@ export async function openMediaFiles(fileStore) {
 
   /** Moves the complete file at `stagingPath` to `fileName`, and returns that name for a record. */
   async function commitFile(stagingPath, fileName = stagingPath.replace(STAGING_DIRECTORY, MEDIA_DIRECTORY)) {
+    newFileNames.add(fileName);
     await fileStore.rename(stagingPath, fileName);
     emitter.emit(fileName);
     return fileName;
@@ -28,6 +30,14 @@ export async function openMediaFiles(fileStore) {
     commitFile,
     /** Calls the listener with the name of each file that becomes available. */
     subscribe: emitter.subscribe,
+    /** Returns whether the file was committed since launch. */
+    isNewFile: (fileName) => newFileNames.has(fileName),
+    /** For `removeUnreferencedMedia`, since any number of records may share a file. */
+    removeFile: (fileName) => fileStore.remove(fileName),
+
+    async listFileNames() {
+      return (await fileStore.list(MEDIA_DIRECTORY)).map((name) => `${MEDIA_DIRECTORY}/${name}`);
+    },
 
     /** Stores `bytes` as a new media file and returns its name. */
     async saveBytes(bytes, extension) {

@@ -2,7 +2,15 @@ import { createStore } from 'zustand/vanilla';
 
 import { createPartitionPool } from './createPartitionPool';
 import { createWriteQueue } from './createWriteQueue';
-import { getInkDirectory, getInkKey, getItemsKey, getPartitionKey, LIBRARY_KEY } from './partitionKeys';
+import {
+  getInkDirectory,
+  getInkKey,
+  getItemsKey,
+  getNotebookId,
+  getPartitionKey,
+  LIBRARY_KEY,
+  NOTEBOOKS_DIRECTORY,
+} from './partitionKeys';
 import { planWrites } from './planWrites';
 import { parseRecord } from '../../model/records/recordTypes';
 import { createRevision, createTombstone } from '../../model/records/revisions';
@@ -106,6 +114,12 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     /** Merges validated `revisions` that were created elsewhere. Creates no revision. */
     async mergeRevisions(revisions) {
       await withPartitions(revisions.map(getPartitionKey), () => storeRevisions(revisions, 'remote'));
+    },
+
+    /** Returns the id of every notebook that has stored contents, whether it is live or deleted. */
+    async listNotebookIds() {
+      const loadedIds = pool.listLoadedKeys().map(getNotebookId).filter(Boolean);
+      return [...new Set([...(await fileStore.list(NOTEBOOKS_DIRECTORY)), ...loadedIds])];
     },
 
     /** Returns the keys of the items partition and every ink partition of a notebook. */

@@ -1,13 +1,14 @@
 // A partition is a group of records that loads independently. Its key is its directory.
 
 export const LIBRARY_KEY = 'library';
+export const NOTEBOOKS_DIRECTORY = 'notebooks';
 
 export function getItemsKey(notebookId) {
-  return `notebooks/${notebookId}/items`;
+  return `${NOTEBOOKS_DIRECTORY}/${notebookId}/items`;
 }
 
 export function getInkDirectory(notebookId) {
-  return `notebooks/${notebookId}/ink`;
+  return `${NOTEBOOKS_DIRECTORY}/${notebookId}/ink`;
 }
 
 export function getInkKey(notebookId, surfaceId) {
@@ -17,6 +18,11 @@ export function getInkKey(notebookId, surfaceId) {
 export function getPartitionKey(record) {
   if (record.type === 'stroke') return getInkKey(record.notebookId, record.parentId);
   return record.notebookId ? getItemsKey(record.notebookId) : LIBRARY_KEY;
+}
+
+/** Returns the id of the notebook that the partition `key` belongs to, or undefined for the library. */
+export function getNotebookId(key) {
+  return key.split('/')[1];
 }
 
 /** Orders partition keys from containers to contents: library, items, ink. */
