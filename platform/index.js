@@ -9,6 +9,7 @@ import { haptics } from './haptics';
 import { linking } from './linking';
 import { network } from './network';
 import { sharing } from './sharing';
+import { textRecognizer } from './textRecognizer';
 
 /**
  * Returns everything the app needs from the device. Each adapter's file describes its interface.
@@ -27,5 +28,6 @@ export function createPlatformAdapters() {
     linking,
     network,
     sharing,
+    textRecognizer,
   };
 }

@@ -3,6 +3,10 @@ import { cpSync } from 'node:fs';
 
 const SOURCES_BY_TARGET = {
   canvaskit: 'canvaskit-wasm/bin/full',
+  'tesseract/core.wasm.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'tesseract/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  'tesseract/tesseract.min.js': 'tesseract.js/dist/tesseract.min.js',
+  'tesseract/worker.min.js': 'tesseract.js/dist/worker.min.js',
 };
 
 for (const [target, source] of Object.entries(SOURCES_BY_TARGET)) {

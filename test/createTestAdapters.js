@@ -63,6 +63,7 @@ export function createTestAdapters(overrides) {
     linking: createTestLinking(),
     network: createTestNetwork(),
     sharing: { shareFile: jest.fn() },
+    textRecognizer: { recognizeText: jest.fn(async () => ({ text: '', words: [] })) },
     ...overrides,
   };
 }

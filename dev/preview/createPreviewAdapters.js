@@ -8,6 +8,7 @@ import { createIndexedDbFileStore } from './createIndexedDbFileStore';
 import { documentPicker } from './documentPicker';
 import { linking } from './linking';
 import { sharing } from './sharing';
+import { textRecognizer } from './textRecognizer';
 
 /** Stand-ins for what a browser lacks. The interfaces are described in `platform/`. */
 export function createPreviewAdapters() {
@@ -23,5 +24,6 @@ export function createPreviewAdapters() {
     linking,
     network,
     sharing,
+    textRecognizer,
   });
 }
