@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { defineItemType, LAYERS } from './defineItemType';
+import { buildEllipsePath, buildPolylinePath } from '../geometry/pathData';
+import { polygonContainsPoint, sweepHitsPolyline } from '../geometry/polyline';
+import { boundsSchema, inkColorSchema } from '../records/fieldSchemas';
+import { getShapePolylines, MAX_BARB_LENGTH, SHAPE_LABELS } from '../shapes/shapeGeometry';
+
+const MIN_LASSO_COVERAGE = 0.6;
+
+function getDrawCommands(shape, { colors }) {
+  const path =
+    shape.shapeType === 'ellipse'
+      ? buildEllipsePath(shape.bounds)
+      : getShapePolylines(shape).flatMap(buildPolylinePath);
+  return [{ kind: 'path', path, stroke: colors.ink[shape.color], strokeWidth: shape.width }];
+}
+
+/** Tests the outline, so that circling the contents of a box leaves the box unselected. */
+function isInsidePolygon(shape, polygon) {
+  const vertices = getShapePolylines(shape).flat();
+  const insideCount = vertices.filter((vertex) => polygonContainsPoint(polygon, vertex)).length;
+  return insideCount >= vertices.length * MIN_LASSO_COVERAGE;
+}
+
+export const shapeType = defineItemType({
+  type: 'shape',
+  label: 'Shape',
+  parentField: 'parentId',
+  fields: {
+    shapeType: z.enum(Object.keys(SHAPE_LABELS)),
+    bounds: boundsSchema,
+    startCorner: z.number().int().min(0).max(3),
+    color: inkColorSchema,
+    width: z.number().positive(),
+  },
+  paintMargin: MAX_BARB_LENGTH / 2,
+  resizeMode: 'free',
+  isErasable: true,
+  hasInkColor: true,
+  getLayer: () => LAYERS.ink,
+  getAccessibilityLabel: (shape) => SHAPE_LABELS[shape.shapeType],
+  getDrawCommands,
+  isHit: (shape, sweep) =>
+    getShapePolylines(shape).some((polyline) =>
+      sweepHitsPolyline({ ...sweep, radius: sweep.radius + shape.width / 2 }, polyline),
+    ),
+  isInsidePolygon,
+});
