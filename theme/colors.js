@@ -13,6 +13,8 @@ const SHARED_COLORS = {
   capsuleLink: '#93C5FD',
   capsuleDanger: '#FCA5A5',
   shadow: '#000000',
+  sticky: { yellow: '#FDE68A', orange: '#FED7AA', pink: '#FBCFE8', green: '#BBF7D0', blue: '#BFDBFE' },
+  stickyText: '#1A1A1A',
 };
 
 export const LIGHT_COLORS = {

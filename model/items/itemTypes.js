@@ -1,5 +1,16 @@
+import { createConnectorType } from './connector';
 import { hotspotType } from './hotspot';
+import { shapeType } from './shape';
+import { stickyType } from './sticky';
 import { strokeType } from './stroke';
+import { textBoxType } from './textBox';
 
 /** Every record type that is drawn on a frame or page. See `defineItemType`. */
-export const ITEM_TYPES = [strokeType, hotspotType];
+export const ITEM_TYPES = [
+  strokeType,
+  shapeType,
+  textBoxType,
+  stickyType,
+  createConnectorType(() => ITEM_TYPES),
+  hotspotType,
+];
