@@ -18,7 +18,7 @@ function runExpo(expoArguments, cwd) {
 
 function exportBundles(projectDirectory, outputName, options) {
   const outputDirectory = path.join(OUTPUT_DIRECTORY, outputName);
-  runExpo(['export', projectDirectory, '--output-dir', outputDirectory, ...options]);
+  runExpo(['export', '--output-dir', outputDirectory, ...options], projectDirectory);
   return outputDirectory;
 }
 
