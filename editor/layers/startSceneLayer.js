@@ -3,8 +3,8 @@ import { getMediaFileNames } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createSceneCompositor } from '../../services/rendering/createSceneCompositor';
 
-const VISIBLE_TILE_BUDGET_MS = 5;
-const PREFETCH_BUDGET_MS = 2.5;
+const MOVING_VIEW_BUDGET_MS = 3;
+const STILL_VIEW_BUDGET_MS = 6;
 /** A surface of ordinary size appears whole instead of tile by tile. */
 const FIRST_PAINT_BUDGET_MS = 120;
 
@@ -21,6 +21,7 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
   let frameRequest = null;
   let hasPendingEdits = false;
   let hasPainted = false;
+  let hasViewMoved = false;
 
   function presentPicture() {
     const picture = compositor.composePicture();
@@ -30,8 +31,8 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
   function requestFrame() {
     frameRequest ??= requestAnimationFrame(() => {
       frameRequest = null;
-      const isComplete =
-        compositor.buildVisibleTiles(VISIBLE_TILE_BUDGET_MS) && compositor.buildTiles(PREFETCH_BUDGET_MS);
+      const isComplete = compositor.buildTiles(hasViewMoved ? MOVING_VIEW_BUDGET_MS : STILL_VIEW_BUDGET_MS);
+      hasViewMoved = false;
       presentPicture();
       if (!isComplete) requestFrame();
     });
@@ -69,6 +70,7 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
         surfaceBounds ? constrainBounds(visibleBounds, expandBounds(surfaceBounds, -1)) : visibleBounds,
         scale,
       );
+      hasViewMoved = true;
       if (!hasPainted) {
         hasPainted = true;
         compositor.buildVisibleTiles(FIRST_PAINT_BUDGET_MS);

@@ -11,47 +11,78 @@ export function getPenRadius(width, pressure) {
   return width * (0.25 + 0.5 * pressure);
 }
 
-/** Returns the midpoint, radius and unit normal of the edge between two ink points. */
+// A cross-section of the stroke is its center `x`, `y` and the `offsetX`, `offsetY` to its left edge.
+
+/** Returns the cross-section midway between two ink points, with the unit normal there. */
 function describeEdge(start, end, width) {
   'worklet';
   const dx = end[0] - start[0];
   const dy = end[1] - start[1];
   const length = Math.sqrt(dx * dx + dy * dy);
+  const normalX = length === 0 ? 0 : dy / length;
+  const normalY = length === 0 ? -1 : -dx / length;
+  const radius = getPenRadius(width, (start[2] + end[2]) / 2);
   return {
     x: start[0] + dx / 2,
     y: start[1] + dy / 2,
-    radius: getPenRadius(width, (start[2] + end[2]) / 2),
-    normalX: length === 0 ? 0 : dy / length,
-    normalY: length === 0 ? -1 : -dx / length,
+    offsetX: normalX * radius,
+    offsetY: normalY * radius,
+    normalX,
+    normalY,
   };
 }
 
-/** Returns the cross-section at `point` that is parallel to the cross-section of `edge`. */
-function describeEndpoint(point, edge, width) {
+/** Returns the mitered cross-section at `point` between two edges whose normals have the dot product `cosine`. */
+function describeJoint(point, incoming, outgoing, cosine, width) {
   'worklet';
-  const radius = getPenRadius(width, point[2]);
-  return { x: point[0], y: point[1], radius, normalX: edge.normalX, normalY: edge.normalY };
+  const scale = getPenRadius(width, point[2]) / (1 + cosine);
+  const offsetX = (incoming.normalX + outgoing.normalX) * scale;
+  const offsetY = (incoming.normalY + outgoing.normalY) * scale;
+  return { x: point[0], y: point[1], offsetX, offsetY };
 }
 
-/** Returns the curve along the left (`side` 1) or right (`side` -1) edge through two cross-sections. */
-function createSideCurve(control, end, side) {
+function describeEndpoint(point, edge, width) {
   'worklet';
-  const controlOffset = control.radius * side;
-  const endOffset = end.radius * side;
-  return [
-    QUAD_TO,
-    control.x + control.normalX * controlOffset,
-    control.y + control.normalY * controlOffset,
-    end.x + end.normalX * endOffset,
-    end.y + end.normalY * endOffset,
-  ];
+  return describeJoint(point, edge, edge, 1, width);
+}
+
+/**
+ * Appends the left (`side` 1) or right (`side` -1) edge along `sections`. Two consecutive pieces become
+ * one cubic curve with the same ends, end tangents and midpoint, which halves the size of the path.
+ */
+function appendSide(path, sections, side) {
+  'worklet';
+  const lastIndex = sections.length - 1;
+  let startX = sections[0].x + sections[0].offsetX * side;
+  let startY = sections[0].y + sections[0].offsetY * side;
+  for (let index = 0; index < lastIndex; index += 4) {
+    const endIndex = index + 4 <= lastIndex ? index + 4 : lastIndex;
+    const first = sections[index + 1];
+    const second = sections[endIndex - 1];
+    const end = sections[endIndex];
+    const endX = end.x + end.offsetX * side;
+    const endY = end.y + end.offsetY * side;
+    const weight = (endIndex - index) / 3;
+    path.push([
+      CUBIC_TO,
+      startX + (first.x + first.offsetX * side - startX) * weight,
+      startY + (first.y + first.offsetY * side - startY) * weight,
+      endX + (second.x + second.offsetX * side - endX) * weight,
+      endY + (second.y + second.offsetY * side - endY) * weight,
+      endX,
+      endY,
+    ]);
+    startX = endX;
+    startY = endY;
+  }
 }
 
 /** Returns a round cap from `side` of a cross-section to its other side. */
-function createCap({ x, y, radius, normalX, normalY }, side) {
+function createCap(section, side) {
   'worklet';
-  const offsetX = normalX * radius * side;
-  const offsetY = normalY * radius * side;
+  const { x, y } = section;
+  const offsetX = section.offsetX * side;
+  const offsetY = section.offsetY * side;
   const tipX = x - (offsetY * 4) / 3;
   const tipY = y + (offsetX * 4) / 3;
   return [CUBIC_TO, tipX + offsetX, tipY + offsetY, tipX - offsetX, tipY - offsetY, x - offsetX, y - offsetY];
@@ -60,16 +91,12 @@ function createCap({ x, y, radius, normalX, normalY }, side) {
 /** Appends one closed clockwise contour. `sections` alternate on-curve and control cross-sections. */
 function appendContour(path, sections) {
   'worklet';
-  const lastIndex = sections.length - 1;
   const startCap = createCap(sections[0], -1);
   path.push([MOVE_TO, startCap[5], startCap[6]]);
-  for (let index = 1; index < lastIndex; index += 2) {
-    path.push(createSideCurve(sections[index], sections[index + 1], 1));
-  }
-  path.push(createCap(sections[lastIndex], 1));
-  for (let index = lastIndex - 1; index > 0; index -= 2) {
-    path.push(createSideCurve(sections[index], sections[index - 1], -1));
-  }
+  appendSide(path, sections, 1);
+  sections.reverse();
+  path.push(createCap(sections[0], 1));
+  appendSide(path, sections, -1);
   path.push(startCap, [CLOSE]);
 }
 
@@ -85,16 +112,14 @@ export function buildOutlinePath(points, width, startIndex, endIndex) {
     startIndex === 0 ? [describeEndpoint(points[0], incoming, width), incoming, incoming] : [incoming];
   for (let index = firstIndex; index < stopIndex; index += 1) {
     const outgoing = describeEdge(points[index], points[index + 1], width);
-    const control = describeEndpoint(points[index], incoming, width);
     const cosine = incoming.normalX * outgoing.normalX + incoming.normalY * outgoing.normalY;
     if (cosine < CORNER_COSINE) {
-      sections.push(control, control);
+      const corner = describeEndpoint(points[index], incoming, width);
+      sections.push(corner, corner);
       appendContour(path, sections);
       sections = [describeEndpoint(points[index], outgoing, width), outgoing, outgoing];
     } else {
-      control.normalX = (incoming.normalX + outgoing.normalX) / (1 + cosine);
-      control.normalY = (incoming.normalY + outgoing.normalY) / (1 + cosine);
-      sections.push(control, outgoing);
+      sections.push(describeJoint(points[index], incoming, outgoing, cosine, width), outgoing);
     }
     incoming = outgoing;
   }

@@ -12,6 +12,16 @@ const DETAIL_LEVELS = [
 /** Tiles within this many tile sizes of the view stay cached. */
 const RETAINED_TILE_DISTANCE = 6;
 
+/** Returns how far apart two bounds are along the axis that separates them most; negative if they overlap. */
+function getGap(first, second) {
+  return Math.max(
+    first.x - second.x - second.w,
+    second.x - first.x - first.w,
+    first.y - second.y - second.h,
+    second.y - first.y - first.h,
+  );
+}
+
 /**
  * Composes the picture of `scene` around the view from cached tiles. The owner calls `setView` as the
  * viewport moves, and `buildTiles` followed by `composePicture` after each `onInvalidate`.
@@ -32,6 +42,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
   let activeGrid = grids[0];
   /** Tiles of the previous detail level. They fill in for tiles that are not built yet. */
   let fallbackTiles = [];
+  let viewBounds = null;
   let visibleTiles = [];
   let nearbyTiles = [];
   let isPictureStale = true;
@@ -69,6 +80,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
         isPictureStale = true;
         grid.evictTiles(expandBounds(bounds, RETAINED_TILE_DISTANCE * grid.tileSize));
       }
+      viewBounds = bounds;
       nearbyTiles = tiles;
       visibleTiles = tiles.filter((tile) => intersectsBounds(tile.bounds, bounds));
     },
@@ -83,9 +95,15 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     /** Builds visible tiles for up to `budgetMs`, and returns whether all of them are up to date. */
     buildVisibleTiles: (budgetMs) => buildStaleTiles(visibleTiles, performance.now() + budgetMs),
 
-    /** Like `buildVisibleTiles`, and then builds the tiles that a pan would reveal next. */
-    buildTiles: (budgetMs) =>
-      buildStaleTiles([...visibleTiles, ...nearbyTiles], performance.now() + budgetMs),
+    /** Like `buildVisibleTiles`, and then builds the tiles that a pan would reveal, nearest first. */
+    buildTiles(budgetMs) {
+      const deadline = performance.now() + budgetMs;
+      const staleTiles = nearbyTiles.filter((tile) => tile.isStale);
+      staleTiles.sort(
+        (first, second) => getGap(first.bounds, viewBounds) - getGap(second.bounds, viewBounds),
+      );
+      return buildStaleTiles(staleTiles, deadline);
+    },
 
     /** Returns a new picture, which the caller disposes, or null if the last one is still current. */
     composePicture() {
