@@ -11,8 +11,9 @@ const Tabs = createBottomTabNavigator();
 const TAB_ICONS = { Library: 'notebook', Trash: 'delete', Settings: 'cog' };
 const TAB_WIDTH = 62;
 
-function renderTabBar({ state, navigation, insets }) {
-  const selectedName = state.routes[state.index].name;
+function renderTabBar({ state, descriptors, navigation, insets }) {
+  const { key: selectedKey, name: selectedName } = state.routes[state.index];
+  const { tabBarStyle } = descriptors[selectedKey].options;
   const slots = state.routes.map(({ key, name }) => ({
     id: name,
     label: name,
@@ -23,7 +24,7 @@ function renderTabBar({ state, navigation, insets }) {
     },
   }));
   return (
-    <View style={[styles.tabBar, { bottom: insets.bottom + SPACING.md }]}>
+    <View style={[styles.tabBar, { bottom: insets.bottom + SPACING.md }, tabBarStyle]}>
       <IconBar role="tablist" slots={slots} selectedId={selectedName} slotWidth={TAB_WIDTH} />
     </View>
   );

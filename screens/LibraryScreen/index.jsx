@@ -1,76 +1,92 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import { KindButtons } from './components/KindButtons';
-import { NotebookCard } from './components/NotebookCard';
-import { SketchIllustration } from './components/SketchIllustration';
-import { useEditTimes } from './hooks/useEditTimes';
-import { useNotebookActions } from './hooks/useNotebookActions';
-import { EmptyState } from '../../components/EmptyState';
+import { Breadcrumbs } from './components/Breadcrumbs';
+import { FirstNotebookState } from './components/FirstNotebookState';
+import { LibraryHeader } from './components/LibraryHeader';
+import { LibraryList } from './components/LibraryList';
+import { SelectionBar } from './components/SelectionBar';
+import { SelectionHeader } from './components/SelectionHeader';
+import { Sidebar } from './components/Sidebar';
+import { useLibraryActions } from './hooks/useLibraryActions';
+import { useLibraryBack } from './hooks/useLibraryBack';
+import { useLibraryFilter } from './hooks/useLibraryFilter';
+import { useLibraryResults } from './hooks/useLibraryResults';
+import { useSelection } from './hooks/useSelection';
 import { useLayout } from '../../components/hooks/useLayout';
-import { useNow } from '../../components/hooks/useNow';
-import { IconButton } from '../../components/IconButton';
-import { LargeHeader } from '../../components/LargeHeader';
+import { useLibraryView } from '../../components/hooks/useLibraryView';
 import { Screen } from '../../components/Screen';
-import { useRecords, useServices } from '../../context/ServicesContext';
-import { getEditTime } from '../../services/library/openEditTimes';
-import { CAPSULE_CLEARANCE } from '../../theme/metrics';
-
-const MIN_CARD_WIDTH = 190;
+import { SearchField } from '../../components/SearchField';
+import { SPACING } from '../../theme/metrics';
 
 export function LibraryScreen() {
-  const allNotebooks = useRecords(useServices().library, 'notebook');
-  const editTimes = useEditTimes();
-  const now = useNow();
-  const actions = useNotebookActions();
-  const insets = useSafeAreaInsets();
-  const columnCount = Math.max(2, Math.floor(useLayout().width / MIN_CARD_WIDTH));
-  const notebooks = useMemo(
-    () =>
-      allNotebooks
-        .filter((notebook) => !notebook.deletedAt)
-        .sort((first, second) => getEditTime(editTimes, second) - getEditTime(editTimes, first)),
-    [allNotebooks, editTimes],
+  const { isTablet } = useLayout();
+  const view = useLibraryView();
+  const filter = useLibraryFilter(view);
+  const results = useLibraryResults(view, filter);
+  const selection = useSelection(results.notebooks);
+  const actions = useLibraryActions(selection);
+  const folder = view.folderTree.getFolder(filter.folderId);
+  useLibraryBack({ folder, filter, isFiltered: results.isFiltered, selection });
+
+  const header = selection.isActive ? (
+    <SelectionHeader selection={selection} listedNotebooks={results.notebooks} />
+  ) : (
+    <LibraryHeader
+      title={folder?.name ?? 'Library'}
+      filter={filter}
+      actions={actions}
+      canSelect={results.notebooks.length > 0}
+      onSelect={() => selection.startSelection([])}
+    />
   );
+
+  const isLibraryEmpty =
+    view.notebooks.length === 0 && view.tags.length === 0 && view.folderTree.getChildren(null).length === 0;
+  if (isLibraryEmpty) {
+    return (
+      <Screen>
+        {header}
+        <FirstNotebookState onCreate={(kind) => actions.createNotebook(kind, filter)} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>
-      <LargeHeader title="Library">
-        <IconButton
-          icon="plus"
-          label="New"
-          color="background"
-          background="text"
-          onPress={actions.showCreateSheet}
-        />
-      </LargeHeader>
-      {notebooks.length === 0 ? (
-        <EmptyState
-          illustration={<SketchIllustration />}
-          title="Create your first notebook"
-          message="It stays on this device. No account needed."
-        >
-          <KindButtons onChoose={actions.createNotebook} />
-        </EmptyState>
-      ) : (
-        <FlashList
-          data={notebooks}
-          numColumns={columnCount}
-          keyExtractor={(notebook) => notebook.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: insets.bottom + CAPSULE_CLEARANCE }}
-          renderItem={({ item }) => (
-            <NotebookCard
-              notebook={item}
-              editedAt={getEditTime(editTimes, item)}
-              now={now}
-              onOpen={actions.openNotebook}
-              onShowMenu={actions.showNotebookMenu}
+      <View style={styles.columns}>
+        {isTablet && <Sidebar view={view} filter={filter} actions={actions} />}
+        <View style={styles.main}>
+          {header}
+          <SearchField
+            label="Search the library"
+            placeholder="Search titles, tags and folders"
+            value={filter.searchText}
+            onChangeText={filter.setSearchText}
+            style={styles.searchField}
+          />
+          {folder && (
+            <Breadcrumbs
+              path={view.folderTree.getPath(folder.id)}
+              onOpenFolder={filter.openFolder}
+              onShowMenu={actions.showFolderMenu}
             />
           )}
-        />
-      )}
+          <LibraryList
+            view={view}
+            filter={filter}
+            results={results}
+            selection={selection}
+            actions={actions}
+          />
+          {selection.isActive && <SelectionBar notebooks={selection.notebooks} actions={actions} />}
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  searchField: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+});

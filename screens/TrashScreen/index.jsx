@@ -2,59 +2,80 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TrashCard } from './components/TrashCard';
+import { useTrashActions } from './hooks/useTrashActions';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useLayout } from '../../components/hooks/useLayout';
+import { useLibraryView } from '../../components/hooks/useLibraryView';
+import { useNow } from '../../components/hooks/useNow';
 import { LargeHeader } from '../../components/LargeHeader';
-import { ListRow } from '../../components/ListRow';
-import { NotebookCover } from '../../components/NotebookCover';
 import { Screen } from '../../components/Screen';
-import { useRecords, useServices } from '../../context/ServicesContext';
-import { CAPSULE_CLEARANCE, RADII } from '../../theme/metrics';
-import { KIND_PRESENTATIONS } from '../../theme/notebookKinds';
+import { getRemainingDayCount, TRASH_RETENTION_DAYS } from '../../model/library/trashRetention';
+import { CELL_PADDING, GRID_PADDING } from '../../theme/grid';
+import { CAPSULE_CLEARANCE } from '../../theme/metrics';
+
+const MIN_CELL_WIDTH = 380;
 
 export function TrashScreen() {
-  const { library } = useServices();
+  const { trashedNotebooks } = useLibraryView();
+  const { restoreNotebook, deleteNotebook, emptyTrash, isPurging } = useTrashActions();
+  const now = useNow();
   const insets = useSafeAreaInsets();
-  const notebooks = useRecords(library, 'notebook')
-    .filter((notebook) => notebook.deletedAt)
-    .sort((first, second) => second.deletedAt - first.deletedAt);
+  const listWidth = useLayout().width - insets.left - insets.right;
 
-  function renderNotebook({ item: notebook }) {
+  if (trashedNotebooks.length === 0) {
     return (
-      <ListRow
-        leading={<NotebookCover notebook={notebook} style={styles.cover} />}
-        title={notebook.title}
-        detail={KIND_PRESENTATIONS[notebook.kind].label}
-      >
-        <Button
-          isCompact
-          variant="secondary"
-          label="Restore"
-          aria-label={`Restore ${notebook.title}`}
-          onPress={() => library.restoreFromTrash(notebook.id)}
+      <Screen>
+        <LargeHeader title="Trash" />
+        <EmptyState
+          icon="delete-empty-outline"
+          title="Trash is empty"
+          message={`Notebooks that you delete wait here for ${TRASH_RETENTION_DAYS} days, in case you need them back.`}
         />
-      </ListRow>
+      </Screen>
     );
   }
 
   return (
     <Screen>
-      <LargeHeader title="Trash" />
-      {notebooks.length === 0 ? (
-        <EmptyState
-          icon="delete-empty-outline"
-          title="Trash is empty"
-          message="Notebooks that you delete wait here."
+      <LargeHeader title="Trash">
+        <Button
+          isCompact
+          variant="secondary"
+          label="Empty Trash"
+          isBusy={isPurging}
+          onPress={() => emptyTrash(trashedNotebooks)}
         />
-      ) : (
-        <FlashList
-          data={notebooks}
-          renderItem={renderNotebook}
-          contentContainerStyle={{ paddingBottom: insets.bottom + CAPSULE_CLEARANCE }}
-        />
-      )}
+      </LargeHeader>
+      <FlashList
+        data={trashedNotebooks}
+        numColumns={Math.max(1, Math.floor(listWidth / MIN_CELL_WIDTH))}
+        keyExtractor={(notebook) => notebook.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: GRID_PADDING,
+          paddingBottom: insets.bottom + CAPSULE_CLEARANCE,
+        }}
+        ListHeaderComponent={
+          <AppText color="secondaryText" style={styles.explanation}>
+            Notebooks are deleted for good after {TRASH_RETENTION_DAYS} days.
+          </AppText>
+        }
+        renderItem={({ item: notebook }) => (
+          <TrashCard
+            notebook={notebook}
+            remainingDayCount={getRemainingDayCount(notebook, now)}
+            onRestore={() => restoreNotebook(notebook)}
+            onDelete={() => deleteNotebook(notebook)}
+          />
+        )}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: 76, borderRadius: RADII.field } });
+const styles = StyleSheet.create({
+  explanation: { marginHorizontal: CELL_PADDING, marginBottom: GRID_PADDING },
+});

@@ -1,59 +1,54 @@
-import { createFrame } from '../../model/prototype/frames';
-import { createPage } from '../../model/records/surfaceTypes';
+import { createFolderOperations } from './createFolderOperations';
+import { createNotebookOperations } from './createNotebookOperations';
+import { createTagOperations } from './createTagOperations';
+import { createLibraryView } from '../../model/library/createLibraryView';
 import { createEmitter } from '../../utils/createEmitter';
-import { createId } from '../../utils/createId';
 import { createTypeIndex } from '../storage/createTypeIndex';
-
-const DEFAULT_TITLES = { design: 'Untitled design', study: 'Untitled study', canvas: 'Untitled canvas' };
-
-function createFirstSurface({ id: notebookId, kind }) {
-  if (kind === 'design') return createFrame({ notebookId });
-  return kind === 'study'
-    ? createPage({ notebookId })
-    : createPage({ notebookId, paper: 'dotted', isUnbounded: true });
-}
 
 /** Reads and edits the library partition: notebooks, folders and tags. It is always in memory. */
 export function createLibrary({ store, clock }) {
   const { records } = store.libraryPartition;
   const typeIndex = createTypeIndex(store.libraryPartition);
   const emitter = createEmitter();
+  let view = null;
 
-  store.subscribe(({ revisions }) => {
-    if (revisions.every((revision) => revision.notebookId)) return;
+  store.subscribe(({ updates }) => {
+    if (updates.every(({ previous, current }) => (current ?? previous).notebookId)) return;
     typeIndex.invalidate();
+    view = null;
     emitter.emit();
   });
 
-  /** Sets `fields` on the present revision of the record `id`, if that still exists. */
-  function updateRecord(id, fields) {
-    if (records.has(id)) store.applyChange({ upserts: [{ ...records.get(id), ...fields }] });
+  function getRecord(id) {
+    return records.get(id);
   }
 
+  function getView() {
+    view ??= createLibraryView({
+      notebookRecords: typeIndex.getRecords('notebook'),
+      folderRecords: typeIndex.getRecords('folder'),
+      tagRecords: typeIndex.getRecords('tag'),
+    });
+    return view;
+  }
+
+  /** Sets `fields` on the present revision of each record of `ids` that still exists, as one change. */
+  function updateRecords(ids, fields) {
+    const presentRecords = ids.map(getRecord).filter(Boolean);
+    store.applyChange({ upserts: presentRecords.map((record) => ({ ...record, ...fields })) });
+  }
+
+  const context = { store, clock, getRecord, getView, updateRecords };
   return {
     subscribe: emitter.subscribe,
+    /** Returns the records of one type as stored, trashed notebooks and dangling ids included. */
     getRecords: typeIndex.getRecords,
-    getRecord: (id) => records.get(id),
-    updateRecord,
-    moveToTrash: (notebookId) => updateRecord(notebookId, { deletedAt: clock.now() }),
-    restoreFromTrash: (notebookId) => updateRecord(notebookId, { deletedAt: null }),
-
-    /** Creates a notebook with its first frame or page, and returns the notebook record. */
-    async createNotebook({ kind, title = DEFAULT_TITLES[kind], folderId = null, tagIds = [] }) {
-      const id = createId();
-      const notebook = {
-        id,
-        type: 'notebook',
-        kind,
-        title,
-        folderId,
-        tagIds,
-        createdAt: clock.now(),
-        indexed: true,
-        deletedAt: null,
-      };
-      await store.loadAndApplyChange({ upserts: [notebook, createFirstSurface(notebook)] });
-      return records.get(id);
-    },
+    getRecord,
+    /** Returns the result of `createLibraryView`, which keeps its identity until the library changes. */
+    getView,
+    updateRecord: (id, fields) => updateRecords([id], fields),
+    ...createNotebookOperations(context),
+    ...createFolderOperations(context),
+    ...createTagOperations(context),
   };
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
-import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { SPACING } from '../../../theme/metrics';
@@ -32,15 +31,6 @@ export function KindButtons({ onChoose }) {
       </Touchable>
     </ListGroup>
   ));
-}
-
-/** Closes with the chosen notebook kind. */
-export function CreateSheet({ onClose }) {
-  return (
-    <Sheet title="New notebook">
-      <KindButtons onChoose={onClose} />
-    </Sheet>
-  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,111 @@
+import { describeReadError } from '../../../components/describeReadError';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { MessageDialog } from '../../../components/MessageDialog';
+import { promptNotebookTitle } from '../../../components/promptNotebookTitle';
+import { formatCount } from '../../../utils/formatting';
+import { AssignTagsSheet } from '../components/AssignTagsSheet';
+
+function listIds(notebooks) {
+  return notebooks.map((notebook) => notebook.id);
+}
+
+function describeNotebooks(notebooks) {
+  return notebooks.length === 1 ? `“${notebooks[0].title}”` : formatCount(notebooks.length, 'notebook');
+}
+
+/** An action that takes a list of notebooks serves both a card's menu and the selection bar. */
+export function createNotebookActions(context) {
+  const { services, overlays, navigation, folderActions, tagActions, startSelection, endSelection } = context;
+  const { library } = services;
+
+  function openNotebook(notebook) {
+    navigation.navigate('Notebook', { notebookId: notebook.id });
+  }
+
+  /** The notebook takes the folder and tag of `filter`, whose other parts are cleared so that it is listed. */
+  async function createNotebook(kind, filter) {
+    const tagIds = filter.tagId ? [filter.tagId] : [];
+    openNotebook(await library.createNotebook({ kind, folderId: filter.folderId, tagIds }));
+    filter.setKind(null);
+    filter.setSearchText('');
+  }
+
+  async function moveNotebooks(notebooks) {
+    const subject = describeNotebooks(notebooks);
+    const destination = await folderActions.chooseDestination({
+      subject,
+      sourceFolderIds: notebooks.map((notebook) => notebook.folderId),
+    });
+    if (!destination) return;
+    endSelection();
+    library.moveNotebooks(listIds(notebooks), destination.id);
+    overlays.showToast(`${subject} moved to ${destination.name}`);
+  }
+
+  function assignTags(notebooks) {
+    overlays.showOverlay(AssignTagsSheet, {
+      subject: describeNotebooks(notebooks),
+      notebookIds: listIds(notebooks),
+      onCreateTag: tagActions.createTag,
+    });
+  }
+
+  async function duplicateNotebooks(notebooks) {
+    endSelection();
+    for (const notebook of notebooks) {
+      overlays.showToast(`Duplicating “${notebook.title}”…`);
+      try {
+        await library.duplicateNotebook(notebook.id);
+      } catch (error) {
+        overlays.hideToast();
+        overlays.showOverlay(MessageDialog, {
+          title: `Couldn’t duplicate “${notebook.title}”`,
+          message: describeReadError(error),
+        });
+        return;
+      }
+    }
+    overlays.showToast(`${describeNotebooks(notebooks)} duplicated`);
+  }
+
+  function deleteNotebooks(notebooks) {
+    endSelection();
+    library.moveToTrash(...listIds(notebooks));
+    overlays.showUndoToast(`${describeNotebooks(notebooks)} moved to Trash`, () =>
+      library.restoreFromTrash(...listIds(notebooks)),
+    );
+  }
+
+  function showNotebookMenu(notebook) {
+    overlays.showOverlay(MenuSheet, {
+      title: notebook.title,
+      actions: [
+        {
+          label: 'Rename',
+          icon: 'pencil-outline',
+          onPress: () => promptNotebookTitle({ overlays, library, notebook }),
+        },
+        { label: 'Move', icon: 'folder-move-outline', onPress: () => moveNotebooks([notebook]) },
+        { label: 'Tags', icon: 'pound', onPress: () => assignTags([notebook]) },
+        { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateNotebooks([notebook]) },
+        { label: 'Select', icon: 'check-circle-outline', onPress: () => startSelection([notebook]) },
+        {
+          label: 'Delete',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => deleteNotebooks([notebook]),
+        },
+      ],
+    });
+  }
+
+  return {
+    openNotebook,
+    createNotebook,
+    moveNotebooks,
+    assignTags,
+    duplicateNotebooks,
+    deleteNotebooks,
+    showNotebookMenu,
+  };
+}

@@ -1,0 +1,29 @@
+import { CreateSheet } from './CreateSheet';
+import { IconButton } from '../../../components/IconButton';
+import { LargeHeader } from '../../../components/LargeHeader';
+import { useOverlays } from '../../../context/OverlaysContext';
+
+export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
+  const overlays = useOverlays();
+
+  async function showCreateSheet() {
+    const choice = await overlays.showOverlay(CreateSheet);
+    if (choice === 'folder') await actions.createFolder(filter.folderId);
+    else if (choice === 'tag') await actions.createTag();
+    else if (choice) await actions.createNotebook(choice, filter);
+  }
+
+  return (
+    <LargeHeader title={title}>
+      {canSelect && (
+        <IconButton
+          icon="check-circle-outline"
+          label="Select notebooks"
+          color="secondaryText"
+          onPress={onSelect}
+        />
+      )}
+      <IconButton icon="plus" label="New" color="background" background="text" onPress={showCreateSheet} />
+    </LargeHeader>
+  );
+}

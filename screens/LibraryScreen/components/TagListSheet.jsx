@@ -1,0 +1,15 @@
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { Sheet } from '../../../components/Sheet';
+
+const EMPTY_MESSAGE = 'No tags yet. A tag such as “exam” gathers notebooks from any folder.';
+
+/** A sheet with `renderTag(tag)` for each of `tags`, and a button that adds one. */
+export function TagListSheet({ title, tags, renderTag, onCreate }) {
+  return (
+    <Sheet title={title} subtitle={tags.length === 0 && EMPTY_MESSAGE}>
+      {tags.length > 0 && <ListGroup>{tags.map(renderTag)}</ListGroup>}
+      <Button variant="secondary" icon="plus" label="New tag" onPress={onCreate} />
+    </Sheet>
+  );
+}

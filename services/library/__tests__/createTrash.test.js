@@ -1,0 +1,124 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { createStore } from 'zustand/vanilla';
+
+import { buildStroke } from '../../../test/builders';
+import { openTestNotebook } from '../../../test/openTestNotebook';
+import { createId } from '../../../utils/createId';
+import { createSessionPool } from '../../notebook/createSessionPool';
+import { withNotebookSession } from '../../notebook/openNotebookSession';
+import { openMediaFiles } from '../../storage/openMediaFiles';
+import { LIBRARY_KEY } from '../../storage/partitionKeys';
+import { createTrash } from '../createTrash';
+import { startTrashExpiry } from '../startTrashExpiry';
+
+const PDF_BYTES = new Uint8Array([37, 80, 68, 70]);
+
+/** Returns a trash service and a study notebook with one stroke and one PDF. */
+async function openStudyNotebook() {
+  const context = await openTestNotebook({ kind: 'study' });
+  const { store, fileStore, library, notebook, session, surface } = context;
+  const media = await openMediaFiles(fileStore);
+  const fileUri = await media.saveBytes(PDF_BYTES, 'pdf');
+  const pdf = {
+    id: createId(),
+    type: 'pdfDoc',
+    notebookId: notebook.id,
+    order: 0,
+    name: 'Book',
+    fileUri,
+    pageCount: 1,
+  };
+  session.commitChange({ upserts: [pdf, buildStroke(surface)] });
+  session.close();
+
+  const settings = createStore(() => ({ syncEnabled: false }));
+  const itemClipboard = createStore(() => ({ items: [] }));
+  const trash = createTrash({
+    ...context,
+    media,
+    settings,
+    itemClipboard,
+    sessions: createSessionPool(store),
+  });
+
+  function trashAndPurge() {
+    library.moveToTrash(notebook.id);
+    return trash.purgeNotebooks(library.getView().trashedNotebooks);
+  }
+  return { ...context, trash, settings, fileUri, trashAndPurge };
+}
+
+test('a purge tombstones the notebook and all its records', async () => {
+  const { store, notebook, trashAndPurge } = await openStudyNotebook();
+
+  await trashAndPurge();
+
+  const keys = [LIBRARY_KEY, ...(await store.listPartitionKeys(notebook.id))];
+  const revisions = await store.withPartitions(keys, (partitions) =>
+    partitions.flatMap((partition) => partition.listRevisions()),
+  );
+  expect(revisions).toMatchObject(
+    ['notebook', 'page', 'pdfDoc', 'stroke'].map((type) => ({ type, isTombstone: true })),
+  );
+});
+
+test('a purge removes a PDF that nothing else refers to', async () => {
+  const { fileStore, fileUri, trashAndPurge } = await openStudyNotebook();
+
+  await trashAndPurge();
+
+  expect(await fileStore.getSize(fileUri)).toBeNull();
+});
+
+test('purging a notebook leaves its duplicate’s PDF readable', async () => {
+  const { store, fileStore, library, notebook, trashAndPurge } = await openStudyNotebook();
+  const duplicate = await library.duplicateNotebook(notebook.id);
+
+  await trashAndPurge();
+
+  const [pdf] = await withNotebookSession(store, duplicate.id, (session) => session.getRecords('pdfDoc'));
+  expect(await fileStore.readBytes(pdf.fileUri)).toEqual(PDF_BYTES);
+});
+
+test('a notebook that is restored while its purge is loading is kept', async () => {
+  const { library, notebook, trashAndPurge } = await openStudyNotebook();
+  const purge = trashAndPurge();
+
+  library.restoreFromTrash(notebook.id);
+  await purge;
+
+  expect(library.getView().notebooks).toHaveLength(1);
+});
+
+describe('expiry in a running app', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function trashForDays(dayCount, { syncEnabled = false } = {}) {
+    const context = await openStudyNotebook();
+    context.settings.setState({ syncEnabled });
+    context.library.moveToTrash(context.notebook.id);
+    startTrashExpiry(context);
+    context.clock.advanceBy(dayCount * millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
+    return context;
+  }
+
+  test('day 29 keeps a trashed notebook', async () => {
+    const { library } = await trashForDays(29);
+
+    expect(library.getRecords('notebook')).toHaveLength(1);
+  });
+
+  test('day 31 purges a trashed notebook', async () => {
+    const { library } = await trashForDays(31);
+
+    expect(library.getRecords('notebook')).toEqual([]);
+  });
+
+  test('day 31 keeps it while sync is on but has not run, since another device may have restored it', async () => {
+    const { library } = await trashForDays(31, { syncEnabled: true });
+
+    expect(library.getRecords('notebook')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,54 @@
+import { withNotebookContents } from './withNotebookContents';
+import { copyRecords } from '../../model/library/copyRecords';
+import { createCopyTitle } from '../../model/library/createCopyTitle';
+import { createFrame } from '../../model/prototype/frames';
+import { createPage } from '../../model/records/surfaceTypes';
+import { AppError } from '../../utils/AppError';
+import { createId } from '../../utils/createId';
+
+const DEFAULT_TITLES = { design: 'Untitled design', study: 'Untitled study', canvas: 'Untitled canvas' };
+
+function createFirstSurface({ id: notebookId, kind }) {
+  if (kind === 'design') return createFrame({ notebookId });
+  return kind === 'study'
+    ? createPage({ notebookId })
+    : createPage({ notebookId, paper: 'dotted', isUnbounded: true });
+}
+
+export function createNotebookOperations({ store, clock, getRecord, getView, updateRecords }) {
+  return {
+    /** Creates a notebook with its first frame or page, and returns the notebook record. */
+    async createNotebook({ kind, title = DEFAULT_TITLES[kind], folderId = null, tagIds = [] }) {
+      const notebook = {
+        id: createId(),
+        type: 'notebook',
+        kind,
+        title,
+        folderId,
+        tagIds,
+        createdAt: clock.now(),
+        indexed: true,
+        deletedAt: null,
+      };
+      await store.loadAndApplyChange({ upserts: [notebook, createFirstSurface(notebook)] });
+      return getRecord(notebook.id);
+    },
+
+    /** Copies a notebook and all its records as one change, and returns the new notebook record. */
+    async duplicateNotebook(notebookId) {
+      const source = getRecord(notebookId);
+      if (!source) throw new AppError('notebook-missing', `notebookId ${notebookId} does not exist`);
+      const [copy, ...contents] = await withNotebookContents(store, notebookId, (records) =>
+        copyRecords([source, ...records]),
+      );
+      const existingTitles = getView().notebooks.map((notebook) => notebook.title);
+      const title = createCopyTitle(source.title, existingTitles);
+      await store.loadAndApplyChange({ upserts: [{ ...copy, title, createdAt: clock.now() }, ...contents] });
+      return getRecord(copy.id);
+    },
+
+    moveNotebooks: (notebookIds, folderId) => updateRecords(notebookIds, { folderId }),
+    moveToTrash: (...notebookIds) => updateRecords(notebookIds, { deletedAt: clock.now() }),
+    restoreFromTrash: (...notebookIds) => updateRecords(notebookIds, { deletedAt: null }),
+  };
+}

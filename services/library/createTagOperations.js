@@ -1,0 +1,54 @@
+import { findTagByName, parseTagName } from '../../model/library/tags';
+import { AppError } from '../../utils/AppError';
+import { createId } from '../../utils/createId';
+
+/** Each operation on a `tagId` applies to every record that is merged into that tag. */
+export function createTagOperations({ store, getRecord, getView, updateRecords }) {
+  function getRecordIds(tagId) {
+    return getView().getTag(tagId)?.recordIds ?? [];
+  }
+
+  /** Returns whether a tag other than `tagId` has `name`, whatever its letter case or spacing. */
+  function isTagNameTaken(name, tagId) {
+    const tag = findTagByName(getView().tags, name);
+    return tag !== undefined && !tag.recordIds.includes(tagId);
+  }
+
+  function parseUniqueName(name, tagId) {
+    if (isTagNameTaken(name, tagId)) throw new AppError('tag-name-taken', `a tag has the name "${name}"`);
+    return parseTagName(name);
+  }
+
+  return {
+    isTagNameTaken,
+
+    /** Returns the new tag record, or throws `tag-name-taken`. */
+    createTag(name) {
+      const id = createId();
+      store.applyChange({ upserts: [{ id, type: 'tag', name: parseUniqueName(name) }] });
+      return getRecord(id);
+    },
+
+    renameTag: (tagId, name) => updateRecords(getRecordIds(tagId), { name: parseUniqueName(name, tagId) }),
+
+    /** Notebooks keep the id, which is hidden on read. Returns a function that reverts the deletion. */
+    deleteTag(tagId) {
+      const inverseChange = store.applyChange({ deletions: getRecordIds(tagId).map(getRecord) });
+      return () => store.applyChange(inverseChange);
+    },
+
+    setTagAssigned(notebookIds, tagId, isAssigned) {
+      const recordIds = getRecordIds(tagId);
+      const upserts = notebookIds
+        .map(getRecord)
+        .filter((notebook) => notebook && notebook.tagIds.some((id) => recordIds.includes(id)) !== isAssigned)
+        .map((notebook) => ({
+          ...notebook,
+          tagIds: isAssigned
+            ? [...notebook.tagIds, tagId]
+            : notebook.tagIds.filter((id) => !recordIds.includes(id)),
+        }));
+      store.applyChange({ upserts });
+    },
+  };
+}
