@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MainTabs } from './MainTabs';
 import { NotebookRoute } from './NotebookRoute';
 import { PlayScreen } from '../screens/PlayScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -16,6 +17,7 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Notebook" component={NotebookRoute} options={EDITOR_OPTIONS} />
       <Stack.Screen name="Play" component={PlayScreen} options={{ ...EDITOR_OPTIONS, animation: 'fade' }} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createLibrary } from './library/createLibrary';
+import { createTrash } from './library/createTrash';
 import { openEditTimes } from './library/openEditTimes';
+import { startTrashExpiry } from './library/startTrashExpiry';
 import { createSessionPool } from './notebook/createSessionPool';
 import { openSettings } from './openSettings';
 import { createImageCache } from './rendering/createImageCache';
@@ -25,6 +27,10 @@ export async function openServices(adapters) {
   ]);
   const library = createLibrary({ store, clock });
   const renderer = createSkiaRenderer({ fontProvider, imageCache: createImageCache({ fileStore, media }) });
+  const sessions = createSessionPool(store);
+  const itemClipboard = createStore(() => ({ items: [], bounds: null }));
+  const trash = createTrash({ store, library, media, sessions, itemClipboard, settings, clock });
+  startTrashExpiry({ trash, settings });
 
   return {
     store,
@@ -32,10 +38,11 @@ export async function openServices(adapters) {
     media,
     library,
     renderer,
-    sessions: createSessionPool(store),
+    sessions,
+    trash,
     editTimes: await openEditTimes({ store, keyValueStore }),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
-    itemClipboard: createStore(() => ({ items: [], bounds: null })),
+    itemClipboard,
     thumbnails: createThumbnailCache({ store, cacheStore, renderer, library }),
   };
 }

@@ -4,6 +4,7 @@ const DEFAULT_SETTINGS = {
   drawWithFinger: true,
   hasUsedStylus: false,
   isFrameStripCollapsed: false,
+  librarySortOrder: 'edited',
   /** Options that the user changed, by tool id. */
   toolOptions: {},
 };

@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboutGroup } from './components/AboutGroup';
+import { StorageRow } from './components/StorageRow';
 import { LargeHeader } from '../../components/LargeHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -27,7 +29,9 @@ export function SettingsScreen() {
               onChange={setDrawWithFinger}
             />
             <ListRow icon="theme-light-dark" title="Appearance" value="Automatic" />
+            <StorageRow />
           </ListGroup>
+          <AboutGroup />
         </View>
       </ScrollView>
     </Screen>
