@@ -1,6 +1,8 @@
 // Operations on any item, dispatched to its type.
+import { getConflictLabelBounds, getConflictLabelCommands } from './conflictCopies';
 import { createId } from '../../utils/createId';
 import { expandBounds, uniteBounds } from '../geometry/bounds';
+import { CONFLICT_LABEL } from '../records/conflictLabel';
 import { compareByOrder } from '../records/ordering';
 import { getRecordType } from '../records/recordTypes';
 
@@ -17,7 +19,9 @@ export function getItemBounds(item, getRecord) {
 /** Returns the bounds of everything that drawing `item` may touch. */
 export function getPaintBounds(item, getRecord) {
   const { getBounds, paintMargin } = getRecordType(item.type);
-  return expandBounds(getBounds(item, getRecord), paintMargin);
+  const bounds = getBounds(item, getRecord);
+  const paintBounds = expandBounds(bounds, paintMargin);
+  return item.conflict ? uniteBounds([paintBounds, getConflictLabelBounds(bounds)]) : paintBounds;
 }
 
 /** Returns the united bounds of `items`, or null if there are none. */
@@ -26,11 +30,15 @@ export function getItemsBounds(items, getRecord) {
 }
 
 export function getItemCommands(item, drawContext) {
-  return getRecordType(item.type).getDrawCommands(item, drawContext);
+  const commands = getRecordType(item.type).getDrawCommands(item, drawContext);
+  if (!item.conflict) return commands;
+  const bounds = getItemBounds(item, drawContext.getRecord);
+  return [...commands, ...getConflictLabelCommands(bounds, drawContext.colors)];
 }
 
 export function getItemText(item) {
-  return getRecordType(item.type).getPlainText(item);
+  const text = getRecordType(item.type).getPlainText(item);
+  return text && item.conflict ? `${text} ${CONFLICT_LABEL}` : text;
 }
 
 export function transformItem(item, transform, surface) {

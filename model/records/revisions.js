@@ -1,35 +1,32 @@
-import isEqual from 'fast-deep-equal';
-
+// Creates the revisions of local edits. `author` is `{deviceId, now}`.
 import { getRecordType } from './recordTypes';
-import { findWinner } from './siblings';
+import { mergeSibling } from './siblings';
+import { getOriginVector, listVersions } from './versions';
 import { joinVectors } from './versionVector';
 
-/** Returns the fields of `record` without its revision metadata. */
-export function getContent({ updatedAt, versionVector, restoredFrom, ...content }) {
+/** Returns the fields of `record` without its revision metadata and derived conflict state. */
+export function getContent(record) {
+  const { updatedAt, versionVector, restoredFrom, copyId, isRecovered, conflict, ...content } = record;
   return content;
 }
 
-/** Returns the content of the tombstone for `record`. Only a container's tombstone keeps all its fields. */
-export function createTombstone(record) {
-  const { isContainer, parentField, mediaFields } = getRecordType(record.type);
-  const keptFields = ['id', 'type', 'notebookId', parentField, ...mediaFields];
-  const entries = Object.entries(getContent(record)).filter(
-    ([field]) => isContainer || keptFields.includes(field),
-  );
+/** Returns the fields that a tombstone of `type` keeps. Only a container's tombstone keeps them all. */
+export function listTombstoneFields(type) {
+  const { isContainer, fields, parentField, mediaFields } = getRecordType(type);
+  const keptFields = ['notebookId', parentField, ...mediaFields];
+  return ['id', 'type', ...Object.keys(fields).filter((field) => isContainer || keptFields.includes(field))];
+}
+
+function createTombstone(record) {
+  const keptFields = listTombstoneFields(record.type);
+  const entries = Object.entries(record).filter(([field]) => keptFields.includes(field));
   return { ...Object.fromEntries(entries), isTombstone: true };
 }
 
-/**
- * Returns the revision that stores `record` as an edit of the winner among `siblings`. It supersedes
- * the winner, siblings identical to it and tombstones, and stays concurrent with every other sibling.
- */
-export function createRevision(record, siblings, { deviceId, now }) {
-  const winner = findWinner(siblings);
-  const superseded = siblings.filter(
-    (sibling) =>
-      sibling === winner || sibling.isTombstone || isEqual(getContent(sibling), getContent(winner)),
-  );
-  const versionVector = joinVectors(superseded.map((sibling) => sibling.versionVector));
+/** Returns a vector that dominates `superseded` and all tombstones, and is concurrent with other `siblings`. */
+function createVector(superseded, siblings, { deviceId }) {
+  const tombstones = siblings.filter((sibling) => sibling.isTombstone);
+  const versionVector = joinVectors([...superseded, ...tombstones].map((sibling) => sibling.versionVector));
 
   // Incrementing a key on which a remaining sibling is ahead would reuse that sibling's counter.
   let counterKey = deviceId;
@@ -37,8 +34,62 @@ export function createRevision(record, siblings, { deviceId, now }) {
     counterKey += '+';
   }
   versionVector[counterKey] = (versionVector[counterKey] ?? 0) + 1;
+  return versionVector;
+}
 
+function createEdit(content, superseded, siblings, author) {
   // Another device's clock may be ahead; a later edit must still take precedence.
-  const updatedAt = Math.max(now, ...siblings.map((sibling) => sibling.updatedAt + 1));
-  return { ...getContent(record), updatedAt, versionVector };
+  const updatedAt = Math.max(author.now, ...siblings.map((sibling) => sibling.updatedAt + 1));
+  return { ...content, updatedAt, versionVector: createVector(superseded, siblings, author) };
+}
+
+/** Returns a new revision with the content and `updatedAt` of `revision`. */
+function repeatRevision(revision, superseded, siblings, author) {
+  return {
+    ...revision,
+    restoredFrom: getOriginVector(revision),
+    versionVector: createVector([revision, ...superseded], siblings, author),
+  };
+}
+
+/** Returns the revision that stores `record` as an edit of the version among `siblings` that has its id. */
+export function createRevision(record, siblings, author) {
+  const id = siblings[0]?.id ?? record.id;
+  const content = id === record.id ? getContent(record) : { ...getContent(record), id, copyId: record.id };
+  const editedVersion = listVersions(siblings).find((version) => version.id === record.id);
+  return createEdit(content, editedVersion?.siblings ?? [], siblings, author);
+}
+
+/**
+ * Returns the revision that deletes the versions `records`. If a version remains, that one is repeated in
+ * place of a tombstone, so two devices that each delete a different version do not delete the record.
+ */
+function createDeletion(records, siblings, author) {
+  const versions = listVersions(siblings);
+  const deletedVersions = versions.filter((version) => records.some((record) => record.id === version.id));
+  const survivor = versions.find((version) => !deletedVersions.includes(version));
+  if (!survivor) {
+    return createEdit(createTombstone(versions[0]?.revision ?? siblings[0]), siblings, siblings, author);
+  }
+  const { copyId, isRecovered, ...revision } = survivor.revision;
+  const superseded = [survivor, ...deletedVersions].flatMap((version) => version.siblings);
+  return repeatRevision(revision, superseded, siblings, author);
+}
+
+/** Returns the new revisions for a change to the versions of the one record that has `siblings`. */
+export function createChangeRevisions({ upserts, deletions }, siblings, author) {
+  let merged = siblings;
+  for (const record of upserts) merged = mergeSibling(merged, createRevision(record, merged, author));
+  if (deletions.length > 0) merged = mergeSibling(merged, createDeletion(deletions, merged, author));
+  return merged.filter((revision) => !siblings.includes(revision));
+}
+
+/** Returns the new revisions that restore one record from `savedRevisions`, or none if it is live. */
+export function createRestoredRevisions(savedRevisions, siblings, author) {
+  if (siblings.some((sibling) => !sibling.isTombstone)) return [];
+  let merged = siblings;
+  for (const { revision } of listVersions(savedRevisions.reduce(mergeSibling, []))) {
+    merged = mergeSibling(merged, repeatRevision(revision, [], merged, author));
+  }
+  return merged.filter((revision) => !siblings.includes(revision));
 }

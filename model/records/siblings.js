@@ -1,6 +1,6 @@
 // Each record is a multi-value register. Its siblings are the revisions that no other revision
 // dominates, kept in precedence order: latest `updatedAt` first, then by version vector.
-import { coversVector, formatVector } from './versionVector';
+import { dominatesVector, formatVector } from './versionVector';
 import { compareStrings } from '../../utils/collections';
 
 function comparePrecedence(first, second) {
@@ -11,10 +11,7 @@ function comparePrecedence(first, second) {
 }
 
 function dominatesRevision(revision, other) {
-  return (
-    coversVector(revision.versionVector, other.versionVector) &&
-    !coversVector(other.versionVector, revision.versionVector)
-  );
+  return dominatesVector(revision.versionVector, other.versionVector);
 }
 
 /** Returns `siblings` with `revision` merged in, or the same array if `revision` adds nothing. */
@@ -26,9 +23,4 @@ export function mergeSibling(siblings, revision) {
   return [revision, ...siblings.filter((sibling) => !dominatesRevision(revision, sibling))].sort(
     comparePrecedence,
   );
-}
-
-/** Returns the revision that represents the record, or undefined if every sibling is a tombstone. */
-export function findWinner(siblings) {
-  return siblings.find((sibling) => !sibling.isTombstone);
 }

@@ -5,6 +5,11 @@ export function coversVector(vector, other) {
   return Object.keys(other).every((key) => (vector[key] ?? 0) >= other[key]);
 }
 
+/** Returns whether `vector` has seen every edit that `other` has, and at least one more. */
+export function dominatesVector(vector, other) {
+  return coversVector(vector, other) && !coversVector(other, vector);
+}
+
 export function joinVectors(vectors) {
   const joined = {};
   for (const [key, count] of vectors.flatMap((vector) => Object.entries(vector))) {

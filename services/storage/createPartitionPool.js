@@ -2,11 +2,11 @@ import { openPartition } from './openPartition';
 import { AppError } from '../../utils/AppError';
 
 /** Keeps one in-memory copy of each partition for as long as it is acquired or has queued writes. */
-export function createPartitionPool({ fileStore, writeQueue, onDamagedFiles }) {
+export function createPartitionPool({ fileStore, writeQueue, recoveredIds, onDamagedFiles }) {
   const entries = new Map();
 
   async function loadPartition(key) {
-    const partition = await openPartition(fileStore, key);
+    const partition = await openPartition(fileStore, key, recoveredIds);
     if (partition.isDamaged) onDamagedFiles(partition.files.damagedPaths);
     return partition;
   }
@@ -56,6 +56,7 @@ export function createPartitionPool({ fileStore, writeQueue, onDamagedFiles }) {
       return partition;
     },
 
+    findLoadedPartition: (key) => entries.get(key)?.partition,
     listLoadedKeys: () => [...entries.keys()],
   };
 }

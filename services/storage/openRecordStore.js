@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createPartitionPool } from './createPartitionPool';
+import { createUpdateCollector } from './createUpdateCollector';
 import { createWriteQueue } from './createWriteQueue';
 import {
   getInkDirectory,
@@ -11,26 +12,35 @@ import {
   LIBRARY_KEY,
   NOTEBOOKS_DIRECTORY,
 } from './partitionKeys';
+import { planRevisions } from './planRevisions';
 import { planWrites } from './planWrites';
-import { parseRecord } from '../../model/records/recordTypes';
-import { createRevision, createTombstone } from '../../model/records/revisions';
+import { createRestoredRevisions } from '../../model/records/revisions';
+import { groupBy } from '../../utils/collections';
 import { createEmitter } from '../../utils/createEmitter';
 
 /**
  * @typedef {{upserts?: object[], deletions?: object[]}} Change Both lists hold whole records.
  *
  * @typedef {object} StoreEvent
- * @property {'local' | 'remote'} origin 'local' for `applyChange`, 'remote' for `mergeRevisions`.
+ * @property {'local' | 'remote'} origin 'local' if this device created the revisions.
  * @property {object[]} revisions The revisions that were new, tombstones included.
  * @property {{previous?: object, current?: object}[]} updates Each affected live record, before and after.
+ * @property {boolean} affectsConflicts One of the records had or now has a conflict.
  */
 
 /** Opens the store of all records. An edit applies in memory at once and is then appended to disk. */
 export async function openRecordStore({ fileStore, deviceId, clock }) {
   const status = createStore(() => ({ writeError: null, damagedPaths: [] }));
   const emitter = createEmitter();
+  const beforeWriteEmitter = createEmitter();
+  const recoveredIds = new Set();
   const writeQueue = createWriteQueue((writeError) => status.setState({ writeError }));
-  const pool = createPartitionPool({ fileStore, writeQueue, onDamagedFiles: reportDamagedFiles });
+  const pool = createPartitionPool({
+    fileStore,
+    writeQueue,
+    recoveredIds,
+    onDamagedFiles: reportDamagedFiles,
+  });
   const libraryPartition = await pool.acquirePartition(LIBRARY_KEY);
   pool.scheduleCompaction(libraryPartition);
 
@@ -42,38 +52,33 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     return pool.getPartition(getPartitionKey(record));
   }
 
+  function getAuthor() {
+    return { deviceId, now: clock.now() };
+  }
+
+  /** Merges `candidates`, queues the new ones for writing, and returns the `StoreEvent`. */
   function storeRevisions(candidates, origin) {
-    const updatesById = new Map();
+    const collector = createUpdateCollector();
     const revisions = candidates.filter((revision) => {
       const partition = getPartitionOf(revision);
-      const { previous } = updatesById.get(revision.id) ?? { previous: partition.records.get(revision.id) };
-      const isNew = partition.mergeRevision(revision);
-      updatesById.set(revision.id, { previous, current: partition.records.get(revision.id) });
-      return isNew;
+      if (origin === 'local') recoveredIds.delete(revision.id);
+      return collector.trackRecord(partition, revision.id, () => partition.mergeRevision(revision));
     });
-    if (revisions.length === 0) return [];
+    const event = { origin, revisions, ...collector.getResult() };
+    if (revisions.length === 0) return event;
 
+    beforeWriteEmitter.emit(event);
     for (const [key, lineRevisions] of planWrites(revisions)) {
       const { files } = pool.getPartition(key);
       writeQueue.enqueue(() => files.appendRevisions(lineRevisions));
     }
-    const updates = [...updatesById.values()].filter(({ previous, current }) => previous !== current);
-    emitter.emit({ origin, revisions, updates });
-    return updates;
+    emitter.emit(event);
+    return event;
   }
 
   /** Applies `change`, whose partitions must be acquired, and returns its inverse. All or nothing. */
-  function applyChange({ upserts = [], deletions = [] }) {
-    const author = { deviceId, now: clock.now() };
-    const liveDeletions = deletions
-      .map((record) => getPartitionOf(record).records.get(record.id))
-      .filter(Boolean);
-    const contents = [...upserts.map(parseRecord), ...liveDeletions.map(createTombstone)];
-    const lastContents = new Map(contents.map((content) => [content.id, content])).values();
-    const revisions = [...lastContents].map((content) =>
-      createRevision(content, getPartitionOf(content).getSiblings(content.id), author),
-    );
-    const updates = storeRevisions(revisions, 'local');
+  function applyChange(change) {
+    const { updates } = storeRevisions(planRevisions(change, getPartitionOf, getAuthor()), 'local');
     return {
       upserts: updates.filter(({ previous }) => previous).map(({ previous }) => previous),
       deletions: updates.filter(({ previous }) => !previous).map(({ current }) => current),
@@ -98,7 +103,11 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     status,
     /** Calls the listener with a `StoreEvent` after each change in memory. */
     subscribe: emitter.subscribe,
+    /** Like `subscribe`, but a task that the listener passes to `enqueueWrite` runs before the event is saved. */
+    subscribeBeforeWrite: beforeWriteEmitter.subscribe,
+    enqueueWrite: writeQueue.enqueue,
     flush: writeQueue.flush,
+    findLoadedPartition: pool.findLoadedPartition,
     acquirePartition: pool.acquirePartition,
     releasePartition: pool.releasePartition,
     withPartitions,
@@ -111,9 +120,36 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
       );
     },
 
-    /** Merges validated `revisions` that were created elsewhere. Creates no revision. */
-    async mergeRevisions(revisions) {
-      await withPartitions(revisions.map(getPartitionKey), () => storeRevisions(revisions, 'remote'));
+    /** Merges `revisions` from another device, validated by `parseRevision`. Resolves to the `StoreEvent`. */
+    mergeRevisions(revisions) {
+      return withPartitions(revisions.map(getPartitionKey), () => storeRevisions(revisions, 'remote'));
+    },
+
+    /**
+     * Restores missing and deleted records as new edits, and leaves live ones alone. `savedRevisions` come
+     * from `listLiveRevisions`, are validated by `parseRevision`, and hold all revisions of each of their
+     * ids. Resolves to the revisions that it created.
+     */
+    restoreRecords(savedRevisions) {
+      return withPartitions(savedRevisions.map(getPartitionKey), () => {
+        const revisions = [...groupBy(savedRevisions, ({ id }) => id)].flatMap(([id, group]) =>
+          createRestoredRevisions(group, getPartitionOf(group[0]).getSiblings(id), getAuthor()),
+        );
+        return storeRevisions(revisions, 'local').revisions;
+      });
+    },
+
+    /** Sets whether the deleted container `id` in the partition `key` is shown, because it has live contents. */
+    setIsRecovered(key, id, isRecovered) {
+      if (isRecovered) recoveredIds.add(id);
+      else recoveredIds.delete(id);
+      const partition = pool.findLoadedPartition(key);
+      if (!partition?.deletedContainers.has(id) || partition.records.has(id) === isRecovered) return;
+
+      const collector = createUpdateCollector();
+      collector.trackRecord(partition, id, () => partition.resolveRecord(id));
+      const revision = partition.records.get(id) ?? partition.deletedContainers.get(id);
+      emitter.emit({ origin: 'remote', revisions: [revision], ...collector.getResult() });
     },
 
     /** Returns the id of every notebook that has stored contents, whether it is live or deleted. */

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
 import { createRevision } from '../revisions';
-import { findWinner, mergeSibling } from '../siblings';
+import { mergeSibling } from '../siblings';
+import { listVersions } from '../versions';
 
 function buildRevision(name, updatedAt, versionVector) {
   return { id: 'tag-1', type: 'tag', name, updatedAt, versionVector };
@@ -10,6 +11,10 @@ function buildRevision(name, updatedAt, versionVector) {
 
 function mergeAll(revisions) {
   return revisions.reduce((siblings, revision) => mergeSibling(siblings, revision), []);
+}
+
+function findWinner(siblings) {
+  return listVersions(siblings)[0].revision;
 }
 
 const EDIT_ON_A = buildRevision('from a', 20, { a: 2 });

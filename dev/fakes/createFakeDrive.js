@@ -1,0 +1,33 @@
+import Constants from 'expo-constants';
+
+import { createHttpMediaStore } from './createHttpMediaStore';
+import { faults } from './faults';
+import { withDriveFaults } from './withDriveFaults';
+import { DRIVE_PORT } from '../servers/drivePort';
+
+/** The `drive` adapter on the fake drive's server, which runs on the same computer as Metro. */
+export function createFakeDrive() {
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
+  const mediaStoresById = new Map();
+  let pickedLocation = { id: 'nibfolio', name: 'Nibfolio' };
+
+  return {
+    pickLocation: async () => pickedLocation,
+
+    /** Sets what the picker returns: a location, whose `id` names a separate drive, or null to cancel. */
+    setPickedLocation(location) {
+      pickedLocation = location;
+    },
+
+    openMediaStore({ id }) {
+      if (!mediaStoresById.has(id)) {
+        const mediaStore = createHttpMediaStore(`http://${host}:${DRIVE_PORT}/${id}`);
+        mediaStoresById.set(
+          id,
+          withDriveFaults(mediaStore, () => faults.getState().driveFault),
+        );
+      }
+      return mediaStoresById.get(id);
+    },
+  };
+}

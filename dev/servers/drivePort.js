@@ -1,0 +1,1 @@
+module.exports = { DRIVE_PORT: 8195 };

@@ -1,0 +1,25 @@
+import CRC32 from 'crc-32';
+
+import { createTimeSlicer } from './createTimeSlicer';
+
+const SLICE_BYTE_COUNT = 32 * 1024;
+
+function formatChecksum(checksum) {
+  return (checksum >>> 0).toString(16).padStart(8, '0');
+}
+
+/** Returns the CRC-32 of `text` as 8 hexadecimal digits. */
+export function computeTextChecksum(text) {
+  return formatChecksum(CRC32.str(text));
+}
+
+/** Resolves to the CRC-32 of `bytes` as 8 hexadecimal digits, yielding to the event loop on large input. */
+export async function computeChecksum(bytes) {
+  const yieldIfDue = createTimeSlicer();
+  let checksum = 0;
+  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
+    checksum = CRC32.buf(bytes.subarray(offset, offset + SLICE_BYTE_COUNT), checksum);
+    await yieldIfDue();
+  }
+  return formatChecksum(checksum);
+}
