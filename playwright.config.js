@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
+const { DRIVE_PORT } = require('./dev/servers/drivePort');
 const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 
 const PREVIEW_PORT = 8190;
@@ -18,6 +19,8 @@ const PREVIEW_SERVERS = [
     timeout: 600_000,
   },
 ];
+
+const DRIVE_SERVER = { command: 'npm run dev:drive', port: DRIVE_PORT, reuseExistingServer: true };
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -42,5 +45,5 @@ module.exports = defineConfig({
     { name: 'screenshots-phone', testMatch: '*.screens.js', use: { ...DEVICES.phone, deviceScaleFactor: 2 } },
     { name: 'screenshots-tablet', testMatch: '*.screens.js', use: DEVICES.tablet },
   ],
-  webServer: previewUrl ? [] : PREVIEW_SERVERS,
+  webServer: [DRIVE_SERVER, ...(previewUrl ? [] : PREVIEW_SERVERS)],
 });

@@ -1,9 +1,11 @@
+import { createFakeDrive } from './fakes/createFakeDrive';
 import { withFullDiskFault } from './fakes/withFullDiskFault';
 
 /** Returns `adapters` with the fakes that both the phone and the browser use in development. */
 export function addFakes(adapters) {
   return {
     ...adapters,
+    drive: createFakeDrive(),
     fileStore: withFullDiskFault(adapters.fileStore),
   };
 }

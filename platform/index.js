@@ -5,6 +5,7 @@ import { assets } from './assets';
 import { clipboard } from './clipboard';
 import { createFileStore } from './createFileStore';
 import { documentPicker } from './documentPicker';
+import { drive } from './drive';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { network } from './network';
@@ -22,6 +23,7 @@ export function createPlatformAdapters() {
     clipboard,
     clock: { now: Date.now },
     documentPicker,
+    drive,
     fileStore: createFileStore(new Directory(Paths.document, 'nibfolio')),
     haptics,
     keyValueStore: AsyncStorage,

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
+import { createTestDrive } from './createTestDrive';
 import { createEmitter } from '../utils/createEmitter';
 
 const FONT_PATH = require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
@@ -57,6 +58,7 @@ export function createTestAdapters(overrides) {
     clipboard: { copyText: jest.fn() },
     clock: createTestClock(),
     documentPicker: { pickFiles: jest.fn(async () => []) },
+    drive: createTestDrive(),
     fileStore: createMemoryFileStore(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     keyValueStore: createMemoryKeyValueStore(),

@@ -18,6 +18,7 @@ import { ITEM_TYPES } from '../items/itemTypes';
  * @property {string} [parentField] For items, the field with the id of their frame or page.
  * @property {string[]} [referenceFields] Fields with the id of a record that this one cannot outlive.
  * @property {string[]} [mediaFields] Fields with the name of a media file.
+ * @property {string[]} [nonConflictingFields] Like `order`, fields whose concurrent edits make no conflict copy.
  */
 export const RECORD_TYPES = [
   notebookType,
@@ -30,6 +31,7 @@ export const RECORD_TYPES = [
 ].map((definition) => ({
   referenceFields: [],
   mediaFields: [],
+  nonConflictingFields: [],
   ...definition,
   schema: z.object({ id: idSchema, type: z.literal(definition.type), ...definition.fields }),
 }));
