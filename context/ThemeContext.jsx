@@ -18,6 +18,11 @@ export function ThemeProvider({ children }) {
   return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
+/** Gives `children` the dark palette whatever the device's appearance. */
+export function DarkAppearance({ children }) {
+  return <SchemeContext value="dark">{children}</SchemeContext>;
+}
+
 export function useTheme() {
   const scheme = use(SchemeContext);
   return { scheme, colors: COLORS_BY_SCHEME[scheme] };

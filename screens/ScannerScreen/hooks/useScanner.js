@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useExclusiveTask } from './useExclusiveTask';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useOverlays } from '../../../context/OverlaysContext';
+import { useServices } from '../../../context/ServicesContext';
+import { importImages } from '../../../editor/images/importImages';
+import { getSurfaceId } from '../../../model/records/recordTypes';
+import { getSurfaceBounds } from '../../../model/records/surfaceTypes';
+import { convertImages } from '../../../services/images/convertImages';
+import { createScanDraft, MAX_PHOTO_SIDE } from '../../../services/scan/createScanDraft';
+import { saveScanPages } from '../../../services/scan/saveScanPages';
+
+/**
+ * The scanner's state and operations. `pages` are the accepted `ScanPage`s, and `step` is one of
+ * `{name: 'camera', pageId?}` (with the page being retaken), `{name: 'crop', page}` and
+ * `{name: 'review', pageId}`.
+ */
+export function useScanner({ session, surfaceId, center }) {
+  const { fileStore, imageManipulator, imagePicker } = useAdapters();
+  const services = useServices();
+  const overlays = useOverlays();
+  const navigation = useNavigation();
+  const [surface] = useState(() => session.getRecord(surfaceId));
+  const isSketch = surface.type === 'frame';
+  const [draft] = useState(() =>
+    createScanDraft({
+      fileStore,
+      media: services.media,
+      frameSize: isSketch ? getSurfaceBounds(surface) : null,
+    }),
+  );
+  const [pages, setPages] = useState([]);
+  const [step, setStep] = useState({ name: 'camera' });
+  const { isBusy, runTask } = useExclusiveTask();
+  const noun = isSketch ? 'screen' : 'page';
+
+  useEffect(
+    () => () => {
+      draft.dispose();
+    },
+    [draft],
+  );
+
+  const showCamera = (pageId) => setStep({ name: 'camera', pageId });
+  const showCrop = (page) => setStep({ name: 'crop', page });
+  const showReview = (pageId = pages.at(-1).id) => setStep({ name: 'review', pageId });
+
+  /** One photo opens for cropping. Several are accepted with their detected corners. */
+  async function addPhotos(sources) {
+    const options = { imageManipulator, sources, maxSide: MAX_PHOTO_SIDE };
+    const isWhitened = pages.at(-1)?.isWhitened ?? false;
+    if (sources.length === 1) {
+      const [page] = await convertImages(options, draft.createPage);
+      showCrop({ ...page, id: step.pageId ?? page.id, isWhitened });
+      return;
+    }
+    const newPages = await importImages({ ...options, overlays }, async (image) =>
+      draft.renderPage({ ...(await draft.createPage(image)), isWhitened }),
+    );
+    if (newPages.length === 0) return;
+    setPages([...pages, ...newPages]);
+    showReview(newPages[0].id);
+  }
+
+  /** Renders `page`, adds it or replaces the page with its id, and then shows `nextStep`. */
+  async function acceptPage(page, nextStep = { name: 'review', pageId: page.id }) {
+    const renderedPage = await draft.renderPage(page);
+    const isNew = pages.every(({ id }) => id !== page.id);
+    setPages(
+      isNew ? [...pages, renderedPage] : pages.map((other) => (other.id === page.id ? renderedPage : other)),
+    );
+    setStep(nextStep);
+  }
+
+  function confirmDiscard(title, message) {
+    const labels = { cancelLabel: 'Keep', confirmLabel: 'Discard' };
+    return overlays.showOverlay(ConfirmDialog, { title, message, ...labels, isDestructive: true });
+  }
+
+  async function removePage(page) {
+    const index = pages.indexOf(page);
+    if (!(await confirmDiscard(`Discard ${noun} ${index + 1}?`, 'You would need to scan it again.'))) return;
+    const remainingPages = pages.filter((other) => other !== page);
+    setPages(remainingPages);
+    if (remainingPages.length === 0) showCamera();
+    else showReview(remainingPages[Math.max(0, index - 1)].id);
+  }
+
+  async function savePages() {
+    const items = await saveScanPages({ services, session, surface, center, pages });
+    // A sketch is not selected, so that the user can draw or link on it at once.
+    const target = { surfaceId: getSurfaceId(items[0]), itemId: isSketch ? undefined : items[0].id };
+    navigation.popTo('Notebook', { notebookId: session.notebookId, target });
+    if (items.length === 1) return;
+    const arrangement = surface.isUnbounded ? 'side by side' : `one per ${surface.type}`;
+    overlays.showToast(`Added ${items.length} ${isSketch ? 'sketches' : 'scans'}, ${arrangement}`);
+  }
+
+  async function goBack() {
+    if (isBusy) return;
+    if (step.name === 'crop') {
+      if (pages.some(({ id }) => id === step.page.id)) showReview(step.page.id);
+      else showCamera();
+    } else if (pages.length === 0) {
+      navigation.goBack();
+    } else if (step.name === 'camera') {
+      showReview(step.pageId);
+    } else if (await confirmDiscard('Discard this scan?', 'Nothing has been added to your notebook yet.')) {
+      navigation.goBack();
+    }
+  }
+
+  return {
+    pages,
+    step,
+    isBusy,
+    /** What the user is scanning, in their words. */
+    noun,
+    showCamera,
+    showCrop,
+    showReview,
+    removePage,
+    goBack,
+    capturePhoto: (takePicture) => runTask(async () => addPhotos([await takePicture()])),
+    pickPhotos: () =>
+      runTask(async () => addPhotos(await imagePicker.pickImages({ multiple: !step.pageId }))),
+    acceptPage: (page, nextStep) => runTask(() => acceptPage(page, nextStep)),
+    savePages: () => runTask(savePages),
+  };
+}

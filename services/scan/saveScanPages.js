@@ -1,0 +1,36 @@
+import { createItem } from '../../model/items/items';
+import { getNextOrder } from '../../model/records/ordering';
+import { layoutScans, layoutSketches } from '../../model/scan/layoutScans';
+
+/**
+ * Adds the rendered `pages` (`ScanPage[]`) to the notebook as one undo step and returns the new items:
+ * scans near `center` if `surface` is a page, and frame-filling images if it is a frame.
+ */
+export async function saveScanPages({
+  services: { media, recognitionQueue },
+  session,
+  surface,
+  center,
+  pages,
+}) {
+  const existingItems = await session.loadItems(surface.id);
+  const images = await Promise.all(
+    pages.map(async ({ output }) => ({ imageUri: await media.commitFile(output.path), size: output.size })),
+  );
+  const layoutImages = surface.type === 'frame' ? layoutSketches : layoutScans;
+  const layout = layoutImages({
+    images,
+    surface,
+    surfaces: session.getRecords(surface.type),
+    center,
+    isSurfaceEmpty: existingItems.length === 0,
+  });
+
+  const firstOrder = getNextOrder(existingItems);
+  const items = layout.map((entry, index) => createItem(entry.fields, entry.surface, firstOrder + index));
+  // This includes `surface` itself if another device deleted it while the scanner was open.
+  const newSurfaces = layout.map((entry) => entry.surface).filter(({ id }) => !session.getRecord(id));
+  recognitionQueue.claimScans(items.filter((item) => item.type === 'scan'));
+  session.commitChange({ upserts: [...newSurfaces, ...items] });
+  return items;
+}
