@@ -1,5 +1,6 @@
 import { createFakeDrive } from './fakes/createFakeDrive';
 import { withFullDiskFault } from './fakes/withFullDiskFault';
+import { withRecognitionFault } from './fakes/withRecognitionFault';
 
 /** Returns `adapters` with the fakes that both the phone and the browser use in development. */
 export function addFakes(adapters) {
@@ -7,5 +8,6 @@ export function addFakes(adapters) {
     ...adapters,
     drive: createFakeDrive(),
     fileStore: withFullDiskFault(adapters.fileStore),
+    textRecognizer: withRecognitionFault(adapters.textRecognizer),
   };
 }

@@ -1,4 +1,8 @@
 // Everything that plugs into the editor of every notebook kind.
+import { pickImageAction, takePhotoAction } from './images/imageActions';
+import { imageBehavior } from './images/imageBehavior';
+import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
+import { ScanStatusOverlay } from './scan/ScanStatusOverlay';
 import {
   copyAction,
   cutAction,
@@ -26,7 +30,7 @@ export const FRAME_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
 export const PAGE_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
 
 /** Actions of the Insert menu. */
-export const INSERT_ACTIONS = [pasteAction];
+export const INSERT_ACTIONS = [scanAction, paperSketchAction, pickImageAction, takePhotoAction, pasteAction];
 
 /** Actions on a selection, after those of the selected item's behavior. */
 export const SELECTION_ACTIONS = [recolorAction, duplicateAction, copyAction, cutAction, deleteAction];
@@ -43,7 +47,10 @@ export const NOTEBOOK_ACTIONS = [];
  * `onOpen(editor, item)` for a tap on the item when it is already selected;
  * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
  */
-export const ITEM_BEHAVIORS = {};
+export const ITEM_BEHAVIORS = {
+  imageItem: imageBehavior,
+  scan: scanBehavior,
+};
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
-export const SURFACE_OVERLAYS = [];
+export const SURFACE_OVERLAYS = [ScanStatusOverlay];

@@ -4,6 +4,7 @@ import { MainTabs } from './MainTabs';
 import { NotebookRoute } from './NotebookRoute';
 import { PlayScreen } from '../screens/PlayScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -17,6 +18,11 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Notebook" component={NotebookRoute} options={EDITOR_OPTIONS} />
       <Stack.Screen name="Play" component={PlayScreen} options={{ ...EDITOR_OPTIONS, animation: 'fade' }} />
+      <Stack.Screen
+        name="Scanner"
+        component={ScannerScreen}
+        options={{ ...EDITOR_OPTIONS, animation: 'slide_from_bottom' }}
+      />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );

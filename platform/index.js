@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 
 import { assets } from './assets';
+import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { createFileStore } from './createFileStore';
 import { documentPicker } from './documentPicker';
 import { drive } from './drive';
 import { haptics } from './haptics';
+import { imageManipulator } from './imageManipulator';
+import { imagePicker } from './imagePicker';
 import { linking } from './linking';
 import { network } from './network';
 import { sharing } from './sharing';
@@ -20,12 +23,15 @@ export function createPlatformAdapters() {
   return {
     assets,
     cacheStore: createFileStore(new Directory(Paths.cache, 'nibfolio')),
+    camera,
     clipboard,
     clock: { now: Date.now },
     documentPicker,
     drive,
     fileStore: createFileStore(new Directory(Paths.document, 'nibfolio')),
     haptics,
+    imageManipulator,
+    imagePicker,
     keyValueStore: AsyncStorage,
     linking,
     network,

@@ -10,6 +10,7 @@ import { createImageCache } from './rendering/createImageCache';
 import { createSkiaRenderer } from './rendering/createSkiaRenderer';
 import { createThumbnailCache } from './rendering/createThumbnailCache';
 import { loadSkiaFonts } from './rendering/loadSkiaFonts';
+import { openRecognitionQueue } from './scan/openRecognitionQueue';
 import { loadDeviceId } from './storage/loadDeviceId';
 import { openMediaFiles } from './storage/openMediaFiles';
 import { openPersistentState } from './storage/openPersistentState';
@@ -42,6 +43,7 @@ export async function openServices(adapters) {
     trash,
     editTimes: await openEditTimes({ store, keyValueStore }),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
+    recognitionQueue: await openRecognitionQueue({ store, adapters }),
     itemClipboard,
     thumbnails: createThumbnailCache({ store, cacheStore, renderer, library }),
   };

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
 import { createTestDrive } from './createTestDrive';
+import { createTestImageAdapters } from './imageAdapters';
 import { createEmitter } from '../utils/createEmitter';
 
 const FONT_PATH = require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
@@ -61,6 +62,7 @@ export function createTestAdapters(overrides) {
     drive: createTestDrive(),
     fileStore: createMemoryFileStore(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    ...createTestImageAdapters(),
     keyValueStore: createMemoryKeyValueStore(),
     linking: createTestLinking(),
     network: createTestNetwork(),

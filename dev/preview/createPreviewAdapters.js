@@ -6,20 +6,26 @@ import { addFakes } from '../addFakes';
 import { assets } from './assets';
 import { createIndexedDbFileStore } from './createIndexedDbFileStore';
 import { documentPicker } from './documentPicker';
+import { imageManipulator } from './imageManipulator';
 import { linking } from './linking';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
+import { camera } from '../../platform/camera';
+import { imagePicker } from '../../platform/imagePicker';
 
 /** Stand-ins for what a browser lacks. The interfaces are described in `platform/`. */
 export function createPreviewAdapters() {
   return addFakes({
     assets,
     cacheStore: createIndexedDbFileStore('nibfolio-cache'),
+    camera,
     clipboard,
     clock: { now: () => Date.now() },
     documentPicker,
     fileStore: createIndexedDbFileStore('nibfolio-documents'),
     haptics: { playImpact() {}, playSelection() {} },
+    imageManipulator,
+    imagePicker,
     keyValueStore: AsyncStorage,
     linking,
     network,

@@ -1,5 +1,7 @@
 import { createConnectorType } from './connector';
 import { hotspotType } from './hotspot';
+import { imageItemType } from './imageItem';
+import { scanType } from './scan';
 import { shapeType } from './shape';
 import { stickyType } from './sticky';
 import { strokeType } from './stroke';
@@ -10,6 +12,8 @@ export const ITEM_TYPES = [
   strokeType,
   shapeType,
   textBoxType,
+  imageItemType,
+  scanType,
   stickyType,
   createConnectorType(() => ITEM_TYPES),
   hotspotType,
