@@ -1,0 +1,62 @@
+import { isConditionPrefix, isRelation, parseCases } from './parseCases';
+import { parseExpression } from './parseExpression';
+import { joinTokens, readTokens, splitTokens } from './readTokens';
+import { AppError } from '../../../utils/AppError';
+import { convertLatexToMathMl } from '../latex/convertLatex';
+import { normalizeLatex } from '../latex/normalizeLatex';
+
+/** Matches `y`, `f(x)`, `f_1'(x)` and `f(x,y)` as `joinTokens` writes them. */
+const HEAD_PATTERN = /^(\p{L}(?:_[\p{L}\d]+)?)(?:\^[′″‴]+)?(?:\((\p{L}(?:_\w+)?(?:,\p{L}(?:_\w+)?)*)\))?$/u;
+const MEMBERSHIP_PATTERN =
+  /(\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\left)?([[(\]])([^,;]+)[,;]([^\])[]+?)(?:\\right)?([\])[])/g;
+
+/** Rewrites `x \in [a, b)` as `a ≤ x < b`, so that its comma is not read as a decimal one. */
+function replaceMemberships(latex) {
+  return latex.replace(MEMBERSHIP_PATTERN, (match, variable, opener, min, max, closer) => {
+    const lowerBound = /infty|∞/.test(min) ? '' : `${min} ${opener === '[' ? '≤' : '<'}`;
+    const upperBound = /infty|∞/.test(max) ? '' : `${closer === ']' ? '≤' : '<'} ${max}`;
+    return ` ${lowerBound} ${variable} ${upperBound}`;
+  });
+}
+
+function replaceNumberSeparators(latex) {
+  const [ambiguousNumber] = latex.match(/(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d\d0(?!\d)/) ?? [];
+  if (ambiguousNumber)
+    throw new AppError('ambiguousNumber', `the comma in "${ambiguousNumber}" may separate thousands`);
+  return latex.replace(/(\d)(?:,|\{,\})(?=\d)/g, '$1.').replace(/(\d)(?:\\,| )(?=\d{3}(?!\d))/g, '$1');
+}
+
+/** Returns the `name` and `parameters` that the `tokens` before an equals sign declare. */
+function parseHead(tokens) {
+  if (tokens.length === 0) throw new AppError('invalidLatex', 'nothing precedes the equals sign');
+  const [, name, parameters] = joinTokens(tokens).match(HEAD_PATTERN) ?? [];
+  if (!name) throw new AppError('notAFunction', `"${joinTokens(tokens)}" does not name a function`);
+  return { name, parameters: parameters?.split(',') ?? [] };
+}
+
+/**
+ * Returns the expression `tree` of the function that `source` defines, and the `symbol` of its variable.
+ * Throws an `AppError` whose code says why `source` is not such a function.
+ */
+export function parseFunction(source) {
+  const latex = replaceNumberSeparators(replaceMemberships(normalizeLatex(source)));
+  const tokens = readTokens(convertLatexToMathMl(latex));
+  const [definition] = splitTokens(tokens, isConditionPrefix).parts;
+  const restriction = tokens.slice(definition.length);
+  const { parts, separators } = splitTokens(definition, isRelation);
+  if (separators.some((relation) => relation.text !== '='))
+    throw new AppError('notAFunction', 'source is an inequality');
+
+  const heads = parts.slice(0, -1).map(parseHead);
+  const variables = new Set(heads.flatMap((head) => head.parameters));
+  const parsePart = (partTokens) => parseExpression(partTokens, variables);
+  const tree =
+    restriction.length > 0 ? parseCases([[parts.at(-1), restriction]], parsePart) : parsePart(parts.at(-1));
+
+  const [symbol = 'x'] = variables;
+  if (heads.some(({ name }) => name === symbol || variables.has(name)))
+    throw new AppError('notAFunction', `source is an equation in ${symbol}`);
+  if (variables.size > 1)
+    throw new AppError('multipleVariables', `source has the variables ${[...variables].join(', ')}`);
+  return { tree, symbol };
+}
