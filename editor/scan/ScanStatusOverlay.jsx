@@ -34,7 +34,7 @@ function ScanStatusChip({ editor, scan }) {
     const { x, y, w, h } = toViewBounds(viewport.get(), bounds);
     return {
       display: w < MIN_SCAN_WIDTH ? 'none' : 'flex',
-      transform: [{ translateX: x + (w - SLOT_WIDTH) / 2 }, { translateY: y + h - MIN_TOUCH_SIZE / 2 }],
+      transform: [{ translateX: x + (w - SLOT_WIDTH) / 2 }, { translateY: y + h - MIN_TOUCH_SIZE }],
     };
   });
 

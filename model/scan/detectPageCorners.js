@@ -6,11 +6,12 @@ import { getDistance } from '../geometry/bounds';
 const THRESHOLDS = [60, 80, 100, 120, 140, 160, 175, 190, 205, 220, 235];
 const MIN_AREA_FRACTION = 0.12;
 const MIN_EDGE_CONTRAST = 10;
-const SAMPLE_COUNT_PER_SIDE = 20;
 /** In pixels. */
 const SAMPLE_OFFSET = 2;
 /** The fraction of the outline that may lack an edge, as under a thumb or outside the photo. */
 const MAX_HIDDEN_FRACTION = 0.35;
+/** In pixels, from the center of a corner pixel toward the page, so that no desk shows at the edges. */
+const CORNER_INSET = 0.75;
 const CORNER_DIRECTIONS = [
   [-1, -1],
   [1, -1],
@@ -70,27 +71,29 @@ function fitQuad(points) {
   return corners;
 }
 
-/** Returns by how much the inside of `corners` is brighter than the outside along most of the outline. */
-function measureEdgeContrast(corners, { values, w, h }) {
+/** Returns the lengths of the outline of `corners` along which the inside is, and is not, brighter than the outside. */
+function measureOutline(corners, { values, w, h }) {
   function getBrightness(x, y) {
     const [column, row] = [Math.round(x), Math.round(y)];
     return column >= 0 && column < w && row >= 0 && row < h ? values[row * w + column] : 255;
   }
 
-  const contrasts = corners.flatMap((start, index) => {
+  let edgeLength = 0;
+  let hiddenLength = 0;
+  corners.forEach((start, index) => {
     const end = corners[(index + 1) % 4];
-    const inwardX = ((start.y - end.y) * SAMPLE_OFFSET) / getDistance(start, end);
-    const inwardY = ((end.x - start.x) * SAMPLE_OFFSET) / getDistance(start, end);
-    return Array.from({ length: SAMPLE_COUNT_PER_SIDE }, (_, sampleIndex) => {
-      const fraction = (sampleIndex + 0.5) / SAMPLE_COUNT_PER_SIDE;
-      const x = start.x + (end.x - start.x) * fraction;
-      const y = start.y + (end.y - start.y) * fraction;
-      return getBrightness(x + inwardX, y + inwardY) - getBrightness(x - inwardX, y - inwardY);
-    });
+    const sideLength = getDistance(start, end);
+    const inwardX = ((start.y - end.y) * SAMPLE_OFFSET) / sideLength;
+    const inwardY = ((end.x - start.x) * SAMPLE_OFFSET) / sideLength;
+    for (let distance = 0; distance < sideLength; distance += 1) {
+      const x = start.x + ((end.x - start.x) * distance) / sideLength;
+      const y = start.y + ((end.y - start.y) * distance) / sideLength;
+      const contrast = getBrightness(x + inwardX, y + inwardY) - getBrightness(x - inwardX, y - inwardY);
+      if (contrast >= MIN_EDGE_CONTRAST) edgeLength += 1;
+      else hiddenLength += 1;
+    }
   });
-  return contrasts.sort((first, second) => first - second)[
-    Math.floor(contrasts.length * MAX_HIDDEN_FRACTION)
-  ];
+  return { edgeLength, hiddenLength };
 }
 
 /** Returns the corners, in bitmap pixels, of a bright page on a darker background, or null if there is none. */
@@ -100,14 +103,15 @@ export function detectPageCorners(bitmap) {
     if (region.length < MIN_AREA_FRACTION * bitmap.values.length) return [];
     const corners = fitQuad(getOutlinePoints(region, bitmap));
     if (!isConvexQuad(corners, 2 * SAMPLE_OFFSET)) return [];
-    const contrast = measureEdgeContrast(corners, bitmap);
-    return contrast < MIN_EDGE_CONTRAST ? [] : [{ corners, contrast }];
+    const { edgeLength, hiddenLength } = measureOutline(corners, bitmap);
+    if (hiddenLength > MAX_HIDDEN_FRACTION * (edgeLength + hiddenLength)) return [];
+    // Length decides, not contrast: the well-lit part of a page has sharper edges than the whole page.
+    return [{ corners, score: edgeLength - hiddenLength }];
   });
   if (candidates.length === 0) return null;
-  const { corners } = findMaximum(candidates, ({ contrast }) => contrast);
-  // Of each corner pixel, the point nearest the page's center is taken, so that no desk shows at the edges.
+  const { corners } = findMaximum(candidates, ({ score }) => score);
   return corners.map(({ x, y }, index) => {
     const [dx, dy] = CORNER_DIRECTIONS[index];
-    return { x: x + (1 - dx) / 2, y: y + (1 - dy) / 2 };
+    return { x: x + 0.5 - dx * CORNER_INSET, y: y + 0.5 - dy * CORNER_INSET };
   });
 }

@@ -1,0 +1,49 @@
+import { test } from '../support/fixtures';
+import { pickPhotos, renderSkewedPagePhoto, setCameraPicture, takePicture } from '../support/pagePhotos';
+
+test('scanner', async ({ app, page, browser, saveScreenshot }) => {
+  test.slow();
+  await setCameraPicture(page, await renderSkewedPagePhoto(browser));
+  await app.runDevCommand('Fail text recognition');
+  await app.createNotebook('canvas');
+  await app.tapButton('Insert');
+  await app.tapButton('Scan');
+  await takePicture(app);
+  const corner = await app.getPointIn(app.getButton('Top right corner'));
+  await app.dragFinger([corner, { x: corner.x + 2, y: corner.y }], {
+    beforeLift: () => saveScreenshot('scan-corners'),
+  });
+
+  await app.tapButton('Next page');
+  await app.getButton('Take picture').waitFor();
+  await saveScreenshot('scan-camera');
+
+  await takePicture(app);
+  await app.tapButton('Done');
+  await app.tapButton('Whiten', 'switch');
+  await page.getByRole('switch', { name: 'Whiten', checked: true }).waitFor();
+  await saveScreenshot('scan-review');
+
+  await app.tapButton('Save 2 pages');
+  await app.tapButton('Show text');
+  await saveScreenshot('scan-failed');
+
+  await app.runDevCommand('Restore text recognition');
+  await app.tapButton('Retry');
+  await app.getButton('Copy text').waitFor({ timeout: 60_000 });
+  await saveScreenshot('scan-text');
+
+  await app.tapButton('Close');
+  await saveScreenshot('scan-on-page');
+});
+
+test('scanner errors', async ({ app, saveScreenshot }) => {
+  await app.createNotebook('design');
+  await app.tapButton('Insert');
+  await app.tapButton('Paper sketch');
+  await app.getButton('Open Settings').waitFor();
+  await saveScreenshot('scan-camera-denied');
+
+  await pickPhotos(app, 'Photos', [Buffer.from('not an image')]);
+  await saveScreenshot('scan-damaged-image');
+});
