@@ -1,8 +1,10 @@
+import { z } from 'zod';
+
 import { defineItemType, LAYERS } from './defineItemType';
 import { constrainBounds } from '../geometry/bounds';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformBounds } from '../geometry/transform';
-import { fitHotspotBounds } from '../prototype/hotspots';
+import { fitHotspotBounds, getTargetName, isBackHotspot, TRANSITIONS } from '../prototype/hotspots';
 import { boundsSchema, idSchema } from '../records/fieldSchemas';
 import { getSurfaceBounds } from '../records/surfaceTypes';
 
@@ -20,7 +22,7 @@ export function getHotspotAreaCommands(bounds, colors) {
 function getLabelCommands(hotspot, { colors, getRecord, measureText }) {
   const text = {
     kind: 'text',
-    text: `→ ${getRecord(hotspot.targetFrameId).name}`,
+    text: isBackHotspot(hotspot) ? '← Back' : `→ ${getTargetName(hotspot, getRecord)}`,
     width: LABEL.maxTextWidth,
     font: 'semibold',
     fontSize: LABEL.fontSize,
@@ -45,12 +47,16 @@ export const hotspotType = defineItemType({
   label: 'Link',
   parentField: 'frameId',
   referenceFields: ['targetFrameId'],
-  fields: { bounds: boundsSchema, targetFrameId: idSchema },
+  fields: {
+    bounds: boundsSchema,
+    targetFrameId: idSchema.nullable(),
+    transition: z.enum(TRANSITIONS).default('instant'),
+  },
   paintMargin: LABEL.maxTextWidth + 2 * LABEL.padding,
   resizeMode: 'free',
   isEditorOnly: true,
   getLayer: () => LAYERS.link,
-  getAccessibilityLabel: (hotspot, getRecord) => `Link to ${getRecord(hotspot.targetFrameId).name}`,
+  getAccessibilityLabel: (hotspot, getRecord) => `Link to ${getTargetName(hotspot, getRecord)}`,
   getDrawCommands: (hotspot, drawContext) => [
     ...getHotspotAreaCommands(hotspot.bounds, drawContext.colors),
     ...getLabelCommands(hotspot, drawContext),

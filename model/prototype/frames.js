@@ -28,6 +28,7 @@ export function createFrame({ notebookId, device = 'phone', frames = [] }) {
     height,
     order: getNextOrder(frames),
     isStart: false,
+    isEnding: false,
   };
 }
 

@@ -26,3 +26,9 @@ export function createReorderChange(records, fromIndex, toIndex) {
   const sequence = [...otherRecords.slice(0, toIndex), movedRecord, ...otherRecords.slice(toIndex)];
   return { upserts: sequence.map((record, index) => ({ ...record, order: index })) };
 }
+
+/** Returns the change that adds the new `record` at `index` of `records`, which must be sorted by order. */
+export function createInsertChange(records, record, index) {
+  if (index === records.length) return { upserts: [{ ...record, order: getNextOrder(records) }] };
+  return createReorderChange([...records, record], records.length, index);
+}

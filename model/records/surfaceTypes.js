@@ -31,6 +31,8 @@ export const frameType = {
     name: z.string().min(1).max(MAX_FRAME_NAME_LENGTH),
     device: z.enum(['phone', 'tablet']),
     isStart: z.boolean(),
+    /** The flow is meant to stop here, so the frame needs no link. */
+    isEnding: z.boolean().default(false),
   },
 };
 

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { FrameStrip } from './components/FrameStrip';
-import { useFrameActions } from './hooks/useFrameActions';
+import { StripButtons } from './components/StripButtons';
+import { hotspotBehavior } from './hotspotBehavior';
 import { linkTool } from './linkTool';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useLayout } from '../../components/hooks/useLayout';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useSetting } from '../../context/ServicesContext';
 import { EditorHeader } from '../../editor/components/EditorHeader';
@@ -14,9 +16,13 @@ import { EditorView } from '../../editor/components/EditorView';
 import { UndoButtons } from '../../editor/components/UndoButtons';
 import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
+import { PlayButton } from '../../editor/prototype/PlayButton';
+import { useFrameActions } from '../../editor/prototype/useFrameActions';
 import { FRAME_TOOLS } from '../../editor/registry';
+import { SHADOWS, SPACING } from '../../theme/metrics';
 
 const TOOLS = [...FRAME_TOOLS, linkTool];
+const ITEM_BEHAVIORS = { hotspot: hotspotBehavior };
 
 export function DesignNotebookScreen({ notebook, session, target }) {
   const navigation = useNavigation();
@@ -28,9 +34,18 @@ export function DesignNotebookScreen({ notebook, session, target }) {
     activeIndex,
     openSurface: openFrame,
   } = useActiveSurface({ session, type: 'frame', target });
-  const editor = useEditor({ session, surface: frame, tools: TOOLS, target });
-  const { showAddMenu, showFrameMenu } = useFrameActions({ session, openFrame });
+  const editor = useEditor({ session, surface: frame, tools: TOOLS, itemBehaviors: ITEM_BEHAVIORS, target });
+  const { showAddMenu, showFrameGrid, showFrameMenu } = useFrameActions({
+    session,
+    activeFrame: frame,
+    openFrame,
+  });
   const isStripVertical = isTablet || isLandscape;
+  const isStripShown = isStripVertical || !isStripCollapsed;
+
+  function showFlowMap() {
+    navigation.navigate('FlowMap', { notebookId: notebook.id });
+  }
 
   const menuActions = [
     frame && {
@@ -39,11 +54,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
       icon: 'cellphone-cog',
       onPress: () => showFrameMenu(frame),
     },
-    !isStripVertical && {
-      label: isStripCollapsed ? 'Show frames' : 'Hide frames',
-      icon: 'view-carousel-outline',
-      onPress: () => setIsStripCollapsed(!isStripCollapsed),
-    },
+    frame && { label: 'Flow map', icon: 'sitemap-outline', onPress: showFlowMap },
   ];
 
   return (
@@ -55,27 +66,37 @@ export function DesignNotebookScreen({ notebook, session, target }) {
         menuActions={menuActions}
       >
         <UndoButtons session={session} />
-        <Button
-          isCompact
-          icon="play"
-          label="Play"
-          disabled={!frame}
-          onPress={() => navigation.navigate('Play', { notebookId: notebook.id })}
-        />
+        <PlayButton session={session} />
       </EditorHeader>
       {frame ? (
         <View style={[styles.body, isStripVertical && styles.row]}>
-          {(isStripVertical || !isStripCollapsed) && (
+          {isStripShown && (
             <FrameStrip
               frames={frames}
               activeIndex={activeIndex}
               isVertical={isStripVertical}
               onOpen={openFrame}
               onShowMenu={showFrameMenu}
-              onAdd={showAddMenu}
-            />
+            >
+              <StripButtons
+                session={session}
+                onAdd={showAddMenu}
+                onShowGrid={showFrameGrid}
+                onShowFlowMap={showFlowMap}
+                onCollapse={isStripVertical ? undefined : () => setIsStripCollapsed(true)}
+              />
+            </FrameStrip>
           )}
           <EditorView editor={editor} />
+          {!isStripShown && (
+            <IconButton
+              icon="chevron-double-down"
+              label="Show frames"
+              background="surfaceRaised"
+              onPress={() => setIsStripCollapsed(false)}
+              style={styles.expandButton}
+            />
+          )}
         </View>
       ) : (
         <EmptyState
@@ -90,4 +111,8 @@ export function DesignNotebookScreen({ notebook, session, target }) {
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 }, row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  row: { flexDirection: 'row' },
+  expandButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, boxShadow: SHADOWS.card },
+});

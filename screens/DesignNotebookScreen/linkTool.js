@@ -1,22 +1,10 @@
-import { LinkTargetSheet, NEW_FRAME } from './components/LinkTargetSheet';
+import { promptNewLink } from '../../editor/prototype/linkPrompts';
 import { clampNumber, expandBounds, getPointsBounds } from '../../model/geometry/bounds';
 import { getHotspotAreaCommands } from '../../model/items/hotspot';
-import { createFrame } from '../../model/prototype/frames';
-import { createHotspot, fitHotspotBounds } from '../../model/prototype/hotspots';
+import { fitHotspotBounds } from '../../model/prototype/hotspots';
 
 /** A tap makes a hotspot that extends this far around it, the size of an icon button. */
 const TAP_HOTSPOT_RADIUS = 24;
-
-async function linkArea(editor, frame, bounds) {
-  const { session, overlays } = editor;
-  const order = editor.getScene().getNextOrder();
-  const choice = await overlays.showOverlay(LinkTargetSheet, { session, sourceFrame: frame });
-  if (!choice) return;
-  const newFrames =
-    choice === NEW_FRAME ? [createFrame({ ...frame, frames: session.getRecords('frame') })] : [];
-  const hotspot = createHotspot({ frame, bounds, order, targetFrameId: newFrames[0]?.id ?? choice });
-  session.commitChange({ upserts: [...newFrames, hotspot] });
-}
 
 function startGesture(editor, startSample) {
   const frame = editor.getSurface();
@@ -37,7 +25,8 @@ function startGesture(editor, startSample) {
     onEnd(sample, isTap) {
       const tappedHotspot = isTap && editor.findItemsAtPoint(sample).find((item) => item.type === 'hotspot');
       if (tappedHotspot) editor.selectItems([tappedHotspot.id]);
-      else linkArea(editor, frame, expandBounds(getDraggedBounds(sample), isTap ? TAP_HOTSPOT_RADIUS : 0));
+      else
+        promptNewLink(editor, frame, expandBounds(getDraggedBounds(sample), isTap ? TAP_HOTSPOT_RADIUS : 0));
     },
   };
 }

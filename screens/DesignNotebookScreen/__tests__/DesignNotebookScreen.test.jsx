@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../test/renderApp';
 import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
@@ -54,4 +54,25 @@ test('Play is disabled once the last frame is deleted', async () => {
   }
 
   expect(screen.getByRole('button', { name: 'Play' })).toBeDisabled();
+});
+
+test('a screen reader can reorder frames without dragging', async () => {
+  const { session } = await renderLinkedFrames();
+  await pressButton('All frames');
+
+  fireEvent(screen.getByRole('button', { name: 'Frame 2' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveEarlier' },
+  });
+
+  expect(session.getRecords('frame').map(({ name }) => name)).toEqual(['Frame 2', 'Frame 1']);
+});
+
+test('one tap hides the frame strip, and one shows it again', async () => {
+  await renderLinkedFrames();
+
+  await pressButton('Hide frames');
+  expect(screen.queryByRole('button', { name: 'Frame 2' })).toBeNull();
+
+  await pressButton('Show frames');
+  expect(screen.getByRole('button', { name: 'Frame 2' })).toBeOnTheScreen();
 });

@@ -1,27 +1,32 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../../components/hooks/useLayout';
-import { IconButton } from '../../../components/IconButton';
 import { SurfaceTile } from '../../../components/SurfaceTile';
 import { findStartFrame } from '../../../model/prototype/frames';
 import { SPACING } from '../../../theme/metrics';
 
 const PHONE_TILE_SIZE = { width: 66, height: 96 };
 const TABLET_TILE_SIZE = { width: 116, height: 164 };
+/** A longer scroll is not animated, because each tile that passes renders its thumbnail. */
+const MAX_ANIMATED_TILE_COUNT = 6;
 
-/** The notebook's frames in order. A tap opens one; a second tap or a long press shows its menu. */
-export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu, onAdd }) {
+/** The notebook's frames, then `children`. A tap opens a frame; a second tap or a long press shows its menu. */
+export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu, children }) {
   const listRef = useRef(null);
+  const previousIndexRef = useRef(0);
+  const [listLength, setListLength] = useState(0);
   const insets = useSafeAreaInsets();
   const tileSize = useLayout().isTablet ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
   const tileLength = isVertical ? tileSize.height : tileSize.width;
   const startFrame = findStartFrame(frames);
 
   useEffect(() => {
-    listRef.current.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
-  }, [activeIndex]);
+    const animated = Math.abs(activeIndex - previousIndexRef.current) <= MAX_ANIMATED_TILE_COUNT;
+    previousIndexRef.current = activeIndex;
+    listRef.current.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated });
+  }, [activeIndex, listLength, frames.length]);
 
   function renderFrame({ item: frame, index }) {
     const isActive = index === activeIndex;
@@ -48,11 +53,12 @@ export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu
         renderItem={renderFrame}
         getItemLayout={(_, index) => ({ length: tileLength, offset: index * tileLength, index })}
         windowSize={3}
+        onLayout={({ nativeEvent: { layout } }) => setListLength(isVertical ? layout.height : layout.width)}
         showsHorizontalScrollIndicator={false}
         showsVerticalScrollIndicator={false}
         style={styles.list}
       />
-      <IconButton icon="plus" label="Add frame" background="surfaceRaised" onPress={onAdd} />
+      {children}
     </View>
   );
 }
@@ -63,8 +69,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
+    paddingRight: SPACING.sm,
   },
   column: { alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.xs },
-  list: { flexGrow: 0 },
+  list: { flex: 1 },
 });

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressButton } from '../../../test/renderApp';
+import { followLink, renderFlow } from '../../../test/renderFlow';
 import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
+
+jest.mock('expo-keep-awake');
 
 async function startPlaying() {
   await renderLinkedFrames();
@@ -38,4 +42,44 @@ test('Android’s back button returns to the previous frame', async () => {
   act(() => backListeners.at(-1)());
 
   expect(await screen.findByLabelText('Playing Frame 1')).toBeOnTheScreen();
+});
+
+test('the screen is kept awake in Play and not in the editor', async () => {
+  useKeepAwake.mockClear();
+  await renderLinkedFrames();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  await pressButton('Play');
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('a Back link on the first frame says that no frame came before', async () => {
+  await renderFlow({ Home: ['back'] });
+  await pressButton('Play');
+
+  await followLink('the previous frame');
+
+  expect(screen.getByText('No frame came before this one.')).toBeOnTheScreen();
+});
+
+test('deleting the playing frame, as sync may, shows the frame before it', async () => {
+  const { session, framesByName } = await renderFlow({ Home: ['Detail'], Detail: [] });
+  await pressButton('Play');
+  await followLink('Detail');
+
+  await act(() => session.deleteSurface(framesByName.Detail));
+
+  expect(screen.getByLabelText('Playing Home')).toBeOnTheScreen();
+});
+
+test('the close button moves off a hotspot in its corner', async () => {
+  const { session, hotspots } = await renderFlow({ Home: ['Detail'], Detail: [] });
+  await pressButton('Play');
+  const getControlsLeft = () => StyleSheet.flatten(screen.getByTestId('play-controls').props.style).left;
+  const cornerLeft = getControlsLeft();
+
+  await act(async () => session.updateRecord(hotspots[0].id, { bounds: { x: 320, y: 20, w: 50, h: 50 } }));
+
+  expect(getControlsLeft()).toBeLessThan(cornerLeft - 44);
 });

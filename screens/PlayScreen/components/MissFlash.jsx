@@ -12,7 +12,7 @@ import { CAPSULE_HEIGHT, RADII, SPACING } from '../../../theme/metrics';
 const TAP_MARK_RADIUS = 20;
 
 /** Marks a missed tap and reveals every tappable area of the frame. */
-export function MissFlash({ missPoint, hotspots, viewport }) {
+export function MissFlash({ missPoint, hotspots, viewport, canGoBack }) {
   const styles = useStyles();
   const tapBounds = expandBounds(toViewBounds(viewport, { ...missPoint, w: 0, h: 0 }), TAP_MARK_RADIUS);
   return (
@@ -28,7 +28,9 @@ export function MissFlash({ missPoint, hotspots, viewport }) {
       {hotspots.length === 0 && (
         <Capsule role="status" style={styles.notice}>
           <AppText variant="label" color="capsuleText">
-            No links here. Swipe right to go back.
+            {canGoBack
+              ? 'No links here. Swipe right to go back.'
+              : 'No links yet. Add one with the Link tool.'}
           </AppText>
         </Capsule>
       )}

@@ -1,90 +1,88 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { FrameStage } from './FrameStage';
 import { MissFlash } from './MissFlash';
+import { PlayControls } from './PlayControls';
 import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
-import { IconButton } from '../../../components/IconButton';
+import { OpenErrorState } from '../../../components/OpenErrorState';
 import { useTheme } from '../../../context/ThemeContext';
 import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { getCenter } from '../../../model/geometry/bounds';
 import { fitViewport, toSurfacePoint, toViewBounds } from '../../../model/geometry/viewport';
+import { getTargetName } from '../../../model/prototype/hotspots';
 import { getSurfaceBounds } from '../../../model/records/surfaceTypes';
-import { SPACING } from '../../../theme/metrics';
-import { useFramePicture } from '../hooks/useFramePicture';
+import { useFramePictures } from '../hooks/useFramePictures';
 
 const SWIPE_SLOP = 16;
 const MIN_BACK_SWIPE_DISTANCE = 56;
+const MAX_TAP_DURATION_MS = 2000;
 
-/** Shows the present frame of `playback` full screen, and turns taps and swipes into its actions. */
-export function Player({ session, playback, onClose }) {
-  const { frame, hotspots, missPoint, tapPoint, goBack } = playback;
+/**
+ * Shows the present frame of `playback` full screen, under `controls` (see `PlayControls`). `onTap` gets
+ * a point in frame coordinates; `onBack` follows a back gesture. `missPoint` reveals the hotspots.
+ */
+export function Player({ session, playback, controls, missPoint, onTap, onBack }) {
+  const { frame, hotspots, lastMove, moveCount, canGoBack } = playback;
   const { colors } = useTheme();
   const { width, height } = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const picture = useFramePicture({ session, frame, hotspots });
-  const viewport = fitViewport(getSurfaceBounds(frame), { x: 0, y: 0, w: width, h: height });
-  useHardwareBack(goBack);
+  const { picture, outgoingPicture, error } = useFramePictures(session, playback);
+  const area = { x: 0, y: 0, w: width, h: height };
+  const viewport = fitViewport(getSurfaceBounds(frame), area);
+  const hotspotBounds = hotspots.map(({ bounds }) => toViewBounds(viewport, bounds));
+  useHardwareBack(onBack);
 
   const tap = Gesture.Tap()
     .withTestId('play-tap')
     .runOnJS(true)
     .maxDistance(SWIPE_SLOP)
-    .onStart((event) => tapPoint(toSurfacePoint(viewport, event)));
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onStart((event) => onTap(toSurfacePoint(viewport, event)));
   const backSwipe = Gesture.Pan()
     .withTestId('play-back-swipe')
     .runOnJS(true)
     .activeOffsetX(SWIPE_SLOP)
-    .onEnd(({ translationX }) => translationX > MIN_BACK_SWIPE_DISTANCE && goBack());
+    .onEnd(({ translationX }) => translationX > MIN_BACK_SWIPE_DISTANCE && onBack());
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.editorBackground }]}>
       <StatusBar hidden />
       <GestureDetector gesture={Gesture.Race(backSwipe, tap)}>
         <View collapsable={false} style={styles.fill}>
-          <View accessible role="img" aria-label={`Playing ${frame.name}`} style={styles.fill}>
-            <Canvas colorSpace="srgb" style={styles.fill}>
-              <Group
-                transform={[
-                  { translateX: viewport.x },
-                  { translateY: viewport.y },
-                  { scale: viewport.scale },
-                ]}
-              >
-                {picture && <Picture picture={picture} />}
-              </Group>
-            </Canvas>
-          </View>
-          {hotspots.map(({ id, bounds, targetFrameId }) => (
+          {error ? (
+            <OpenErrorState error={error} subject="this frame" />
+          ) : (
+            <View accessible role="img" aria-label={`Playing ${frame.name}`} style={styles.fill}>
+              <FrameStage
+                incoming={{ frame, picture }}
+                outgoing={{ frame: session.getRecord(lastMove?.fromFrameId), picture: outgoingPicture }}
+                move={lastMove}
+                moveCount={moveCount}
+                area={area}
+              />
+            </View>
+          )}
+          {hotspots.map((hotspot, index) => (
             <View
-              key={id}
+              key={hotspot.id}
               accessible
               role="link"
-              aria-label={`Go to ${session.getRecord(targetFrameId).name}`}
+              aria-label={`Go to ${getTargetName(hotspot, session.getRecord)}`}
               accessibilityActions={[{ name: 'activate' }]}
-              onAccessibilityAction={() => tapPoint(getCenter(bounds))}
-              style={[styles.inert, getBoundsStyle(toViewBounds(viewport, bounds))]}
+              onAccessibilityAction={() => onTap(getCenter(hotspot.bounds))}
+              style={[styles.inert, getBoundsStyle(hotspotBounds[index])]}
             />
           ))}
-          {missPoint && <MissFlash missPoint={missPoint} hotspots={hotspots} viewport={viewport} />}
+          {missPoint && (
+            <MissFlash missPoint={missPoint} hotspots={hotspots} viewport={viewport} canGoBack={canGoBack} />
+          )}
         </View>
       </GestureDetector>
-      <IconButton
-        icon="close"
-        label="Close prototype"
-        color="capsuleText"
-        background="capsule"
-        onPress={onClose}
-        style={[styles.close, { top: insets.top + SPACING.md, right: insets.right + SPACING.lg }]}
-      />
+      <PlayControls controls={controls} area={area} hotspotBounds={hotspotBounds} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  inert: { pointerEvents: 'none' },
-  close: { position: 'absolute', opacity: 0.85 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, inert: { pointerEvents: 'none' } });

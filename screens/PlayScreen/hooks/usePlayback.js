@@ -1,40 +1,51 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useRecords } from '../../../context/ServicesContext';
 import { findStartFrame } from '../../../model/prototype/frames';
-import { findHotspotAtPoint } from '../../../model/prototype/hotspots';
+import { filterFrameHotspots, findHotspotAtPoint } from '../../../model/prototype/hotspots';
+import {
+  canGoBack,
+  followHotspot,
+  getPresentFrameId,
+  goBack,
+  removeMissingFrames,
+  startPlayback,
+} from '../../../model/prototype/playback';
 
-export const MISS_FLASH_MS = 1500;
+function useFrameHotspots(session, frameId) {
+  const hotspots = useRecords(session, 'hotspot');
+  return useMemo(() => filterFrameHotspots(hotspots, frameId), [hotspots, frameId]);
+}
 
-/** The state of a running prototype. `missPoint` is set for `MISS_FLASH_MS` after a tap that hits no hotspot. */
-export function usePlayback({ session, onExit }) {
-  const frames = useRecords(session, 'frame');
-  const allHotspots = useRecords(session, 'hotspot');
-  const [visitedFrameIds, setVisitedFrameIds] = useState([]);
-  const [missPoint, setMissPoint] = useState(null);
-  const frame = frames.find(({ id }) => id === visitedFrameIds.at(-1)) ?? findStartFrame(frames);
-  const hotspots = useMemo(
-    () => allHotspots.filter((hotspot) => hotspot.frameId === frame?.id),
-    [allHotspots, frame],
-  );
+/** Runs the prototype of `session`, which must have a frame, from `startFrameId` or else its start frame. */
+export function usePlayback(session, startFrameId) {
+  const defaultFrameId = findStartFrame(useRecords(session, 'frame')).id;
+  const initialState = startPlayback(startFrameId ?? defaultFrameId);
+  const [storedState, setState] = useState(initialState);
+  // Sync may delete a frame while it is playing.
+  const state = removeMissingFrames(storedState, session.getRecord, defaultFrameId);
+  const frameId = getPresentFrameId(state);
+  const hotspots = useFrameHotspots(session, frameId);
 
-  useEffect(() => {
-    if (!missPoint) return undefined;
-    const timer = setTimeout(() => setMissPoint(null), MISS_FLASH_MS);
-    return () => clearTimeout(timer);
-  }, [missPoint]);
-
-  function tapPoint(point) {
-    const hotspot = findHotspotAtPoint(hotspots, point);
-    setMissPoint(hotspot ? null : point);
-    if (hotspot) setVisitedFrameIds([...visitedFrameIds, hotspot.targetFrameId]);
+  function enterState(nextState) {
+    setState(nextState);
+    return session.getRecord(getPresentFrameId(nextState));
   }
 
-  function goBack() {
-    setMissPoint(null);
-    if (visitedFrameIds.length === 0) onExit();
-    else setVisitedFrameIds(visitedFrameIds.slice(0, -1));
-  }
+  return {
+    frame: session.getRecord(frameId),
+    hotspots,
+    lastMove: state.lastMove,
+    moveCount: state.moveCount,
+    canGoBack: canGoBack(state),
+    restart: () => setState(initialState),
+    /** Returns the frame that shows next. */
+    goBack: () => enterState(goBack(state)),
 
-  return { frame, hotspots, missPoint, tapPoint, goBack };
+    /** Follows the hotspot at `point` (frame coordinates). Returns the frame that shows next, or null for a miss. */
+    tapPoint(point) {
+      const hotspot = findHotspotAtPoint(hotspots, point);
+      return hotspot ? enterState(followHotspot(state, hotspot)) : null;
+    },
+  };
 }

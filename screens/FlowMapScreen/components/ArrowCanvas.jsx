@@ -1,0 +1,34 @@
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { memo, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { useServices } from '../../../context/ServicesContext';
+import { createPictureSlot } from '../../../editor/layers/createPictureSlot';
+import { recordPicture } from '../../../services/rendering/skiaCanvas';
+
+/** Fills its parent with draw `commands`, moved by the shared value `viewport`. It takes no touches. */
+export const ArrowCanvas = memo(function ArrowCanvas({ commands, viewport }) {
+  const { renderer } = useServices();
+  const [slot] = useState(createPictureSlot);
+  const transform = useDerivedValue(() => {
+    const { x, y, scale } = viewport.get();
+    return [{ translateX: x }, { translateY: y }, { scale }];
+  });
+
+  useEffect(() => {
+    slot.setPicture(recordPicture((canvas) => renderer.drawCommands(canvas, commands)));
+  }, [slot, renderer, commands]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.inert]}>
+      <Canvas colorSpace="srgb" style={styles.canvas}>
+        <Group transform={transform}>
+          <Picture picture={slot.sharedPicture} />
+        </Group>
+      </Canvas>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' }, canvas: { flex: 1 } });
