@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MainTabs } from './MainTabs';
 import { NotebookRoute } from './NotebookRoute';
+import { FlowMapScreen } from '../screens/FlowMapScreen';
 import { PlayScreen } from '../screens/PlayScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
@@ -17,6 +18,7 @@ export function RootStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Notebook" component={NotebookRoute} options={EDITOR_OPTIONS} />
+      <Stack.Screen name="FlowMap" component={FlowMapScreen} options={EDITOR_OPTIONS} />
       <Stack.Screen name="Play" component={PlayScreen} options={{ ...EDITOR_OPTIONS, animation: 'fade' }} />
       <Stack.Screen
         name="Scanner"
