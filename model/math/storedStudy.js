@@ -1,7 +1,7 @@
 // The study of a formula block, as kept in its `studyResult`.
 import { z } from 'zod';
 
-import { joinNotations, SYMBOLS } from './display/notation';
+import { concatNotations, createNotation, joinNotations, SYMBOLS } from './display/notation';
 import { memoizeRecent } from './memoizeRecent';
 
 /** Raise this when results change, so that stored ones are worked out again. */
@@ -54,18 +54,14 @@ export function getFunctionStudy({ latex, studyResult }) {
   return isCurrent ? studyResult : computeStorableStudy(latex);
 }
 
-/**
- * Returns `study` as `[{id, label, latex, text}]`, or `[]` if it is an error. Both forms of an answer include
- * any note that limits it.
- */
+/** Returns the answer of `row` as `{latex, text}`. Both include any note that limits it. */
+export function getRowAnswer({ values, separator, words, note }) {
+  const answer =
+    values.length > 0 ? joinNotations(values, SYMBOLS[separator]) : createNotation(`\\text{${words}}`, words);
+  return note ? concatNotations(answer, createNotation(`\\quad\\text{(${note})}`, ` (${note})`)) : answer;
+}
+
+/** Returns `study` as `[{id, label, latex, text}]`, or `[]` if it is an error. */
 export function getStudyRows(study) {
-  return (study.rows ?? []).map(({ id, label, values, separator, words, note }) => {
-    const { latex, text } =
-      values.length > 0
-        ? joinNotations(values, SYMBOLS[separator])
-        : { latex: `\\text{${words}}`, text: words };
-    return note
-      ? { id, label, latex: `${latex}\\quad\\text{(${note})}`, text: `${text} (${note})` }
-      : { id, label, latex, text };
-  });
+  return (study.rows ?? []).map((row) => ({ id: row.id, label: row.label, ...getRowAnswer(row) }));
 }

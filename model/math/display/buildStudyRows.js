@@ -3,11 +3,12 @@
 import { createListFormatter } from './createListFormatter';
 import { formatQuantity } from './formatQuantity';
 import { getValueSymbol } from './notation';
+import { clampNumber } from '../../geometry/bounds';
 import { SEARCH_INTERVAL } from '../solving/findOscillatingRoots';
 import { COMPLETE, getWeakestCoverage, PARTIAL, RESTRICTED } from '../study/coverage';
 import { isInDomain } from '../study/createPointFactory';
 
-const MAX_VALUE_COUNT = 10;
+const MAX_VALUE_COUNT = 13;
 const SYMMETRY_WORDS = { even: 'Even', odd: 'Odd', 'even,odd': 'Even and odd', '': 'Neither even nor odd' };
 const UNKNOWN_WORDS = 'Couldn’t be worked out';
 
@@ -17,17 +18,27 @@ function createRow(id, label, fields) {
   return { id, label, values: [], separator: 'comma', words: '', note: '', ...fields };
 }
 
+function selectShownItems(items) {
+  const negativeCount = items.filter(({ x, min }) => (x ?? min) < 0).length;
+  const startIndex = clampNumber(
+    negativeCount - Math.floor(MAX_VALUE_COUNT / 2),
+    0,
+    Math.max(0, items.length - MAX_VALUE_COUNT),
+  );
+  return items.slice(startIndex, startIndex + MAX_VALUE_COUNT);
+}
+
 function createRowBuilders(formatter) {
   function buildListRow(id, label, { items, coverage, repeats }, formatItem) {
     const isEmpty = items.length === 0;
     const notes = [
       repeats && !isEmpty && `For every integer ${formatter.indexLetter}.`,
       coverage === RESTRICTED && RESTRICTED_NOTE,
-      items.length > MAX_VALUE_COUNT && `The first ${MAX_VALUE_COUNT} of ${items.length} are shown.`,
+      items.length > MAX_VALUE_COUNT && `Of ${items.length}, the ${MAX_VALUE_COUNT} around 0 are shown.`,
       coverage === PARTIAL && (isEmpty ? 'There may be some.' : 'There may be more.'),
     ];
     return createRow(id, label, {
-      values: items.slice(0, MAX_VALUE_COUNT).map((item) => formatItem(item, repeats)),
+      values: selectShownItems(items).map((item) => formatItem(item, repeats)),
       words: isEmpty ? `None${coverage === COMPLETE ? '' : ' found'}` : '',
       note: notes.filter(Boolean).join(' '),
     });

@@ -1,5 +1,7 @@
 // A plot is the `tree` and `symbol` of a function together with the fields that `describeGraph` returns.
 import { chooseWindow, toPlaneX } from './graphWindow';
+import { sampleCurve } from './sampleCurve';
+import { sweepHitsPolyline } from '../../geometry/polyline';
 import { catchFormulaError } from '../latex/convertLatex';
 import { evaluateTree } from '../parsing/evaluateTree';
 import { parseFunction } from '../parsing/parseFunction';
@@ -8,8 +10,13 @@ import { repeatItems } from '../study/periodicity';
 
 /** More marks than this would hide the curve. */
 const MAX_VISIBLE_COUNT = 60;
-/** In view units. */
+// In view units.
 const SNAP_DISTANCE = 8;
+const TOUCH_RADIUS = 22;
+
+export function isPlottable(latex) {
+  return !catchFormulaError(() => parseFunction(latex)).error;
+}
 
 /** Returns the plot of `latex`, or `{error}`. If `study` failed, the plot is the bare curve. */
 export function createPlot(latex, study) {
@@ -48,4 +55,9 @@ export function tracePlot({ tree, markers, poles, period }, window, size, viewX)
   const step = 10 ** Math.floor(Math.log10(unitsPerPixel));
   const x = Math.round(position / step) * step;
   return { x, y: evaluateTree(tree, x) };
+}
+
+export function isNearCurve({ tree }, window, size, viewPoint) {
+  const sweep = { start: viewPoint, end: viewPoint, radius: TOUCH_RADIUS };
+  return sampleCurve(tree, window, size).polylines.some((polyline) => sweepHitsPolyline(sweep, polyline));
 }

@@ -19,8 +19,13 @@ const REPLACEMENTS = [
   [/∛/g, '\\sqrt[3] '],
 ];
 
+const BUILT_IN_FUNCTION_PATTERN =
+  /^(?:(?:arc)?(?:sin|cos|tan)|(?:sin|cos|tan|cot)h|cot|sec|csc|exp|ln|lo?g)$/;
+const getFunctionCommand = (name) =>
+  BUILT_IN_FUNCTION_PATTERN.test(name) ? `\\${name} ` : `\\operatorname{${name}}`;
+
 const COMMANDS_BY_WORD = {
-  ...Object.fromEntries(FUNCTION_NAMES.map((name) => [name, `\\operatorname{${name}}`])),
+  ...Object.fromEntries(FUNCTION_NAMES.map((name) => [name, getFunctionCommand(name)])),
   sqrt: '\\sqrt ',
   cbrt: '\\sqrt[3] ',
   pi: '\\pi ',

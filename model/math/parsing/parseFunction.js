@@ -10,6 +10,14 @@ const HEAD_PATTERN = /^(\p{L}(?:_[\p{L}\d]+)?)(?:\^[′″‴]+)?(?:\((\p{L}(?:_
 const MEMBERSHIP_PATTERN =
   /(\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\left)?([[(\]])([^,;]+)[,;]([^\])[]+?)(?:\\right)?([\])[])/g;
 
+/** 1,500 may have a decimal or a thousands comma, and 1e-3 may mean e − 3 or 0.001. */
+const AMBIGUOUS_NUMBER_PATTERNS = [
+  /(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d\d0(?!\d)/,
+  /\de\d|(?:\b1|\.\d+)e[-+]\d/,
+];
+/** Refuses, before MathJax reads it, a formula that would exceed the limit on nodes. */
+const MAX_SYMBOL_COUNT = 800;
+
 /** Rewrites `x \in [a, b)` as `a ≤ x < b`, so that its comma is not read as a decimal one. */
 function replaceMemberships(latex) {
   return latex.replace(MEMBERSHIP_PATTERN, (match, variable, opener, min, max, closer) => {
@@ -20,9 +28,8 @@ function replaceMemberships(latex) {
 }
 
 function replaceNumberSeparators(latex) {
-  const [ambiguousNumber] = latex.match(/(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d\d0(?!\d)/) ?? [];
-  if (ambiguousNumber)
-    throw new AppError('ambiguousNumber', `the comma in "${ambiguousNumber}" may separate thousands`);
+  const pattern = AMBIGUOUS_NUMBER_PATTERNS.find((candidate) => candidate.test(latex));
+  if (pattern) throw new AppError('ambiguousNumber', `"${latex.match(pattern)[0]}" has two readings`);
   return latex.replace(/(\d)(?:,|\{,\})(?=\d)/g, '$1.').replace(/(\d)(?:\\,| )(?=\d{3}(?!\d))/g, '$1');
 }
 
@@ -40,6 +47,9 @@ function parseHead(tokens) {
  */
 export function parseFunction(source) {
   const latex = replaceNumberSeparators(replaceMemberships(normalizeLatex(source)));
+  const symbolCount = latex.match(/\\[a-zA-Z]+|[\d.]+|[^\s{}]/g)?.length;
+  if (symbolCount > MAX_SYMBOL_COUNT)
+    throw new AppError('tooComplex', `symbolCount (${symbolCount}) exceeds ${MAX_SYMBOL_COUNT}`);
   const tokens = readTokens(convertLatexToMathMl(latex));
   const [definition] = splitTokens(tokens, isConditionPrefix).parts;
   const restriction = tokens.slice(definition.length);

@@ -2,7 +2,7 @@
 import { excludesZero } from './encloseSum';
 import { findSeparatedRoots } from './findSeparatedRoots';
 import { getEquationSign } from './signs';
-import { divideSums } from '../algebra/arithmetic';
+import { distributeProduct, raiseSum } from '../algebra/arithmetic';
 import { differentiateSum } from '../algebra/differentiateSum';
 import { evaluateSum } from '../algebra/evaluateSum';
 import { expandSum } from '../algebra/factorization';
@@ -71,11 +71,9 @@ function findRootsBySubdivision(equation, interval, cell = interval, depth = 0) 
 
 /** Returns a position beyond which, in `direction`, one term outweighs the oscillation, or undefined. */
 function findTailStart(equation, direction) {
+  const isGrowing = ({ atom }) => atom.kind === 'variable' || atom.kind === 'exp';
   const quotients = equation.terms.map(({ factors }) =>
-    divideSums(
-      equation,
-      createProduct(factors.filter(({ atom }) => atom.kind === 'variable' || atom.kind === 'exp')),
-    ),
+    distributeProduct(equation, raiseSum(createProduct(factors.filter(isGrowing)), -1)),
   );
   return TAIL_STARTS.map((distance) => direction * distance).find((start) => {
     const tail = direction > 0 ? { min: start, max: Infinity } : { min: -Infinity, max: start };

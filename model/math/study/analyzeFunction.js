@@ -22,6 +22,7 @@ function buildCurve(tree, range, coverage) {
   const charts = [0, 1, 2].map((order) => buildSignChart(pieces, order));
   const getPoint = createPointFactory(
     tree,
+    pieces,
     [split, ...charts].flatMap(({ zeros }) => zeros),
   );
   const [valueChart, slopeChart, curvatureChart] = charts;

@@ -1,14 +1,14 @@
 import { evaluateExactly } from './convertNode';
 import { findExactRoot } from '../algebra/exactForms';
 import { createQuantity, createRationalQuantity, deriveQuantity } from '../algebra/quantities';
-import { isClose } from '../floats';
+import { isClose, isInside } from '../floats';
 import { evaluateTree } from '../parsing/evaluateTree';
 
 /**
- * Returns `getPoint(x)`, which gives `{x, position, value}`: the quantities of `x` and of `tree` there, the
- * latter NaN outside the domain. `x` is one of `zeros`, whose equation gives its exact form, or a whole number.
+ * Returns `getPoint(x)`, which gives `{x, position, value, isDefined}` with the quantities of `x` and of `tree`
+ * there. `x` is one of `zeros`, whose equation gives its exact form, or a whole number.
  */
-export function createPointFactory(tree, zeros) {
+export function createPointFactory(tree, pieces, zeros) {
   const points = new Map();
 
   function createPosition(x) {
@@ -26,12 +26,15 @@ export function createPointFactory(tree, zeros) {
       const value = deriveQuantity(evaluateTree(tree, x) + 0, [position], (exactX) =>
         evaluateExactly(tree, x, exactX),
       );
-      points.set(x, { x, position, value });
+      // Inside a piece, NaN can only be an overflow.
+      const isDefined =
+        !Number.isNaN(value.value) || pieces.some((piece) => piece.formula && isInside(piece, x));
+      points.set(x, { x, position, value, isDefined });
     }
     return points.get(x);
   };
 }
 
 export function isInDomain(point) {
-  return !Number.isNaN(point.value.value);
+  return point.isDefined;
 }

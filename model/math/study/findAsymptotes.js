@@ -42,7 +42,7 @@ function findLineTowards(piece, direction) {
   return line ? [{ ...line, directions: [direction] }] : [];
 }
 
-function isOneStraightLine(pieces) {
+function isEveryPieceStraight(pieces) {
   return pieces.every(
     (piece) => !piece.formula || isZeroOnInterval(differentiateSum(differentiateSum(piece.formula)), piece),
   );
@@ -57,10 +57,13 @@ function findLines(pieces) {
   const isSameLine =
     lines.length === 2 &&
     ['slope', 'intercept'].every((key) => isSameValue(lines[0][key].value, lines[1][key].value));
-  if (!isSameLine) return { items: lines, coverage: results.includes(null) ? PARTIAL : COMPLETE };
   // Textbooks do not call a straight line its own asymptote.
-  const isOwnAsymptote = tryResolve(() => isOneStraightLine(pieces));
-  return { items: isOwnAsymptote ? [] : [{ ...lines[0], directions: [-1, 1] }], coverage: COMPLETE };
+  if ((isSameLine || pieces.length === 1) && tryResolve(() => isEveryPieceStraight(pieces)))
+    return { items: [], coverage: COMPLETE };
+  return {
+    items: isSameLine ? [{ ...lines[0], directions: [-1, 1] }] : lines,
+    coverage: results.includes(null) ? PARTIAL : COMPLETE,
+  };
 }
 
 /** Returns the list of horizontal and oblique asymptotes, `[{slope, intercept, directions}]`. */

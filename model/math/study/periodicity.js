@@ -5,7 +5,7 @@ import { splitIntoPieces } from './splitIntoPieces';
 import { findLinearSlope } from '../algebra/differentiateSum';
 import { findCommonPeriod } from '../algebra/findPeriod';
 import { createExactQuantity, createRationalQuantity, multiplyQuantities } from '../algebra/quantities';
-import { isSameValue, listSamplePoints, REAL_LINE } from '../floats';
+import { isSameValue, listSamplePoints, REAL_LINE, snapToZero } from '../floats';
 import { evaluateTree } from '../parsing/evaluateTree';
 import { runWithBudget, STEP_BUDGETS, tryResolve } from '../workBudget';
 
@@ -48,7 +48,9 @@ export function hasSamePhase(first, second, periodLength) {
 export function reducePeriod({ tree, period, pieces, breakpoints, slopeChart }) {
   const samples = [...breakpoints.map(({ x }) => x), ...pieces.flatMap(listSamplePoints)];
   const isPeriod = (length) =>
-    samples.every((x) => isSameValue(evaluateTree(tree, x), evaluateTree(tree, x + length))) &&
+    samples.every((x) =>
+      isSameValue(evaluateTree(tree, x), evaluateTree(tree, snapToZero(x + length, length))),
+    ) &&
     slopeChart.zeros.every(({ x }) =>
       slopeChart.zeros.some((other) => hasSamePhase(x + length, other.x, period.value)),
     );

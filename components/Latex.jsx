@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { SvgDrawing } from './SvgDrawing';
+import { useTheme } from '../context/ThemeContext';
+import { typesetLatex } from '../model/math/latex/typesetLatex';
+import { FONT_FAMILIES } from '../theme/typography';
+
+/** Italic glyphs reach a little beyond their box. */
+const OVERHANG = 2;
+
+/**
+ * Typesets `latex`, in display style with `isDisplay`, or shows it as raw text if it is invalid. `isInText`
+ * lowers it onto the baseline of the `AppText` that it is nested in. `label` is read by screen readers.
+ */
+export const Latex = memo(function Latex({
+  latex,
+  label = latex,
+  isDisplay = false,
+  isInText,
+  fontSize = 17,
+  color = 'text',
+  maxFontSizeMultiplier = 2,
+}) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const layout = typesetLatex(latex, isDisplay);
+  if (layout.error)
+    return (
+      <AppText color={color} style={styles.rawText}>
+        {latex}
+      </AppText>
+    );
+
+  const scaledSize = fontSize * Math.min(fontScale, maxFontSizeMultiplier);
+  const baselineStyle = isInText && { transform: [{ translateY: layout.depth * scaledSize + OVERHANG }] };
+  return (
+    <View accessible role="img" aria-label={label} style={baselineStyle}>
+      <SvgDrawing
+        width={Math.ceil(layout.width * scaledSize) + 2 * OVERHANG}
+        height={Math.ceil(layout.height * scaledSize) + 2 * OVERHANG}
+        commands={[
+          layout.getCommand({ x: OVERHANG, y: OVERHANG, fontSize: scaledSize, color: colors[color] }),
+        ]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ rawText: { fontFamily: FONT_FAMILIES.monospace } });

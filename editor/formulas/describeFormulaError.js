@@ -1,0 +1,54 @@
+import { MAX_LATEX_LENGTH, MAX_NESTING_DEPTH } from '../../model/math/latex/convertLatex';
+
+const MESSAGES_BY_ERROR = {
+  invalidLatex: {
+    title: 'Check this formula',
+    message: 'Look for a missing bracket, an empty part or a misspelt command.',
+  },
+  multipleVariables: {
+    title: 'More than one variable',
+    message: 'Graphs and studies need a function of one variable. Replace the other letters with numbers.',
+  },
+  notAFunction: {
+    title: 'This is an equation or inequality',
+    message: 'Write it as a function instead. For x² + 2x = 8, study x² + 2x − 8 and read its roots.',
+  },
+  tooLong: {
+    title: 'This formula is too long',
+    message: `Use ${MAX_LATEX_LENGTH.toLocaleString('en')} characters or fewer.`,
+  },
+  tooDeep: {
+    title: 'This formula is nested too deeply',
+    message: `Use at most ${MAX_NESTING_DEPTH} levels of brackets.`,
+  },
+  tooComplex: {
+    title: 'Too complex to work out',
+    message: 'Try fewer terms or smaller powers, or take one part at a time.',
+  },
+  unsupported: {
+    title: 'Can’t work with this notation',
+    message:
+      'Use powers, roots, logarithms, trigonometry, absolute values and cases. Sums, integrals, limits and factorials can only be typeset.',
+  },
+  ambiguousDivision: {
+    title: 'Where does the division end?',
+    message: 'Add brackets, as in x/(2π) or (x/2)π, or use the fraction key.',
+  },
+  ambiguousLogarithm: {
+    title: 'Is that number the base?',
+    message: 'Write log_2(x) for base 2, or log(2x) for a product.',
+  },
+  ambiguousNumber: {
+    title: 'A number can be read in two ways',
+    message: 'Write numbers in full, as in 1500 or 0.001, and decimals as 1.5 or 1,5.',
+  },
+};
+
+/** Returns the `{title, message}` that users read for the `{error, detail?}` of a formula. */
+export function describeFormulaError({ error, detail }) {
+  const { title, message } = MESSAGES_BY_ERROR[error];
+  return {
+    title,
+    message: detail ? `${detail.replace('Undefined control sequence', 'Unknown command')}.` : message,
+  };
+}

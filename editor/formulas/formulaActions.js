@@ -1,0 +1,103 @@
+import { FormulaEditorSheet } from './FormulaEditorSheet';
+import { FormulaErrorSheet } from './FormulaErrorSheet';
+import { GraphSheet } from './GraphSheet';
+import { StudySheet } from './StudySheet';
+import { measureFormulaBlock, updateFormulaBlock } from '../../model/items/formulaBlock';
+import { createPlot } from '../../model/math/graph/plots';
+import { getFunctionStudy } from '../../model/math/storedStudy';
+import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+
+/** The share of the page or view that a new block may span. */
+const MAX_WIDTH_SHARE = 0.92;
+
+function getMaxWidth(editor) {
+  return MAX_WIDTH_SHARE * (getSurfaceBounds(editor.getSurface()) ?? editor.view.getVisibleBounds()).w;
+}
+
+/** If another device deletes `block` while a sheet is open, this is its last known state, so saving restores it. */
+function getLatestBlock({ session }, block) {
+  return session.getRecord(block.id) ?? block;
+}
+
+function saveBlock(editor, block, fields) {
+  const { measureText } = editor.services.renderer;
+  const pageBounds = getSurfaceBounds(editor.getSurface());
+  editor.session.commitChange({
+    upserts: [updateFormulaBlock(getLatestBlock(editor, block), fields, { measureText, pageBounds })],
+  });
+}
+
+/** Returns `{study, plot}`, and keeps a new study in `studyResult` without adding an undo step. */
+function loadStudy(editor, block) {
+  const study = getFunctionStudy(block);
+  if (!study.error && study !== block.studyResult && editor.session.getRecord(block.id) === block)
+    editor.services.store.applyChange({ upserts: [{ ...block, studyResult: study }] });
+  return { study, plot: createPlot(block.latex, study) };
+}
+
+async function insertFormula(editor) {
+  const latex = await editor.overlays.showOverlay(FormulaEditorSheet, {
+    title: 'New formula',
+    confirmLabel: 'Add to page',
+  });
+  if (!latex) return;
+  const size = measureFormulaBlock({ latex }, editor.services.renderer.measureText, getMaxWidth(editor));
+  const block = editor.addItem({
+    type: 'formulaBlock',
+    latex,
+    showsGraph: false,
+    studyResult: null,
+    bounds: editor.getInsertionBounds(size),
+  });
+  editor.selectItems([block.id]);
+}
+
+async function editFormula(editor, block) {
+  const latex = await editor.overlays.showOverlay(FormulaEditorSheet, {
+    title: 'Edit formula',
+    confirmLabel: 'Save',
+    initialLatex: block.latex,
+  });
+  if (latex && latex !== block.latex) saveBlock(editor, block, { latex });
+}
+
+async function showFailure(editor, block, title, failure) {
+  const isEditRequested = await editor.overlays.showOverlay(FormulaErrorSheet, {
+    title,
+    latex: block.latex,
+    failure,
+  });
+  if (isEditRequested) await editFormula(editor, block);
+}
+
+function showGraph(editor, block) {
+  const { plot } = loadStudy(editor, block);
+  if (plot.error) return showFailure(editor, block, 'Graph', plot);
+  const onChangeShowsGraph = (showsGraph) => saveBlock(editor, block, { showsGraph });
+  return editor.overlays.showOverlay(GraphSheet, { block, plot, onChangeShowsGraph });
+}
+
+function showStudy(editor, block) {
+  const { study, plot } = loadStudy(editor, block);
+  if (study.error) return showFailure(editor, block, 'Function study', study);
+  const onOpenGraph = () => showGraph(editor, getLatestBlock(editor, block));
+  return editor.overlays.showOverlay(StudySheet, { block, study, plot, onOpenGraph });
+}
+
+const withSelectedBlock = (action) => (editor) => action(editor, editor.getSelectedItems()[0]);
+
+export const insertFormulaAction = {
+  label: 'Formula',
+  icon: 'function-variant',
+  isAvailable: (editor) => editor.getSurface()?.type === 'page',
+  run: insertFormula,
+};
+
+export const formulaBehavior = {
+  onOpen: editFormula,
+  actions: [
+    { label: 'Graph', icon: 'chart-bell-curve-cumulative', run: withSelectedBlock(showGraph) },
+    { label: 'Study', icon: 'function-variant', run: withSelectedBlock(showStudy) },
+    { label: 'Edit', icon: 'pencil-outline', run: withSelectedBlock(editFormula) },
+  ],
+};
