@@ -1,4 +1,5 @@
 // Everything that plugs into the editor of every notebook kind.
+import { formulaBehavior, insertFormulaAction } from './formulas/formulaActions';
 import { pickImageAction, takePhotoAction } from './images/imageActions';
 import { imageBehavior } from './images/imageBehavior';
 import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
@@ -30,7 +31,14 @@ export const FRAME_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
 export const PAGE_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
 
 /** Actions of the Insert menu. */
-export const INSERT_ACTIONS = [scanAction, paperSketchAction, pickImageAction, takePhotoAction, pasteAction];
+export const INSERT_ACTIONS = [
+  insertFormulaAction,
+  scanAction,
+  paperSketchAction,
+  pickImageAction,
+  takePhotoAction,
+  pasteAction,
+];
 
 /** Actions on a selection, after those of the selected item's behavior. */
 export const SELECTION_ACTIONS = [recolorAction, duplicateAction, copyAction, cutAction, deleteAction];
@@ -48,6 +56,7 @@ export const NOTEBOOK_ACTIONS = [];
  * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
  */
 export const ITEM_BEHAVIORS = {
+  formulaBlock: formulaBehavior,
   imageItem: imageBehavior,
   scan: scanBehavior,
 };

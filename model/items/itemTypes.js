@@ -1,4 +1,5 @@
 import { createConnectorType } from './connector';
+import { formulaBlockType } from './formulaBlock';
 import { hotspotType } from './hotspot';
 import { imageItemType } from './imageItem';
 import { scanType } from './scan';
@@ -15,6 +16,7 @@ export const ITEM_TYPES = [
   imageItemType,
   scanType,
   stickyType,
+  formulaBlockType,
   createConnectorType(() => ITEM_TYPES),
   hotspotType,
 ];
