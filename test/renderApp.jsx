@@ -29,7 +29,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Renders the whole app, on fake timers, and waits until it has started. `onRender` counts React commits. */
-export async function renderApp({ adapters = createTestAdapters(), window = PHONE_WINDOW } = {}) {
+export async function renderApp({ adapters = createTestAdapters(), window = PHONE_WINDOW, children } = {}) {
   const onRender = jest.fn();
   let services;
   function setServices(value) {
@@ -40,6 +40,7 @@ export async function renderApp({ adapters = createTestAdapters(), window = PHON
     <Profiler id="app" onRender={onRender}>
       <App adapters={adapters}>
         <ServicesProbe onServices={setServices} />
+        {children}
       </App>
     </Profiler>,
   );

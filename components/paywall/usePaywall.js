@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { useServices } from '../../context/ServicesContext';
+import { PLANS } from '../../functions/contract/plans';
+import { describeCloudError } from '../cloud/describeCloudError';
+
+const PENDING_NOTICE = {
+  icon: 'clock-outline',
+  color: 'accentText',
+  title: 'Waiting for approval',
+  message: 'Your plan starts as soon as the purchase is approved. You can close this.',
+};
+const CANCELLED_NOTICE = {
+  icon: 'information-outline',
+  color: 'secondaryText',
+  title: 'Purchase cancelled',
+  message: 'You haven’t been charged.',
+};
+const NOTHING_RESTORED_NOTICE = {
+  icon: 'information-outline',
+  color: 'secondaryText',
+  title: 'Nothing to restore',
+  message: 'This account has no active subscription.',
+};
+const RESTORED_NOTICE = {
+  icon: 'check-circle-outline',
+  color: 'success',
+  title: 'Purchases restored',
+  message: 'Your plan is up to date.',
+};
+
+/** Returns `{offers, reloadOffers}`. `offers` is null while loading, and empty if the store gave no prices. */
+export function useOffers() {
+  const { billing } = useAdapters();
+  const [offers, setOffers] = useState(null);
+  useEffect(() => {
+    if (offers === null) billing.getOffers().then(setOffers, () => setOffers([]));
+  }, [billing, offers]);
+  return { offers, reloadOffers: () => setOffers(null) };
+}
+
+/** The paywall's operations, each of which signs the user in first. `notice` holds `Banner` props for the outcome. */
+export function usePaywallOperations() {
+  const { account } = useServices();
+  const { billing } = useAdapters();
+  const [busyOperation, setBusyOperation] = useState(null);
+  const [notice, setNotice] = useState(null);
+
+  async function runOperation(name, performOperation) {
+    setBusyOperation(name);
+    setNotice(null);
+    try {
+      const hasSession = account.isSignedIn() && !account.session.getState().isExpired;
+      if (hasSession || (await account.signIn())) await performOperation?.();
+    } catch (error) {
+      setNotice(describeCloudError(error, account.getEntitlement()));
+    } finally {
+      setBusyOperation(null);
+    }
+  }
+
+  /** Signing in can reveal a plan that was bought on another device. */
+  function isSubscribedTo(planId) {
+    return PLANS[account.getEntitlement().paidPlan].rank >= PLANS[planId].rank;
+  }
+
+  async function startTrial() {
+    if (account.getEntitlement().plan !== 'pro') await account.startTrial();
+  }
+
+  async function purchasePlan(planId) {
+    if (isSubscribedTo(planId)) return;
+    const status = await account.purchasePlan(planId);
+    if (status === 'pending') setNotice(PENDING_NOTICE);
+    if (status === 'cancelled') setNotice(CANCELLED_NOTICE);
+  }
+
+  async function restorePurchases() {
+    await account.restorePurchases();
+    setNotice(isSubscribedTo('plus') ? RESTORED_NOTICE : NOTHING_RESTORED_NOTICE);
+  }
+
+  return {
+    notice,
+    /** Returns the `Button` props for the operation `name`: one operation runs at a time. */
+    getButtonProps: (name) => ({
+      isBusy: busyOperation === name,
+      disabled: busyOperation !== null && busyOperation !== name,
+    }),
+    signIn: () => runOperation('signIn'),
+    startTrial: () => runOperation('trial', startTrial),
+    purchasePlan: (planId) => runOperation('purchase', () => purchasePlan(planId)),
+    restorePurchases: () => runOperation('restore', restorePurchases),
+    manageSubscription: () => runOperation('manage', billing.manageSubscription),
+  };
+}

@@ -1,0 +1,24 @@
+const { emulators } = require('../firebase.dev.json');
+
+const HOST = '127.0.0.1';
+/** With the `demo-` prefix, the Firebase tools never contact a real project. */
+const PROJECT_ID = 'demo-nibfolio';
+const STAND_IN_PORT = 8191;
+
+const EMULATORS = emulators;
+const AUTH_URL = `http://${HOST}:${emulators.auth.port}`;
+const FUNCTIONS_URL = `http://${HOST}:${emulators.functions.port}/${PROJECT_ID}/us-central1`;
+const STAND_IN_URL = `http://${HOST}:${STAND_IN_PORT}`;
+/** Answers 200 once the emulators accept calls. */
+const READY_URL = `${STAND_IN_URL}/ready`;
+
+module.exports = {
+  AUTH_URL,
+  EMULATORS,
+  FUNCTIONS_URL,
+  HOST,
+  PROJECT_ID,
+  READY_URL,
+  STAND_IN_PORT,
+  STAND_IN_URL,
+};

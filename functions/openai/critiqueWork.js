@@ -1,0 +1,60 @@
+// The model sees only images, so it reads and writes positions as fractions of an image's width and height.
+// The app sends and receives surface coordinates.
+const { z } = require('zod');
+
+const { requestJson, toImagePart, toJsonPart } = require('./responses');
+const { isAnchoredIn, isQuestion, MAX_NOTE_COUNT, MAX_NOTE_LENGTH } = require('../contract/replies');
+const { CRITIQUE_PROMPTS } = require('../prompts/critique');
+const { ServerError } = require('../ServerError');
+
+// Strict objects reject strokes, body text and any other extra field, which `z.object` would strip.
+const outputSchema = z.strictObject({
+  notes: z.array(z.strictObject({ surfaceId: z.string(), x: z.number(), y: z.number(), text: z.string() })),
+});
+
+function describeSurface({ bounds, image, links, misses, ...fields }) {
+  const toFractions = ({ x, y }) => ({
+    x: Number(((x - bounds.x) / bounds.w).toFixed(3)),
+    y: Number(((y - bounds.y) / bounds.h).toFixed(3)),
+  });
+  return {
+    ...fields,
+    links: links.map(({ bounds: { x, y, w, h }, targetName }) => ({
+      targetName,
+      topLeft: toFractions({ x, y }),
+      bottomRight: toFractions({ x: x + w, y: y + h }),
+    })),
+    misses: misses.map(({ task, points }) => ({ task, points: points.map(toFractions) })),
+  };
+}
+
+function toNote({ surfaceId, x, y, text }, surfaces) {
+  const surface = surfaces.find(({ id }) => id === surfaceId);
+  if (!surface) return null;
+  const { bounds } = surface;
+  return {
+    anchor: { parentId: surfaceId, x: bounds.x + x * bounds.w, y: bounds.y + y * bounds.h },
+    text: text.trim(),
+  };
+}
+
+async function critiqueWork({ scope, surfaces }, context) {
+  const content = surfaces.flatMap((surface) => [
+    toJsonPart(describeSurface(surface)),
+    toImagePart(surface.image),
+  ]);
+  const output = await requestJson(
+    { name: 'critique', schema: outputSchema, instructions: CRITIQUE_PROMPTS[scope], content },
+    context,
+  );
+  if (output.notes.length === 0) throw new ServerError('no-result', 'the critique has no notes');
+  const statementIndex = output.notes.findIndex(({ text }) => !isQuestion(text));
+  if (statementIndex !== -1) throw new ServerError('bad-reply', `notes[${statementIndex}] is not a question`);
+
+  const notes = output.notes
+    .map((note) => toNote(note, surfaces))
+    .filter((note) => note && note.text.length <= MAX_NOTE_LENGTH && isAnchoredIn(surfaces, note.anchor));
+  return { notes: notes.slice(0, MAX_NOTE_COUNT) };
+}
+
+module.exports = { critiqueWork };

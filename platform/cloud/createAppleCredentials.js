@@ -1,0 +1,34 @@
+import { AuthRequest } from 'expo-auth-session';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+
+import { APPLE_SIGN_IN_RETURN_URL } from '../../functions/contract/plans';
+import { AppError } from '../../utils/AppError';
+
+const DISCOVERY = { authorizationEndpoint: 'https://appleid.apple.com/auth/authorize' };
+
+/** Apple posts its answer to the https `redirectUrl`, a Cloud Function that redirects to the app's scheme. */
+export function createAppleCredentials({ servicesId, redirectUrl }) {
+  return {
+    /** Shows Apple's sign-in page. Resolves to `{idToken, rawNonce}`, or to null if the user cancels. */
+    async requestCredential() {
+      const rawNonce = randomUUID();
+      const config = {
+        clientId: servicesId,
+        responseType: 'code id_token',
+        usePKCE: false,
+        state: randomUUID(),
+        extraParams: {
+          response_mode: 'form_post',
+          nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
+        },
+      };
+      const url = await new AuthRequest({ ...config, redirectUri: redirectUrl }).makeAuthUrlAsync(DISCOVERY);
+      const request = new AuthRequest({ ...config, redirectUri: APPLE_SIGN_IN_RETURN_URL });
+      const { type, params, error } = await request.promptAsync(DISCOVERY, { url });
+
+      if (type === 'success') return { idToken: params.id_token, rawNonce };
+      if (type !== 'error' || params.error === 'user_cancelled_authorize') return null;
+      throw new AppError('sign-in-failed', `Apple sign-in failed with ${error.code}`);
+    },
+  };
+}

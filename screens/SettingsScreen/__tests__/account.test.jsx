@@ -1,0 +1,207 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { FREE_ENTITLEMENT } from '../../../functions/contract/plans';
+import { createBilling } from '../../../platform/cloud/createBilling';
+import { signInAs } from '../../../test/cloudDriver';
+import { createTestAdapters } from '../../../test/createTestAdapters';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import { AppError } from '../../../utils/AppError';
+
+const PLAN_CARD = /^Nibfolio (Free|Plus|Pro),/;
+
+async function renderSettings({ planId, creditsLeft, adapters } = {}) {
+  const app = await renderApp({ adapters });
+  if (planId) await signInAs(app, planId, { creditsLeft });
+  await pressButton('Settings', 'tab');
+  return app;
+}
+
+async function renderPaywall(options) {
+  const app = await renderSettings(options);
+  await pressButton(PLAN_CARD);
+  return app;
+}
+
+async function deleteAccount() {
+  await pressButton('Signed in with Apple');
+  await pressButton('Delete account');
+  await pressButton('Delete');
+}
+
+describe('Settings', () => {
+  test.each([
+    ['plus', 'Nibfolio Plus, 84 of 300 credits left · resets 15 February'],
+    ['trial', 'Nibfolio Pro, Trial · 7 days left, 84 of 900 credits left · until 22 January'],
+  ])('shows the %s plan with its credits and date', async (planId, expectedName) => {
+    await renderSettings({ planId, creditsLeft: 84 });
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  test('a cancelled sign-in leaves the user signed out', async () => {
+    const { adapters, services } = await renderSettings();
+    adapters.appleCredentials.requestCredential.mockResolvedValue(null);
+
+    await pressButton('Sign in with Apple');
+
+    expect(services.account.isSignedIn()).toBe(false);
+  });
+
+  test('a failed sign-in says so and leaves the user signed out', async () => {
+    const { adapters, services } = await renderSettings();
+    adapters.firebase.signInWithApple.mockRejectedValue(new AppError('sign-in-failed', 'invalid credential'));
+
+    await pressButton('Sign in with Apple');
+
+    expect(screen.getByText('Couldn’t sign in')).toBeOnTheScreen();
+    expect(services.account.isSignedIn()).toBe(false);
+  });
+
+  test('signing out clears the cached entitlement', async () => {
+    const { adapters } = await renderSettings({ planId: 'trial' });
+
+    await pressButton('Signed in with Apple');
+    await pressButton('Sign out');
+
+    expect(JSON.parse(await adapters.keyValueStore.getItem('entitlement'))).toEqual(FREE_ENTITLEMENT);
+  });
+
+  test('deleting the account signs out and keeps the notebooks', async () => {
+    const { adapters, services } = await renderSettings({ planId: 'plus' });
+    await act(() => services.library.createNotebook({ kind: 'canvas' }));
+
+    await deleteAccount();
+
+    expect(adapters.firebase.server.deleteUser).toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: 'Sign in with Apple' })).toBeOnTheScreen();
+    expect(services.library.getRecords('notebook')).toHaveLength(1);
+  });
+
+  test('deleting the account offline says so and keeps the session', async () => {
+    const { adapters, services } = await renderSettings({ planId: 'plus' });
+    await act(async () => adapters.network.setIsOnline(false));
+
+    await deleteAccount();
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(services.account.isSignedIn()).toBe(true);
+  });
+
+  test('a build without cloud settings offers no sign-in', async () => {
+    const adapters = createTestAdapters();
+    adapters.firebase.isConfigured = false;
+
+    await renderSettings({ adapters });
+
+    expect(screen.getByText('Cloud features are unavailable')).toBeOnTheScreen();
+    expect(screen.queryByText('Sign in with Apple')).toBeNull();
+  });
+});
+
+describe('the paywall', () => {
+  test('signs in and sells Plus at the price of the store', async () => {
+    await renderPaywall();
+
+    await pressButton('Plus, £4.99 a month', 'radio');
+    await pressButton('Subscribe to Plus');
+
+    expect(screen.getByText('Welcome to Plus')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['plus', 'Upgrade to Pro'],
+    ['trial', 'Subscribe to Pro'],
+  ])('sells Pro to a %s user', async (planId, buttonName) => {
+    await renderPaywall({ planId });
+
+    await pressButton(buttonName);
+
+    expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['cancelled', 'Purchase cancelled'],
+    ['pending', 'Waiting for approval'],
+    ['failed', 'The App Store couldn’t finish that'],
+  ])('a %s purchase shows "%s" and grants nothing', async (outcome, expectedTitle) => {
+    const { adapters, services } = await renderPaywall({ planId: 'free' });
+    adapters.billing.storeKit.getOutcome.mockReturnValue(outcome);
+
+    await pressButton('Subscribe to Pro');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(services.account.getEntitlement().plan).toBe('free');
+  });
+
+  test('a pending purchase takes effect when it is approved', async () => {
+    const { storeKit } = (await renderPaywall({ planId: 'free' })).adapters.billing;
+    storeKit.getOutcome.mockReturnValue('pending');
+    await pressButton('Subscribe to Pro');
+
+    await act(storeKit.approvePendingPurchase);
+
+    expect(await screen.findByText('Welcome to Pro')).toBeOnTheScreen();
+  });
+
+  test('does not sell a plan that signing in reveals', async () => {
+    const { adapters, services } = await renderSettings({ planId: 'pro' });
+    await act(services.account.signOut);
+    const purchase = jest.spyOn(adapters.billing, 'purchase');
+
+    await pressButton(PLAN_CARD);
+    await pressButton('Subscribe to Pro');
+
+    expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
+    expect(purchase).not.toHaveBeenCalled();
+  });
+
+  test('refuses a second trial and stops offering it', async () => {
+    await renderSettings({ planId: 'trial' });
+    await deleteAccount();
+
+    await pressButton(PLAN_CARD);
+    await pressButton('Start 7-day free trial');
+
+    expect(screen.getByText('Trial already used')).toBeOnTheScreen();
+    expect(screen.queryByText('Start 7-day free trial')).toBeNull();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await renderPaywall();
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test("opens the store's subscription sheet for a subscriber", async () => {
+    const { adapters } = await renderPaywall({ planId: 'pro' });
+
+    await pressButton('Manage subscription');
+
+    expect(adapters.billing.storeKit.showManageSubscriptions).toHaveBeenCalled();
+  });
+
+  test('cannot sell until the prices load', async () => {
+    const adapters = createTestAdapters();
+    jest.spyOn(adapters.billing.storeKit, 'getProducts').mockRejectedValueOnce(new Error('offline'));
+    await renderPaywall({ adapters });
+    expect(screen.getByRole('button', { name: 'Subscribe to Pro' })).toBeDisabled();
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Subscribe to Pro' })).toBeEnabled();
+  });
+
+  test('without StoreKit, sells nothing and still grants the trial', async () => {
+    const adapters = createTestAdapters();
+    adapters.billing = createBilling({ storeKit: null, firebase: adapters.firebase });
+    await renderPaywall({ adapters });
+    expect(screen.getByText('Plans are sold on iPhone and iPad')).toBeOnTheScreen();
+    expect(screen.queryByText('Subscribe to Pro')).toBeNull();
+
+    await pressButton('Start 7-day free trial');
+
+    expect(screen.getByText('Your Pro trial is on')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { describeCloudError } from '../../../components/cloud/describeCloudError';
+import { useAccount } from '../../../components/cloud/hooks/useAccount';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { MessageDialog } from '../../../components/MessageDialog';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useOverlays } from '../../../context/OverlaysContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
+
+const DELETION_MESSAGE =
+  'Your plan and credits are removed from our server, and a trial can’t be started again. Your notebooks stay as they are.';
+const RENEWAL_WARNING = 'This does not cancel your subscription. Cancel it in the App Store first.';
+
+function getTitle({ isSignedIn, isExpired }) {
+  if (isExpired) return 'Sign in again';
+  return isSignedIn ? 'Signed in with Apple' : 'Sign in with Apple';
+}
+
+/** Sign in, and the menu with Manage subscription, Sign out and Delete account. */
+export function AccountGroup() {
+  const { account } = useServices();
+  const { billing } = useAdapters();
+  const { colors } = useTheme();
+  const { showOverlay, showToast } = useOverlays();
+  const { isAvailable, isSignedIn, isExpired, entitlement } = useAccount();
+  const [isBusy, setIsBusy] = useState(false);
+  const isSubscribed = entitlement.paidPlan !== 'free';
+
+  async function runOperation(performOperation) {
+    setIsBusy(true);
+    try {
+      await performOperation();
+    } catch (error) {
+      showOverlay(MessageDialog, describeCloudError(error, entitlement));
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  async function deleteAccount() {
+    const isConfirmed = await showOverlay(ConfirmDialog, {
+      title: 'Delete your account?',
+      message: isSubscribed ? `${DELETION_MESSAGE}\n\n${RENEWAL_WARNING}` : DELETION_MESSAGE,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await account.deleteAccount();
+    showToast('Account deleted');
+  }
+
+  function showMenu() {
+    showOverlay(MenuSheet, {
+      title: 'Account',
+      subtitle: 'Signing out or deleting your account leaves your notebooks as they are.',
+      actions: [
+        isExpired && {
+          label: 'Sign in with Apple',
+          icon: 'apple',
+          onPress: () => runOperation(account.signIn),
+        },
+        isSubscribed &&
+          billing.canPurchase && {
+            label: 'Manage subscription',
+            icon: 'credit-card-outline',
+            onPress: () => runOperation(billing.manageSubscription),
+          },
+        { label: 'Sign out', icon: 'logout', onPress: () => runOperation(account.signOut) },
+        {
+          label: 'Delete account',
+          icon: 'account-remove-outline',
+          isDestructive: true,
+          onPress: () => runOperation(deleteAccount),
+        },
+      ],
+    });
+  }
+
+  if (!isAvailable) return null;
+  const title = getTitle({ isSignedIn, isExpired });
+  return (
+    <ListGroup>
+      <ListRow
+        aria-label={title}
+        icon="apple"
+        title={title}
+        detail={isExpired ? 'Your sign-in has expired' : 'Your account holds no notebook content'}
+        hasChevron={!isBusy}
+        disabled={isBusy}
+        onPress={isSignedIn ? showMenu : () => runOperation(account.signIn)}
+      >
+        {isBusy && <ActivityIndicator color={colors.text} />}
+      </ListRow>
+    </ListGroup>
+  );
+}
