@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { EntitlementRefresher } from './components/cloud/EntitlementRefresher';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/OverlayHost';
 import { StartupGate } from './components/StartupGate';
@@ -29,6 +30,7 @@ export function App({ adapters, children }) {
                       <OverlayHost>
                         <RootStack />
                         <StorageBanner />
+                        <EntitlementRefresher />
                         {children}
                       </OverlayHost>
                     </NavigationRoot>

@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
+const { READY_URL } = require('./dev/backendAddresses');
 const { DRIVE_PORT } = require('./dev/servers/drivePort');
 const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 
@@ -13,6 +14,13 @@ const DEVICES = {
 const previewUrl = process.env.PREVIEW_URL;
 
 const PREVIEW_SERVERS = [
+  {
+    command: 'npm run dev:backend',
+    url: READY_URL,
+    reuseExistingServer: true,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+  },
   {
     command: `npm run preview:build && sirv dev/dist --quiet --etag --host 127.0.0.1 --port ${PREVIEW_PORT}`,
     url: `http://127.0.0.1:${PREVIEW_PORT}`,

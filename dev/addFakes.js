@@ -1,3 +1,4 @@
+import { createFakeCloudAdapters } from './fakes/createFakeCloudAdapters';
 import { createFakeDrive } from './fakes/createFakeDrive';
 import { withFullDiskFault } from './fakes/withFullDiskFault';
 import { withRecognitionFault } from './fakes/withRecognitionFault';
@@ -6,6 +7,7 @@ import { withRecognitionFault } from './fakes/withRecognitionFault';
 export function addFakes(adapters) {
   return {
     ...adapters,
+    ...createFakeCloudAdapters(adapters),
     drive: createFakeDrive(),
     fileStore: withFullDiskFault(adapters.fileStore),
     textRecognizer: withRecognitionFault(adapters.textRecognizer),

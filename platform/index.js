@@ -4,6 +4,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { assets } from './assets';
 import { camera } from './camera';
 import { clipboard } from './clipboard';
+import { createCloudAdapters } from './cloud/createCloudAdapters';
 import { createFileStore } from './createFileStore';
 import { documentPicker } from './documentPicker';
 import { drive } from './drive';
@@ -21,6 +22,7 @@ import { textRecognizer } from './textRecognizer';
  */
 export function createPlatformAdapters() {
   return {
+    ...createCloudAdapters(),
     assets,
     cacheStore: createFileStore(new Directory(Paths.cache, 'nibfolio')),
     camera,

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createCloud } from './cloud/createCloud';
+import { openAccount } from './cloud/openAccount';
 import { createLibrary } from './library/createLibrary';
 import { createTrash } from './library/createTrash';
 import { openEditTimes } from './library/openEditTimes';
@@ -28,12 +30,15 @@ export async function openServices(adapters) {
   ]);
   const library = createLibrary({ store, clock });
   const renderer = createSkiaRenderer({ fontProvider, imageCache: createImageCache({ fileStore, media }) });
+  const account = await openAccount(adapters);
   const sessions = createSessionPool(store);
   const itemClipboard = createStore(() => ({ items: [], bounds: null }));
   const trash = createTrash({ store, library, media, sessions, itemClipboard, settings, clock });
   startTrashExpiry({ trash, settings });
 
   return {
+    account,
+    cloud: createCloud({ account, firebase: adapters.firebase }),
     store,
     settings,
     media,

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
+import { createTestCloudAdapters } from './createTestCloudAdapters';
 import { createTestDrive } from './createTestDrive';
 import { createTestImageAdapters } from './imageAdapters';
 import { createEmitter } from '../utils/createEmitter';
@@ -52,7 +53,7 @@ function createTestLinking() {
 }
 
 export function createTestAdapters(overrides) {
-  return {
+  const adapters = {
     // Jest turns every asset module into the same placeholder, so each font loads as Figtree.
     assets: { readBytes: async () => new Uint8Array(readFileSync(FONT_PATH)), readText: async () => '' },
     cacheStore: createMemoryFileStore(),
@@ -70,4 +71,5 @@ export function createTestAdapters(overrides) {
     textRecognizer: { recognizeText: jest.fn(async () => ({ text: '', words: [] })) },
     ...overrides,
   };
+  return { ...createTestCloudAdapters(adapters), ...adapters };
 }

@@ -2,6 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboutGroup } from './components/AboutGroup';
+import { AccountGroup } from './components/AccountGroup';
+import { PlanCard } from './components/PlanCard';
 import { StorageRow } from './components/StorageRow';
 import { LargeHeader } from '../../components/LargeHeader';
 import { ListGroup } from '../../components/ListGroup';
@@ -21,6 +23,7 @@ export function SettingsScreen() {
       >
         <LargeHeader title="Settings" />
         <View style={styles.groups}>
+          <PlanCard />
           <ListGroup title="This device">
             <SwitchRow
               icon="gesture-tap"
@@ -31,6 +34,7 @@ export function SettingsScreen() {
             <ListRow icon="theme-light-dark" title="Appearance" value="Automatic" />
             <StorageRow />
           </ListGroup>
+          <AccountGroup />
           <AboutGroup />
         </View>
       </ScrollView>
