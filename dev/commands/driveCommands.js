@@ -1,4 +1,5 @@
 import { faults } from '../fakes/faults';
+import { simulateConflicts } from '../fakes/simulateConflicts';
 
 const FAULTS_BY_LABEL = {
   'Repair the drive': null,
@@ -15,6 +16,7 @@ export const commands = [
     label,
     run: () => faults.setState({ driveFault }),
   })),
+  { label: 'Simulate conflicts', run: simulateConflicts },
   {
     label: 'Pick a second folder next',
     run: ({ adapters }) => adapters.drive.setPickedLocation({ id: 'second', name: 'Second folder' }),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBoundsStyle, SurfaceLayer } from './SurfaceLayer';
 import { getCenter } from '../../model/geometry/bounds';
+import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
 import { getRecordType } from '../../model/records/recordTypes';
 import { useNonInkItems } from '../hooks/useNonInkItems';
 
@@ -24,12 +25,13 @@ export function ItemAccessibilityLayer({ editor, surfaceId }) {
         const { getBounds, getAccessibilityLabel, isSelectable } = getRecordType(item.type);
         if (!isSelectable) return null;
         const bounds = getBounds(item, session.getRecord);
+        const label = getAccessibilityLabel(item, session.getRecord);
         return (
           <View
             key={item.id}
             accessible
             role="img"
-            aria-label={getAccessibilityLabel(item, session.getRecord)}
+            aria-label={item.conflict ? `${label} ${CONFLICT_LABEL}` : label}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={() => activateItem(item, bounds)}
             style={[styles.item, getBoundsStyle(bounds)]}

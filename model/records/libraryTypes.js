@@ -10,6 +10,7 @@ export const MAX_TAG_NAME_LENGTH = 30;
 export const notebookType = {
   type: 'notebook',
   isContainer: true,
+  nonConflictingFields: ['deletedAt'],
   fields: {
     kind: z.enum(NOTEBOOK_KINDS),
     title: z.string().min(1).max(MAX_TITLE_LENGTH),

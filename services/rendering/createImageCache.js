@@ -21,7 +21,11 @@ export function createImageCache({ fileStore, media }) {
   }
 
   async function readImage(fileName, entry) {
-    if ((await fileStore.getSize(fileName)) === null) return;
+    entry.isMissing = (await fileStore.getSize(fileName)) === null;
+    if (entry.isMissing) {
+      emitter.emit(fileName);
+      return;
+    }
     const bytes = await fileStore.readBytes(fileName);
     entry.image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
     if (!entry.image) return;
@@ -49,10 +53,11 @@ export function createImageCache({ fileStore, media }) {
   });
 
   return {
-    /** Calls the listener with the name of each image that finishes loading. */
+    /** Calls the listener with the name of each image that finishes loading or is found missing. */
     subscribe: emitter.subscribe,
     /** Returns the image, or null while it is loading, missing or undecodable. */
     getImage: (fileName) => getEntry(fileName).image,
+    isMissing: (fileName) => getEntry(fileName).isMissing === true,
     loadImage: (fileName) => getEntry(fileName).loading,
   };
 }

@@ -4,6 +4,8 @@ import { createPaintCache } from './createPaintCache';
 import { layoutParagraph } from './layoutParagraph';
 import { toSkiaRect } from './skiaCanvas';
 
+const DOWNLOADING_LABEL = { text: 'Downloading…', font: 'semibold', align: 'center', color: '#FFFFFF' };
+
 function createSkiaPath(path) {
   return Array.isArray(path) ? Skia.Path.MakeFromCmds(path) : Skia.Path.MakeFromSVGString(path);
 }
@@ -16,6 +18,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
   const { createPaintGetter } = createPaintCache();
   const getImagePaint = createPaintGetter({ color: '#000000' });
   const getPlaceholderPaint = createPaintGetter({ color: '#808080', opacity: 0.18 });
+  const getDownloadingPaint = createPaintGetter({ color: '#737373' });
 
   function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur }) {
     const path = createSkiaPath(pathData);
@@ -38,6 +41,21 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
     };
   }
 
+  function drawDownloadingLabel(canvas, { x, y, w, h }) {
+    canvas.drawRect(toSkiaRect({ x, y, w, h }), getDownloadingPaint());
+    const fontSize = Math.min(16, w / 9, h / 2);
+    const label = compileText({
+      ...DOWNLOADING_LABEL,
+      x,
+      y: y + h / 2 - fontSize,
+      width: w,
+      fontSize,
+      lineHeight: 2 * fontSize,
+    });
+    label.draw(canvas);
+    label.dispose();
+  }
+
   function compileImage({ fileName, bounds }) {
     const target = toSkiaRect(bounds);
     return {
@@ -55,6 +73,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
           );
         } else {
           canvas.drawRect(target, getPlaceholderPaint());
+          if (imageCache.isMissing(fileName)) drawDownloadingLabel(canvas, bounds);
         }
       },
     };

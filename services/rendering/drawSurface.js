@@ -25,16 +25,10 @@ export async function loadPictureBounds(session, surface) {
     : { x: 0, y: 0, w: surface.width, h: surface.height };
 }
 
-/** Draws the paper and content of `surface` within `bounds` on `canvas`, yielding between items. */
-export async function drawSurface(canvas, { renderer, session, surface, bounds, colors, pixelSize }) {
+/** Draws `items` on `canvas` in the given order, waiting for their images and yielding between them. */
+export async function drawItems(canvas, { renderer, session, items, colors, pixelSize }) {
   const drawContext = { ...renderer.createDrawContext(session, colors), pixelSize };
-  const items = await loadContentItems(session, surface);
   const yieldIfDue = createTimeSlicer();
-
-  canvas.save();
-  canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, true);
-  canvas.drawColor(Skia.Color(colors.pageBackground));
-  if (!surface.isUnbounded) renderer.drawCommands(canvas, getPaperCommands(surface, colors));
   for (const item of items) {
     for (const fileName of getMediaFileNames(item).filter(isImageFile))
       await renderer.imageCache.loadImage(fileName);
@@ -42,6 +36,17 @@ export async function drawSurface(canvas, { renderer, session, surface, bounds, 
     if (session.isVisible(item)) renderer.drawCommands(canvas, getItemCommands(item, drawContext));
     await yieldIfDue();
   }
+}
+
+/** Draws the paper and content of `surface` within `bounds` on `canvas`, yielding between items. */
+export async function drawSurface(canvas, { renderer, session, surface, bounds, colors, pixelSize }) {
+  const items = await loadContentItems(session, surface);
+
+  canvas.save();
+  canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, true);
+  canvas.drawColor(Skia.Color(colors.pageBackground));
+  if (!surface.isUnbounded) renderer.drawCommands(canvas, getPaperCommands(surface, colors));
+  await drawItems(canvas, { renderer, session, items, colors, pixelSize });
   canvas.restore();
 }
 

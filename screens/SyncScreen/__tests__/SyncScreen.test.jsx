@@ -1,0 +1,131 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildStroke } from '../../../test/builders';
+import { createTestAdapters } from '../../../test/createTestAdapters';
+import { createTestDrive } from '../../../test/createTestDrive';
+import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { openSyncedDevices, readColors } from '../../../test/sync/openSyncedDevices';
+
+const SWITCH_NAME = /Sync with your cloud drive/;
+
+/** Renders a fresh install whose drive already holds the notebook of a `phone`. */
+async function renderWithDrive() {
+  const devices = await openSyncedDevices();
+  return {
+    ...devices,
+    ...(await renderApp({ adapters: createTestAdapters({ drive: createTestDrive(devices.files) }) })),
+  };
+}
+
+async function renderSyncScreen() {
+  const app = await renderWithDrive();
+  await act(app.services.sync.chooseLocation);
+  await advanceTime();
+  await pressButton('Sync status: Up to date');
+  return app;
+}
+
+/** Opens the conflicts list after `editOnBothDevices(app)`. The phone's clock is the later one. */
+async function renderConflicts(editOnBothDevices) {
+  const app = await renderSyncScreen();
+  await act(() => editOnBothDevices(app));
+  await app.phone.runSync();
+  await pressButton('Sync now');
+  await pressButton('Review');
+  return app;
+}
+
+async function completeSetup() {
+  await pressButton('Settings', 'tab');
+  await pressButton(SWITCH_NAME, 'switch');
+  await pressButton('Choose folder');
+}
+
+test('first-time set-up turns sync on', async () => {
+  await renderWithDrive();
+
+  await completeSetup();
+
+  expect(screen.getByText('Up to date · Just now')).toBeOnTheScreen();
+});
+
+test('cancelling the picker leaves sync off', async () => {
+  const { adapters } = await renderWithDrive();
+  adapters.drive.pickLocation = async () => null;
+
+  await completeSetup();
+
+  expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
+});
+
+test('denied access turns sync off and says why', async () => {
+  const { adapters, services } = await renderSyncScreen();
+  adapters.drive.fault = 'denied';
+
+  await pressButton('Sync now');
+
+  expect(screen.getByText('Sync turned off: no access')).toBeOnTheScreen();
+  expect(services.settings.getState().syncEnabled).toBe(false);
+});
+
+test('offline, the details name the notebook that is waiting', async () => {
+  const { adapters, services, surface } = await renderSyncScreen();
+
+  await act(async () => adapters.network.setIsOnline(false));
+  await act(() => services.store.loadAndApplyChange({ upserts: [buildStroke(surface)] }));
+
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByText('1 notebook to send')).toBeOnTheScreen();
+});
+
+test('changing the folder copies the notebooks there', async () => {
+  const { adapters, notebook } = await renderSyncScreen();
+  const newDrive = createTestDrive();
+  adapters.drive.openMediaStore = newDrive.openMediaStore;
+
+  await pressButton('Change folder');
+  await pressButton('Choose folder');
+
+  expect([...newDrive.files.keys()]).toEqual([
+    expect.stringContaining(notebook.id),
+    expect.stringContaining('library'),
+  ]);
+});
+
+describe('a notebook renamed on two devices', () => {
+  async function renameNotebook({ services, phone, notebook }) {
+    services.library.updateRecord(notebook.id, { title: 'Physics' });
+    phone.library.updateRecord(notebook.id, { title: 'Maths' });
+  }
+
+  test('takes the chosen title, without the label', async () => {
+    const { services, notebook } = await renderConflicts(renameNotebook);
+
+    await pressButton('Keep this earlier version');
+
+    expect(services.library.getRecord(notebook.id).title).toBe('Physics');
+    expect(screen.getByText('No conflicts')).toBeOnTheScreen();
+  });
+
+  test('shows both titles again after Undo', async () => {
+    await renderConflicts(renameNotebook);
+    await pressButton('Keep this earlier version');
+
+    await pressButton('Undo');
+
+    expect(screen.getByTestId('conflict-card')).toHaveTextContent(/Maths.*Physics \(conflict\)/);
+  });
+});
+
+test('"Keep both" leaves two ordinary items on the other device', async () => {
+  const { services, phone } = await renderConflicts(async (app) => {
+    await app.services.store.loadAndApplyChange({ upserts: [{ ...app.stroke, color: 'red' }] });
+    await app.phone.saveRecords({ ...app.stroke, color: 'blue' });
+  });
+
+  await pressButton('Keep both');
+  await act(services.sync.syncNow);
+  await phone.runSync();
+
+  expect(await readColors(phone)).toEqual(['blue', 'red']);
+});

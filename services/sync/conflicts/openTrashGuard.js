@@ -1,0 +1,53 @@
+import { getRemainingDayCount } from '../../../model/library/trashRetention';
+import { appendConflictLabel } from '../../../model/records/conflictLabel';
+import { openMarkerSet } from '../openMarkerSet';
+
+function isMoveToTrash({ previous, current }) {
+  return previous?.type === 'notebook' && !previous.deletedAt && Boolean(current?.deletedAt);
+}
+
+/**
+ * Takes a notebook out of the Trash, as "(conflict)", if it was edited on one device and trashed on another.
+ * Otherwise the Trash would expire work that its user never saw. Trashing leaves the contents' version
+ * vectors alone, so only those two devices can tell, and this is the one conflict that is written.
+ */
+export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }) {
+  const locallyTrashedIds = await openMarkerSet({ store, fileStore }, 'sync/trashed');
+
+  store.subscribeBeforeWrite(({ origin, updates }) => {
+    if (!ledger.isInitialized()) return;
+    for (const { previous, current } of updates) {
+      const { id, type } = current ?? previous;
+      if (type !== 'notebook' || Boolean(previous?.deletedAt) === Boolean(current?.deletedAt)) continue;
+      locallyTrashedIds.toggle(id, origin === 'local' && Boolean(current?.deletedAt));
+      if (origin === 'remote' && current?.deletedAt) ledger.getTrashArrivalTimes()[id] = clock.now();
+      else delete ledger.getTrashArrivalTimes()[id];
+    }
+  });
+
+  return {
+    /** Another device's clock set `deletedAt`, so the retention period must also pass on this one's. */
+    canExpire({ id }) {
+      const deletedAt = ledger.getTrashArrivalTimes()[id] ?? 0;
+      return getRemainingDayCount({ deletedAt }, clock.now()) === 0;
+    },
+
+    /** Call with the `StoreEvent` of each merge. */
+    restoreEditedNotebooks({ revisions, updates }) {
+      const remotelyEditedIds = revisions
+        .filter((revision) => !revision.isTombstone && !revision.restoredFrom)
+        .map((revision) => revision.notebookId)
+        .filter(locallyTrashedIds.has);
+      const locallyEditedIds = updates
+        .filter(isMoveToTrash)
+        .map(({ current }) => current.id)
+        .filter((id) => outbox.listScopes().includes(id));
+      const notebooks = [...new Set([...remotelyEditedIds, ...locallyEditedIds])]
+        .map((id) => store.libraryPartition.records.get(id))
+        .filter((notebook) => notebook?.deletedAt);
+      store.applyChange({
+        upserts: notebooks.map((notebook) => appendConflictLabel({ ...notebook, deletedAt: null })),
+      });
+    },
+  };
+}

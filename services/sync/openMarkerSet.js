@@ -1,0 +1,27 @@
+/**
+ * Opens a persistent set of strings, which may contain slashes but no underscore. Each is the name of an
+ * empty file, so no interruption leaves one half-written. Changes go through the store's write queue,
+ * which orders them with the records that they describe.
+ */
+export async function openMarkerSet({ store, fileStore }, directory) {
+  const markers = new Set((await fileStore.list(directory)).map((name) => name.replaceAll('_', '/')));
+  const getPath = (marker) => `${directory}/${marker.replaceAll('/', '_')}`;
+
+  /** Adds `marker` if `isPresent`, and removes it otherwise. */
+  function toggle(marker, isPresent) {
+    if (markers.has(marker) === isPresent) return;
+    if (isPresent) markers.add(marker);
+    else markers.delete(marker);
+    store.enqueueWrite(() =>
+      isPresent ? fileStore.write(getPath(marker), '') : fileStore.remove(getPath(marker)),
+    );
+  }
+
+  return {
+    toggle,
+    add: (marker) => toggle(marker, true),
+    delete: (marker) => toggle(marker, false),
+    has: (marker) => markers.has(marker),
+    list: () => [...markers],
+  };
+}

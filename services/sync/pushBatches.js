@@ -1,0 +1,96 @@
+import { encodeBatch } from './batchCodec';
+import { formatBatchName, parseBatchName } from './driveNames';
+import { updateMediaReferences } from './mediaReferences';
+import { CHECKPOINT_SCOPE_COUNT } from './pullBatches';
+import { getScope, LIBRARY_SCOPE, sortScopes } from './scopes';
+import { clampNumber } from '../../model/geometry/bounds';
+import { computeChecksum } from '../../utils/checksum';
+import { createTimeSlicer } from '../../utils/createTimeSlicer';
+import { LIBRARY_KEY } from '../storage/partitionKeys';
+
+/** A large notebook is compacted less often, so that its full batches add about `bytesPerBatch` to each delta. */
+const COMPACTION = { minBatchCount: 16, maxBatchCount: 256, bytesPerBatch: 16 * 1024 };
+
+export function listUnsentScopes({ ledger, outbox }) {
+  const incompleteScopes = ledger.listScopes().filter((scope) => ledger.getEntry(scope).needsFullBatch);
+  return sortScopes([...outbox.listScopes(), ...incompleteScopes]);
+}
+
+async function readRevisions(store, keys, includesRevision = () => true) {
+  const yieldIfDue = createTimeSlicer();
+  const groups = [];
+  for (const key of keys) {
+    const revisions = await store.withPartitions([key], ([partition]) => partition.listRevisions());
+    groups.push(revisions.filter((revision) => includesRevision(key, revision)));
+    await yieldIfDue();
+  }
+  return groups.flat();
+}
+
+async function readAllRevisions(store, scope) {
+  return readRevisions(store, scope === LIBRARY_SCOPE ? [LIBRARY_KEY] : await store.listPartitionKeys(scope));
+}
+
+function needsRepair({ store, ledger }, scope) {
+  const { damagedPaths } = store.status.getState();
+  return damagedPaths.some((path) => getScope(path) === scope && !ledger.getRepairedPaths().includes(path));
+}
+
+async function uploadBatch({ store, ledger, driveClient }, { scope, revisions, isFull, ownBatches }) {
+  const entry = ledger.getEntry(scope);
+  const bytes = await encodeBatch(revisions);
+  const sequence = await ledger.allocateSequence(Math.max(0, ...ownBatches.map((batch) => batch.sequence)));
+  const checksum = await computeChecksum(bytes);
+  const name = formatBatchName({ scope, deviceId: store.deviceId, sequence, isFull, checksum });
+  await driveClient.uploadFile(name, bytes);
+  entry.batchNames.push(name);
+  if (isFull) entry.fullByteCount = bytes.length;
+}
+
+async function pushScope(run, scope, edits) {
+  const { store, ledger, driveClient } = run;
+  const entry = ledger.getEntry(scope);
+  const ownBatches = entry.batchNames
+    .map(parseBatchName)
+    .filter(({ deviceId }) => deviceId === store.deviceId);
+  const { minBatchCount, maxBatchCount, bytesPerBatch } = { ...COMPACTION, ...run.compaction };
+  const needsCompaction =
+    ownBatches.length >= clampNumber(entry.fullByteCount / bytesPerBatch, minBatchCount, maxBatchCount);
+  const sendsEverything = entry.needsFullBatch || needsCompaction;
+
+  const revisions = sendsEverything
+    ? await readAllRevisions(store, scope)
+    : await readRevisions(store, edits.keys, edits.includes);
+  // A damaged partition may lack revisions that only this device's earlier batches still hold.
+  const isFull = sendsEverything && revisions.length > 0 && !needsRepair(run, scope);
+  if (revisions.length > 0) await uploadBatch(run, { scope, revisions, isFull, ownBatches });
+  await updateMediaReferences(run, scope);
+  entry.needsFullBatch = false;
+
+  if (!needsCompaction || !isFull) return;
+  for (const { name } of ownBatches) await driveClient.removeFile(name);
+}
+
+/** Uploads one batch for each scope that has something the drive lacks. */
+export async function pushBatches(run) {
+  const { ledger, outbox, onProgress } = run;
+  const scopes = listUnsentScopes(run);
+  const sentEdits = [];
+
+  async function saveCheckpoint() {
+    await ledger.save();
+    sentEdits.splice(0).forEach((edits) => edits.acknowledge());
+  }
+
+  try {
+    for (const [index, scope] of scopes.entries()) {
+      onProgress({ phase: 'push', completedCount: index, totalCount: scopes.length });
+      const edits = outbox.takeEdits(scope);
+      await pushScope(run, scope, edits);
+      sentEdits.push(edits);
+      if (sentEdits.length === CHECKPOINT_SCOPE_COUNT) await saveCheckpoint();
+    }
+  } finally {
+    await saveCheckpoint();
+  }
+}
