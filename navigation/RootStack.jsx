@@ -2,10 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MainTabs } from './MainTabs';
 import { NotebookRoute } from './NotebookRoute';
+import { ConflictsScreen } from '../screens/ConflictsScreen';
 import { FlowMapScreen } from '../screens/FlowMapScreen';
 import { PlayScreen } from '../screens/PlayScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
+import { SyncScreen } from '../screens/SyncScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,6 +27,8 @@ export function RootStack() {
         component={ScannerScreen}
         options={{ ...EDITOR_OPTIONS, animation: 'slide_from_bottom' }}
       />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Conflicts" component={ConflictsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );

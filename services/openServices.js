@@ -17,6 +17,7 @@ import { loadDeviceId } from './storage/loadDeviceId';
 import { openMediaFiles } from './storage/openMediaFiles';
 import { openPersistentState } from './storage/openPersistentState';
 import { openRecordStore } from './storage/openRecordStore';
+import { openSync } from './sync/openSync';
 
 /** Builds the app's long-lived services on top of `adapters`. Screens reach them with `useServices`. */
 export async function openServices(adapters) {
@@ -34,6 +35,18 @@ export async function openServices(adapters) {
   const sessions = createSessionPool(store);
   const itemClipboard = createStore(() => ({ items: [], bounds: null }));
   const trash = createTrash({ store, library, media, sessions, itemClipboard, settings, clock });
+  const thumbnails = createThumbnailCache({ store, cacheStore, renderer, library });
+  // Sync opens before anything that can edit a record, so that it sees every edit.
+  const sync = await openSync(adapters, {
+    store,
+    settings,
+    media,
+    library,
+    sessions,
+    itemClipboard,
+    trash,
+    thumbnails,
+  });
   startTrashExpiry({ trash, settings });
 
   return {
@@ -45,11 +58,12 @@ export async function openServices(adapters) {
     library,
     renderer,
     sessions,
+    sync,
     trash,
     editTimes: await openEditTimes({ store, keyValueStore }),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),
     itemClipboard,
-    thumbnails: createThumbnailCache({ store, cacheStore, renderer, library }),
+    thumbnails,
   };
 }

@@ -5,6 +5,11 @@ const DEFAULT_SETTINGS = {
   hasUsedStylus: false,
   isFrameStripCollapsed: false,
   librarySortOrder: 'edited',
+  syncEnabled: false,
+  /** The `DriveLocation` that sync uses. */
+  syncLocation: null,
+  isDriveDenied: false,
+  lastSyncAt: null,
   /** Options that the user changed, by tool id. */
   toolOptions: {},
 };

@@ -9,6 +9,7 @@ export const scanType = defineItemType({
   label: 'Scan',
   parentField: 'pageId',
   mediaFields: ['imageUri'],
+  nonConflictingFields: ['status'],
   fields: {
     bounds: boundsSchema,
     imageUri: mediaFileSchema,

@@ -26,6 +26,7 @@ export const pageType = {
 export const frameType = {
   type: 'frame',
   isContainer: true,
+  nonConflictingFields: ['isStart'],
   fields: {
     ...surfaceFields,
     name: z.string().min(1).max(MAX_FRAME_NAME_LENGTH),

@@ -5,6 +5,8 @@ import { AboutGroup } from './components/AboutGroup';
 import { AccountGroup } from './components/AccountGroup';
 import { PlanCard } from './components/PlanCard';
 import { StorageRow } from './components/StorageRow';
+import { SyncDetailsRow } from './components/SyncDetailsRow';
+import { SyncSwitchRow } from './components/SyncSwitchRow';
 import { LargeHeader } from '../../components/LargeHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -15,6 +17,7 @@ import { CAPSULE_CLEARANCE, MAX_READABLE_WIDTH, SPACING } from '../../theme/metr
 
 export function SettingsScreen() {
   const [drawWithFinger, setDrawWithFinger] = useSetting('drawWithFinger');
+  const [syncLocation] = useSetting('syncLocation');
   const insets = useSafeAreaInsets();
   return (
     <Screen>
@@ -23,6 +26,10 @@ export function SettingsScreen() {
       >
         <LargeHeader title="Settings" />
         <View style={styles.groups}>
+          <ListGroup title="Your notebooks">
+            <SyncSwitchRow />
+            {syncLocation && <SyncDetailsRow />}
+          </ListGroup>
           <PlanCard />
           <ListGroup title="This device">
             <SwitchRow

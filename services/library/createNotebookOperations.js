@@ -49,6 +49,13 @@ export function createNotebookOperations({ store, clock, getRecord, getView, upd
 
     moveNotebooks: (notebookIds, folderId) => updateRecords(notebookIds, { folderId }),
     moveToTrash: (...notebookIds) => updateRecords(notebookIds, { deletedAt: clock.now() }),
-    restoreFromTrash: (...notebookIds) => updateRecords(notebookIds, { deletedAt: null }),
+
+    /** A notebook leaves a folder that was deleted, or sync would recover that folder as a conflict. */
+    restoreFromTrash(...notebookIds) {
+      const orphanIds = notebookIds.filter((id) => !getRecord(getRecord(id)?.folderId));
+      const otherIds = notebookIds.filter((id) => !orphanIds.includes(id));
+      updateRecords(orphanIds, { deletedAt: null, folderId: null });
+      updateRecords(otherIds, { deletedAt: null });
+    },
   };
 }

@@ -36,10 +36,12 @@ export function createTrash(services) {
     purgeNotebooks,
 
     /** Purges the notebooks that have been in the trash for `TRASH_RETENTION_DAYS`. */
-    async purgeExpiredNotebooks() {
+    async purgeExpiredNotebooks(canExpire = () => true) {
       const expiredNotebooks = library
         .getView()
-        .trashedNotebooks.filter((notebook) => getRemainingDayCount(notebook, clock.now()) === 0);
+        .trashedNotebooks.filter(
+          (notebook) => getRemainingDayCount(notebook, clock.now()) === 0 && canExpire(notebook),
+        );
       if (expiredNotebooks.length === 0) return;
       const failures = await purgeNotebooks(expiredNotebooks);
       failures.forEach(({ notebook, error }) => console.warn(`cannot purge notebook ${notebook.id}`, error));

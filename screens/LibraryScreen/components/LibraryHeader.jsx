@@ -1,6 +1,7 @@
 import { CreateSheet } from './CreateSheet';
 import { IconButton } from '../../../components/IconButton';
 import { LargeHeader } from '../../../components/LargeHeader';
+import { SyncStatusButton } from '../../../components/sync/SyncStatusButton';
 import { useOverlays } from '../../../context/OverlaysContext';
 
 export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
@@ -15,6 +16,7 @@ export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
 
   return (
     <LargeHeader title={title}>
+      <SyncStatusButton />
       {canSelect && (
         <IconButton
           icon="check-circle-outline"
