@@ -1,24 +1,51 @@
 import { test } from '../support/fixtures';
 
-test('library, trash and settings', async ({ app, saveScreenshot }) => {
+test('library', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('library-empty');
-  await app.runDevCommand('Add all samples');
-  await app.createNotebook('canvas');
-  await app.dragFinger(
-    await app.getEditorPoints([
-      [-80, 30],
-      [0, -60],
-      [80, 80],
-    ]),
-  );
-  await saveScreenshot('canvas');
-  await app.tapButton('Back');
+  await app.runDevCommand('Add folders, tags and notebooks');
+  await app.runDevCommand('Add Plant care app');
   await saveScreenshot('library');
-  await app.tapButton('Options for Plant care app');
-  await saveScreenshot('library-card-menu');
-  await app.tapButton('Delete');
+  await app.tapButton('Select notebooks');
+  await app.tapButton(/^Plant care app/, 'checkbox');
+  await saveScreenshot('library-selection');
+  await app.tapButton('Done');
+  await page.getByRole('searchbox').fill('exam');
+  await saveScreenshot('library-search');
+  await page.getByRole('searchbox').fill('volcano');
+  await saveScreenshot('library-no-results');
+  await app.tapButton('Clear search');
+  await app.tapButton(/^Semester 3, folder/);
+  await saveScreenshot('library-folder');
+  await app.tapButton(/^Archive, folder/);
+  await saveScreenshot('library-folder-empty');
+});
+
+test('library sheets', async ({ app, saveScreenshot }) => {
+  await app.runDevCommand('Add folders, tags and notebooks');
+  const buttonNamesByScreenshot = {
+    'library-create': ['New'],
+    'library-card-menu': ['Options for Linear algebra'],
+    'library-move': ['Options for Linear algebra', 'Move'],
+    'library-assign-tags': ['Options for Linear algebra', 'Tags'],
+    'library-edit-tags': ['Edit tags'],
+  };
+  for (const [screenshotName, buttonNames] of Object.entries(buttonNamesByScreenshot)) {
+    for (const buttonName of buttonNames) await app.tapButton(buttonName);
+    await saveScreenshot(screenshotName);
+    await app.tapButton('Close');
+  }
+});
+
+test('trash and settings', async ({ app, saveScreenshot }) => {
   await app.tapButton('Trash', 'tab');
+  await saveScreenshot('trash-empty');
+  await app.runDevCommand('Add folders, tags and notebooks');
   await saveScreenshot('trash');
+  await app.tapButton('Empty Trash');
+  await saveScreenshot('trash-confirmation');
+  await app.tapButton('Cancel');
   await app.tapButton('Settings', 'tab');
   await saveScreenshot('settings');
+  await app.tapButton('Privacy');
+  await saveScreenshot('settings-privacy');
 });

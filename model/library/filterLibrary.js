@@ -13,14 +13,19 @@ function parseSearchTerms(query) {
   return getSearchKey(query).split(' ').map(parseTagName).filter(Boolean);
 }
 
-function containsEveryTerm(names, terms) {
-  const searchKey = getSearchKey(names.join(' '));
+function containsEveryTerm(searchKey, terms) {
   return terms.every((term) => searchKey.includes(term));
 }
 
-function listSearchableNames(notebook, folderTree) {
-  const labels = [...notebook.tags, ...folderTree.getPath(notebook.folderId)];
-  return [notebook.title, ...labels.map(({ name }) => name)];
+/** Each view has its own notebook objects, so a change to the library never meets a stale key. */
+const searchKeysByNotebook = new WeakMap();
+
+function getNotebookSearchKey(notebook, folderTree) {
+  if (!searchKeysByNotebook.has(notebook)) {
+    const names = [...notebook.tags, ...folderTree.getPath(notebook.folderId)].map(({ name }) => name);
+    searchKeysByNotebook.set(notebook, getSearchKey([notebook.title, ...names].join(' ')));
+  }
+  return searchKeysByNotebook.get(notebook);
 }
 
 /**
@@ -42,11 +47,13 @@ export function filterLibrary(view, { folderId = null, tagId = null, kind = null
     isFiltered: true,
     folders: folderTree
       .getDescendants(folderId)
-      .filter((folder) => hasTerms && containsEveryTerm([folder.name], terms)),
+      .filter((folder) => hasTerms && containsEveryTerm(getSearchKey(folder.name), terms)),
     notebooks: view
       .getSubtreeNotebooks(folderId)
       .filter((notebook) => !kind || notebook.kind === kind)
       .filter((notebook) => !tagId || notebook.tags.some((tag) => tag.id === tagId))
-      .filter((notebook) => !hasTerms || containsEveryTerm(listSearchableNames(notebook, folderTree), terms)),
+      .filter(
+        (notebook) => !hasTerms || containsEveryTerm(getNotebookSearchKey(notebook, folderTree), terms),
+      ),
   };
 }

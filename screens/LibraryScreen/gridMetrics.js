@@ -1,7 +1,7 @@
 import { SPACING } from '../../theme/metrics';
 
 export const SIDEBAR_WIDTH = 272;
-export const MIN_CELL_WIDTH = 190;
+export const TARGET_CELL_WIDTH = 205;
 
 const MAX_INDENT_DEPTH = 5;
 

@@ -20,7 +20,7 @@ const MIN_CELL_WIDTH = 380;
 
 export function TrashScreen() {
   const { trashedNotebooks } = useLibraryView();
-  const { restoreNotebook, deleteNotebook, emptyTrash, isPurging } = useTrashActions();
+  const { restoreNotebook, deleteNotebook, emptyTrash } = useTrashActions();
   const now = useNow();
   const insets = useSafeAreaInsets();
   const listWidth = useLayout().width - insets.left - insets.right;
@@ -45,7 +45,6 @@ export function TrashScreen() {
           isCompact
           variant="secondary"
           label="Empty Trash"
-          isBusy={isPurging}
           onPress={() => emptyTrash(trashedNotebooks)}
         />
       </LargeHeader>

@@ -1,3 +1,4 @@
+import { includeConflictVersions } from './includeConflictVersions';
 import { AppError } from '../../utils/AppError';
 import { createId } from '../../utils/createId';
 
@@ -27,7 +28,7 @@ export function createFolderOperations({ store, clock, getRecord, getView, updat
       const notebookIds = view.getSubtreeNotebooks(folderId).map(({ id }) => id);
       store.applyChange({
         upserts: notebookIds.map((id) => ({ ...getRecord(id), deletedAt: clock.now() })),
-        deletions: folders,
+        deletions: includeConflictVersions(store.libraryPartition, folders),
       });
       return function revertDeletion() {
         store.applyChange({ upserts: folders });

@@ -1,4 +1,4 @@
-import { withNotebookContents } from './withNotebookContents';
+import { withNotebookPartitions } from './withNotebookPartitions';
 import { copyRecords } from '../../model/library/copyRecords';
 import { createCopyTitle } from '../../model/library/createCopyTitle';
 import { createFrame } from '../../model/prototype/frames';
@@ -38,8 +38,8 @@ export function createNotebookOperations({ store, clock, getRecord, getView, upd
     async duplicateNotebook(notebookId) {
       const source = getRecord(notebookId);
       if (!source) throw new AppError('notebook-missing', `notebookId ${notebookId} does not exist`);
-      const [copy, ...contents] = await withNotebookContents(store, notebookId, (records) =>
-        copyRecords([source, ...records]),
+      const [copy, ...contents] = await withNotebookPartitions(store, notebookId, (partitions) =>
+        copyRecords([source, ...partitions.flatMap(({ records }) => [...records.values()])]),
       );
       const existingTitles = getView().notebooks.map((notebook) => notebook.title);
       const title = createCopyTitle(source.title, existingTitles);

@@ -1,3 +1,4 @@
+import { includeConflictVersions } from './includeConflictVersions';
 import { findTagByName, parseTagName } from '../../model/library/tags';
 import { AppError } from '../../utils/AppError';
 import { createId } from '../../utils/createId';
@@ -33,8 +34,9 @@ export function createTagOperations({ store, getRecord, getView, updateRecords }
 
     /** Notebooks keep the id, which is hidden on read. Returns a function that reverts the deletion. */
     deleteTag(tagId) {
-      const inverseChange = store.applyChange({ deletions: getRecordIds(tagId).map(getRecord) });
-      return () => store.applyChange(inverseChange);
+      const records = getRecordIds(tagId).map(getRecord);
+      store.applyChange({ deletions: includeConflictVersions(store.libraryPartition, records) });
+      return () => store.applyChange({ upserts: records });
     },
 
     setTagAssigned(notebookIds, tagId, isAssigned) {

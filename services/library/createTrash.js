@@ -1,6 +1,7 @@
-import { withNotebookContents } from './withNotebookContents';
+import { includeConflictVersions } from './includeConflictVersions';
+import { processNotebooks } from './processNotebooks';
+import { withNotebookPartitions } from './withNotebookPartitions';
 import { getRemainingDayCount } from '../../model/library/trashRetention';
-import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import { removeUnreferencedMedia } from '../storage/removeUnreferencedMedia';
 
 /** Deletes trashed notebooks permanently. `services` also holds what `removeUnreferencedMedia` takes. */
@@ -8,28 +9,30 @@ export function createTrash(services) {
   const { store, library, clock } = services;
 
   function purgeNotebook({ id, deletedAt }) {
-    return withNotebookContents(store, id, (records) => {
+    return withNotebookPartitions(store, id, (partitions) => {
       // The notebook may have been restored, here or by sync, while its partitions were loading.
       const notebook = library.getRecord(id);
       if (deletedAt === null || notebook?.deletedAt !== deletedAt) return;
-      store.applyChange({ deletions: [notebook, ...records] });
+      const contents = partitions.flatMap((partition) =>
+        includeConflictVersions(partition, [...partition.records.values()]),
+      );
+      store.applyChange({
+        deletions: [...includeConflictVersions(store.libraryPartition, [notebook]), ...contents],
+      });
+      // Until compaction, the deleted contents remain in the older files.
+      partitions.forEach((partition) => partition.files.requestCompaction());
     });
   }
 
   /**
    * Tombstones each of the trashed `notebooks` with all its records, then removes the media that no record
-   * refers to. Resolves to `[{notebook, error}]` for those that could not be read, which stay in the trash.
+   * refers to. `options` and the result are those of `processNotebooks`; a failure stays in the trash.
    */
-  async function purgeNotebooks(notebooks) {
-    const yieldIfDue = createTimeSlicer();
-    const failures = [];
-    for (const notebook of notebooks) {
-      await purgeNotebook(notebook).catch((error) => failures.push({ notebook, error }));
-      await yieldIfDue();
-    }
+  async function purgeNotebooks(notebooks, options) {
+    const result = await processNotebooks(notebooks, purgeNotebook, options);
     // A file that cannot be removed now is still unreferenced at the next purge.
     await removeUnreferencedMedia(services).catch((error) => console.warn('media removal failed', error));
-    return failures;
+    return result;
   }
 
   return {
@@ -43,7 +46,7 @@ export function createTrash(services) {
           (notebook) => getRemainingDayCount(notebook, clock.now()) === 0 && canExpire(notebook),
         );
       if (expiredNotebooks.length === 0) return;
-      const failures = await purgeNotebooks(expiredNotebooks);
+      const { failures } = await purgeNotebooks(expiredNotebooks);
       failures.forEach(({ notebook, error }) => console.warn(`cannot purge notebook ${notebook.id}`, error));
     },
   };

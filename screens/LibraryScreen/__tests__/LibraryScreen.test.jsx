@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { PROGRESS_DELAY_MS } from '../../../components/runWithProgress';
 import { getCardTitles, renderSeededLibrary } from '../../../test/libraryDriver';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import { SEARCH_DELAY_MS } from '../hooks/useLibraryFilter';
@@ -138,6 +139,24 @@ describe('multi-select', () => {
     await pressButton('Move to Physics');
 
     expect(screen.getByRole('button', { name: 'Semester 3, folder, 4 notebooks' })).toBeOnTheScreen();
+  });
+
+  test('Stop ends a slow duplication after the notebook in progress', async () => {
+    const { library, services } = await selectTopLevelNotebooks();
+    const { listPartitionKeys } = services.store;
+    jest.spyOn(services.store, 'listPartitionKeys').mockImplementationOnce(async (notebookId) => {
+      await new Promise((resolve) => setTimeout(resolve, 2 * PROGRESS_DELAY_MS));
+      return listPartitionKeys(notebookId);
+    });
+    await pressButton('Duplicate');
+    await advanceTime(PROGRESS_DELAY_MS);
+
+    await pressButton('Stop');
+    await advanceTime(2 * PROGRESS_DELAY_MS);
+
+    const copies = library.getView().notebooks.filter(({ title }) => title.endsWith('copy'));
+    expect(copies).toMatchObject([{ title: 'Algebra copy' }]);
+    expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
   test('one Undo brings back every deleted notebook', async () => {

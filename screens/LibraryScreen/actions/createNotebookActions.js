@@ -1,7 +1,8 @@
-import { describeReadError } from '../../../components/describeReadError';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { MessageDialog } from '../../../components/MessageDialog';
 import { promptNotebookTitle } from '../../../components/promptNotebookTitle';
+import { runWithProgress } from '../../../components/runWithProgress';
+import { showNotebookFailures } from '../../../components/showNotebookFailures';
+import { processNotebooks } from '../../../services/library/processNotebooks';
 import { formatCount } from '../../../utils/formatting';
 import { AssignTagsSheet } from '../components/AssignTagsSheet';
 
@@ -52,20 +53,11 @@ export function createNotebookActions(context) {
 
   async function duplicateNotebooks(notebooks) {
     endSelection();
-    for (const notebook of notebooks) {
-      overlays.showToast(`Duplicating “${notebook.title}”…`);
-      try {
-        await library.duplicateNotebook(notebook.id);
-      } catch (error) {
-        overlays.hideToast();
-        overlays.showOverlay(MessageDialog, {
-          title: `Couldn’t duplicate “${notebook.title}”`,
-          message: describeReadError(error),
-        });
-        return;
-      }
-    }
-    overlays.showToast(`${describeNotebooks(notebooks)} duplicated`);
+    const { completed, failures } = await runWithProgress(overlays, 'Duplicating…', (options) =>
+      processNotebooks(notebooks, ({ id }) => library.duplicateNotebook(id), options),
+    );
+    if (completed.length > 0) overlays.showToast(`${describeNotebooks(completed)} duplicated`);
+    if (failures.length > 0) showNotebookFailures(overlays, 'duplicate', failures);
   }
 
   function deleteNotebooks(notebooks) {

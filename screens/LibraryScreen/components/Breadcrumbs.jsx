@@ -8,6 +8,8 @@ import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { TOP_LEVEL_FOLDER } from '../topLevelFolder';
 
+const MAX_NAME_WIDTH = 200;
+
 /** `path` lists the folders from the top level down to the open one. */
 export function Breadcrumbs({ path, onOpenFolder, onShowMenu }) {
   const scrollRef = useRef(null);
@@ -29,14 +31,14 @@ export function Breadcrumbs({ path, onOpenFolder, onShowMenu }) {
               onPress={() => onOpenFolder(id)}
               style={styles.ancestor}
             >
-              <AppText variant="label" color="accentText">
+              <AppText variant="label" color="accentText" numberOfLines={1} style={styles.name}>
                 {name}
               </AppText>
             </Touchable>
             <Icon name="chevron-right" size={18} color="secondaryText" />
           </Fragment>
         ))}
-        <AppText variant="label" color="secondaryText">
+        <AppText variant="label" color="secondaryText" numberOfLines={1} style={styles.name}>
           {openFolder.name}
         </AppText>
       </ScrollView>
@@ -48,6 +50,7 @@ export function Breadcrumbs({ path, onOpenFolder, onShowMenu }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
   path: { alignItems: 'center', gap: SPACING.xs, paddingLeft: SPACING.lg },
+  name: { maxWidth: MAX_NAME_WIDTH },
   ancestor: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

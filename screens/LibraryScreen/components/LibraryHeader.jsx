@@ -7,9 +7,15 @@ import { useOverlays } from '../../../context/OverlaysContext';
 export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
   const overlays = useOverlays();
 
+  async function createFolder() {
+    const folder = await actions.createFolder(filter.folderId);
+    // A filtered list would hide the new folder.
+    if (folder) filter.clearFilters();
+  }
+
   async function showCreateSheet() {
     const choice = await overlays.showOverlay(CreateSheet);
-    if (choice === 'folder') await actions.createFolder(filter.folderId);
+    if (choice === 'folder') await createFolder();
     else if (choice === 'tag') await actions.createTag();
     else if (choice) await actions.createNotebook(choice, filter);
   }

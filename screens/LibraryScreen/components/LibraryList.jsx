@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyListState } from './EmptyListState';
@@ -12,8 +13,8 @@ import { useLayout } from '../../../components/hooks/useLayout';
 import { useNow } from '../../../components/hooks/useNow';
 import { getEditTime } from '../../../services/library/openEditTimes';
 import { GRID_PADDING } from '../../../theme/grid';
-import { CAPSULE_CLEARANCE } from '../../../theme/metrics';
-import { MIN_CELL_WIDTH, SIDEBAR_WIDTH } from '../gridMetrics';
+import { CAPSULE_CLEARANCE, SPACING } from '../../../theme/metrics';
+import { SIDEBAR_WIDTH, TARGET_CELL_WIDTH } from '../gridMetrics';
 import { useEditTimes } from '../hooks/useEditTimes';
 
 /** Everything that scrolls under the search field: tag chips, folders and the grid of notebooks. */
@@ -24,7 +25,7 @@ export function LibraryList({ view, filter, results, selection, actions }) {
   const now = useNow();
   const listRef = useRef(null);
   const listWidth = width - insets.left - insets.right - (isTablet ? SIDEBAR_WIDTH : 0);
-  const columnCount = Math.max(2, Math.floor(listWidth / MIN_CELL_WIDTH));
+  const columnCount = Math.max(2, Math.round(listWidth / TARGET_CELL_WIDTH));
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -88,7 +89,16 @@ export function LibraryList({ view, filter, results, selection, actions }) {
           )}
         </>
       }
-      ListEmptyComponent={<EmptyListState view={view} filter={filter} results={results} actions={actions} />}
+      ListEmptyComponent={
+        <View style={styles.emptyState}>
+          <EmptyListState view={view} filter={filter} results={results} actions={actions} />
+        </View>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The empty state has its own padding, so the list's is canceled.
+  emptyState: { marginTop: SPACING.lg, marginHorizontal: -GRID_PADDING, marginBottom: -CAPSULE_CLEARANCE },
+});

@@ -31,8 +31,8 @@ export function MoveSheet({ subject, sourceFolderIds, movedFolderId, onCreateFol
         leading={<Icon name={folder.id ? 'folder-outline' : 'bookshelf'} style={{ marginLeft }} />}
         title={folder.name}
         value={isCurrent && 'Here now'}
-        disabled={isCurrent}
-        onPress={() => onClose(folder)}
+        aria-selected={isCurrent}
+        onPress={() => onClose(isCurrent ? undefined : folder)}
       />
     );
   }

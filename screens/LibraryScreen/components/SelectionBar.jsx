@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -13,6 +13,7 @@ export function SelectionBar({ notebooks, actions }) {
   const insets = useSafeAreaInsets();
 
   useLayoutEffect(() => {
+    Keyboard.dismiss();
     navigation.setOptions({ tabBarStyle: { display: 'none' } });
     return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation]);

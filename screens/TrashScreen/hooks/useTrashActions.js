@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { describeReadError } from '../../../components/describeReadError';
-import { MessageDialog } from '../../../components/MessageDialog';
+import { runWithProgress } from '../../../components/runWithProgress';
+import { showNotebookFailures } from '../../../components/showNotebookFailures';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
 import { formatCount } from '../../../utils/formatting';
@@ -10,7 +8,6 @@ import { formatCount } from '../../../utils/formatting';
 export function useTrashActions() {
   const { library, trash } = useServices();
   const overlays = useOverlays();
-  const [isPurging, setIsPurging] = useState(false);
 
   async function confirmAndPurge(notebooks, dialogProps) {
     const isConfirmed = await overlays.showOverlay(ConfirmDialog, {
@@ -21,20 +18,13 @@ export function useTrashActions() {
     if (!isConfirmed) return;
     // The toast may still offer to undo the move to the trash.
     overlays.hideToast();
-    setIsPurging(true);
-    const [failure] = await trash.purgeNotebooks(notebooks);
-    setIsPurging(false);
-    if (failure) {
-      overlays.showOverlay(MessageDialog, {
-        title: `Couldn’t delete “${failure.notebook.title}”`,
-        message: describeReadError(failure.error),
-      });
-    }
+    const { failures } = await runWithProgress(overlays, 'Deleting…', (options) =>
+      trash.purgeNotebooks(notebooks, options),
+    );
+    if (failures.length > 0) showNotebookFailures(overlays, 'delete', failures);
   }
 
   return {
-    isPurging,
-
     restoreNotebook(notebook) {
       library.restoreFromTrash(notebook.id);
       const folderName = library.getRecord(notebook.folderId)?.name ?? 'Library';

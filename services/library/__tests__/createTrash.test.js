@@ -62,6 +62,29 @@ test('a purge tombstones the notebook and all its records', async () => {
   );
 });
 
+test('a purge also deletes the losing versions of conflicts', async () => {
+  const { store, library, notebook, surface, trashAndPurge } = await openStudyNotebook();
+  const remoteEdit = { updatedAt: 1, versionVector: { 'device-b': 1 } };
+  await store.mergeRevisions([
+    { ...notebook, title: 'Renamed', ...remoteEdit },
+    { ...surface, paper: 'grid', ...remoteEdit },
+  ]);
+
+  await trashAndPurge();
+
+  expect(library.getRecords('notebook')).toEqual([]);
+  expect(await withNotebookSession(store, notebook.id, (session) => session.getRecords('page'))).toEqual([]);
+});
+
+test('a purge leaves no ink in the stored files', async () => {
+  const { store, fileStore, trashAndPurge } = await openStudyNotebook();
+
+  await trashAndPurge();
+
+  await store.flush();
+  expect(Buffer.concat([...fileStore.files.values()]).toString()).not.toContain('"points"');
+});
+
 test('a purge removes a PDF that nothing else refers to', async () => {
   const { fileStore, fileUri, trashAndPurge } = await openStudyNotebook();
 
