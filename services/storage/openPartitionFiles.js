@@ -35,6 +35,7 @@ export async function openPartitionFiles(fileStore, directory, onRevisions) {
   let lastFileNumber = Math.max(0, ...names.map((name) => parseInt(name, 10)));
   let intactFiles = [];
   let journal = null;
+  let isCompactionRequested = false;
   const damagedPaths = [];
 
   for (const name of names) {
@@ -72,7 +73,12 @@ export async function openPartitionFiles(fileStore, directory, onRevisions) {
       }
     },
 
+    requestCompaction() {
+      isCompactionRequested = true;
+    },
+
     needsCompaction() {
+      if (isCompactionRequested) return true;
       const journalLength = sumLengths(intactFiles.filter((file) => !file.isSnapshot));
       const threshold = Math.max(MIN_COMPACTED_JOURNAL_LENGTH, sumLengths(intactFiles) / 4);
       return intactFiles.length > MAX_FILE_COUNT || journalLength > threshold;
@@ -92,6 +98,7 @@ export async function openPartitionFiles(fileStore, directory, onRevisions) {
       }
       const replacedFiles = intactFiles;
       intactFiles = [snapshot];
+      isCompactionRequested = false;
       journal = null;
       for (const file of replacedFiles) await fileStore.remove(file.path);
     },
