@@ -1,0 +1,26 @@
+// The viewer page alone, without the app's screens and limited to Safari 16.4's APIs.
+import { expect, test } from '@playwright/test';
+
+import { checkManifestEntry } from './support/pdf/checkManifestEntry';
+import { generateRotatedPdf, generateScriptedPdf } from './support/pdf/generatePdfs';
+import { openViewer } from './support/pdf/openViewer';
+
+test('a passage is highlighted over its words at every rotation and zoom, with an offset CropBox', async ({
+  page,
+}) => {
+  const { bytes, entry } = await generateRotatedPdf();
+
+  await checkManifestEntry(page, entry, bytes);
+});
+
+test('a PDF with scripts opens without running them or making a request', async ({ page }) => {
+  const alerts = [];
+  page.on('dialog', (dialog) => dialog.dismiss().then(() => alerts.push(dialog.message())));
+  const { faults } = await openViewer(page, await generateScriptedPdf());
+  await expect(page.getByText('A worksheet')).toBeVisible();
+
+  await page.locator('.page').click();
+
+  expect(alerts).toEqual([]);
+  expect(faults).toEqual([]);
+});

@@ -1,0 +1,54 @@
+import { test } from '../support/fixtures';
+import { createStudyDriver } from '../support/pdf/createStudyDriver';
+import { generateProtectedPdf } from '../support/pdf/generatePdfs';
+
+test('study notebook: marking', async ({ app, page, saveScreenshot }) => {
+  const study = createStudyDriver(app);
+  await study.openSample();
+  await study.selectLines('When a little heat', 'its entropy changes by');
+  await saveScreenshot('study-selection');
+  await app.tapButton('Highlight');
+  await saveScreenshot('study-highlight');
+
+  await app.tapButton('Select an area');
+  await study.viewer.locator('#area-picker').waitFor();
+  await app.dragFinger([
+    await app.getPointIn(study.getPdfPage(3), 0.3, 0.41),
+    await app.getPointIn(study.getPdfPage(3), 0.7, 0.49),
+  ]);
+  await app.tapButton('Link to note');
+  await page.getByText('Tap where the link should go').waitFor();
+  await app.dragFinger([await app.getPointIn(study.getChip('p. 142 · Entropy'), 0.06, 4.6)]);
+  await saveScreenshot('study-notes');
+
+  await app.tapButton('Page 1 of 2');
+  await saveScreenshot('study-pages');
+});
+
+test('study notebook: reading', async ({ app, page, saveScreenshot }) => {
+  const study = createStudyDriver(app);
+  await study.openSample();
+  const sheets = { contents: 'Contents', marks: 'Links and highlights', pdfs: 'PDFs in this notebook' };
+  for (const [name, action] of Object.entries(sheets)) {
+    await study.chooseAction(action);
+    await saveScreenshot(`study-${name}`);
+    await app.tapButton('Close');
+  }
+
+  await app.tapButton('Find in PDF');
+  await page.getByLabel('Text to find').fill('temperatures');
+  await study.positionButton.tap();
+  await saveScreenshot('study-find');
+});
+
+test('study notebook: import', async ({ app, page, saveScreenshot }) => {
+  const study = createStudyDriver(app);
+  await app.createNotebook('study');
+  await saveScreenshot('study-empty');
+
+  await study.pickFile('Exam paper 2026.pdf', await generateProtectedPdf('secret'));
+  await page.getByLabel('Password').fill('guess');
+  await app.tapButton('Unlock');
+  await page.getByText('That password is wrong').waitFor();
+  await saveScreenshot('study-password');
+});

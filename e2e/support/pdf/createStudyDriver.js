@@ -1,0 +1,87 @@
+import { expect } from '@playwright/test';
+
+/** Drives the study screen of `app` (see `openApp`). */
+export function createStudyDriver(app) {
+  const { page } = app;
+  const webView = page.getByTestId('pdf-pane').locator('iframe');
+  const viewer = webView.contentFrame();
+  const positionButton = page.getByRole('button', { name: /^PDF position/ });
+  const getLine = (text) => viewer.locator('.textLayer').getByText(text).first();
+
+  async function showPane(name) {
+    if (!app.isTablet) await app.tapButton(name, 'tab');
+  }
+
+  async function waitForOverlays() {
+    await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  }
+
+  async function pickFile(name, bytes) {
+    const choosing = page.waitForEvent('filechooser');
+    await app.tapButton('Import PDF');
+    await (
+      await choosing
+    ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  }
+
+  return {
+    webView,
+    viewer,
+    positionButton,
+    getLine,
+    showPane,
+    pickFile,
+    waitForOverlays,
+    getChip: (caption) => page.getByRole('img', { name: `Link to ${caption}` }),
+    getPdfPage: (pdfPage) => viewer.locator(`.page[data-page-number="${pdfPage}"]`),
+
+    async createNotebookWithPdf(bytes) {
+      await app.createNotebook('study');
+      await pickFile('Heat and work.pdf', bytes);
+      await expect(positionButton).toBeVisible({ timeout: 60_000 });
+      await waitForOverlays();
+    },
+
+    async openSample() {
+      await app.runDevCommand('Add Thermodynamics');
+      await app.openNotebook('Thermodynamics');
+      await expect(getLine('6.2 Entropy')).toBeInViewport({ timeout: 60_000 });
+    },
+
+    /** Holds a finger on the line with `text`, at `fraction` of its width, until a word is selected. */
+    async selectWord(text, fraction) {
+      await app.dragFinger([await app.getPointIn(getLine(text), fraction)], {
+        beforeLift: () => app.getButton('Link to note').waitFor(),
+      });
+    },
+
+    /** Drags the pen from the start of the line with `firstText` to the end of the line with `lastText`. */
+    async selectLines(firstText, lastText) {
+      await app.dragPen([
+        await app.getPointIn(getLine(firstText), 0.002),
+        await app.getPointIn(getLine(lastText), 0.998),
+      ]);
+    },
+
+    /** Links the selection to a point in the upper left of the note page. */
+    async linkSelection() {
+      await app.tapButton('Link to note');
+      await page.getByText('Tap where the link should go').waitFor();
+      await app.dragFinger(await app.getEditorPoints([[-120, -160]]));
+    },
+
+    async goToPage(label) {
+      await positionButton.tap();
+      await app.tapButton('Go to page');
+      await page.getByLabel('Page number').fill(label);
+      await app.tapButton('Go');
+      await waitForOverlays();
+    },
+
+    /** Runs a header action, which is in the menu where the header has no room for it. */
+    async chooseAction(name) {
+      if (!(await app.getButton(name).isVisible())) await app.tapButton('More');
+      await app.tapButton(name);
+    },
+  };
+}

@@ -1,0 +1,184 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildFakePdf } from '../../../test/FakeViewerWebView';
+import { advanceTime, pressButton } from '../../../test/renderApp';
+import { emitViewerEvent, getViewerMethods, getWebView, renderStudy } from '../../../test/studyDriver';
+import { createId } from '../../../utils/createId';
+
+async function typePageNumber(text) {
+  await pressButton(/^PDF position/);
+  await pressButton('Go to page');
+  fireEvent.changeText(screen.getByLabelText(/^Page number/), text);
+}
+
+async function goToPage(text) {
+  await typePageNumber(text);
+  await pressButton('Go');
+}
+
+async function terminateWebView() {
+  act(() => getWebView().props.onTerminate());
+  await advanceTime();
+}
+
+/** Adds a PDF record as sync would, and returns the function that delivers its file. */
+async function addSyncedPdf({ session, services, adapters }) {
+  const fileUri = `media/${createId()}.pdf`;
+  const { notebookId } = session;
+  const pdfDoc = {
+    id: createId(),
+    type: 'pdfDoc',
+    notebookId,
+    order: 0,
+    name: 'Synced.pdf',
+    fileUri,
+    pageCount: 12,
+  };
+  await act(async () => services.store.applyChange({ upserts: [pdfDoc] }));
+  return async function deliverFile(bytes) {
+    await adapters.fileStore.write('staging/download', bytes);
+    await act(() => services.media.commitFile('staging/download', fileUri));
+  };
+}
+
+test('"Back to p. N" retraces the jumps in reverse order', async () => {
+  await renderStudy();
+  await goToPage('5');
+  await goToPage('9');
+
+  await pressButton('Back to p. 5');
+  await pressButton('Back to p. 1');
+
+  expect(screen.getByText('1 of 12')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Back to/)).toBeNull();
+});
+
+test('"Go to page" refuses a page that the PDF lacks', async () => {
+  await renderStudy();
+
+  await typePageNumber('13');
+
+  expect(screen.getByText('This PDF has no such page.')).toBeOnTheScreen();
+});
+
+test('a target opens the PDF at its page and searches for its query', async () => {
+  const { editor, session } = await renderStudy();
+  const target = { pdfId: session.getRecords('pdfDoc')[0].id, pdfPage: 9, query: 'carnot' };
+
+  act(() => editor.navigation.setParams({ target }));
+
+  expect(await screen.findByText('9 of 12')).toBeOnTheScreen();
+  expect(getViewerMethods().findText).toHaveBeenCalledWith({ query: 'carnot' });
+});
+
+test('a search without a result says so', async () => {
+  await renderStudy();
+  await pressButton('Find in PDF');
+  fireEvent.changeText(screen.getByLabelText('Text to find'), 'zebra ');
+
+  await emitViewerEvent('findChange', { query: 'zebra', matchNumber: 0, matchCount: 0, isPending: false });
+
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+test('a PDF without an outline says so', async () => {
+  await renderStudy();
+
+  await pressButton('Contents');
+
+  expect(await screen.findByText(/has no table of contents/)).toBeOnTheScreen();
+});
+
+test('an external link opens only after confirmation', async () => {
+  const { adapters } = await renderStudy();
+
+  await emitViewerEvent('externalLinkTap', 'https://example.org/');
+  expect(adapters.linking.openUrl).not.toHaveBeenCalled();
+  await pressButton('Open');
+
+  expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://example.org/');
+});
+
+test('a failed recognition can be retried', async () => {
+  await renderStudy();
+  await emitViewerEvent('recognitionChange', 'failed');
+
+  await pressButton(/Retry/);
+
+  expect(getViewerMethods().retryRecognition).toHaveBeenCalled();
+});
+
+describe('when the system ends the WebView process', () => {
+  test('the viewer returns to its page', async () => {
+    await renderStudy();
+    await goToPage('5');
+    const firstMethods = getViewerMethods();
+
+    await terminateWebView();
+
+    expect(await screen.findByText('5 of 12')).toBeOnTheScreen();
+    expect(getViewerMethods()).not.toBe(firstMethods);
+  });
+
+  test('a second time in a row shows an error with a retry', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await renderStudy();
+    await terminateWebView();
+
+    await terminateWebView();
+    expect(screen.getByText('Couldn’t show this PDF')).toBeOnTheScreen();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
+  });
+
+  test('a second time an hour later recovers again', async () => {
+    const { adapters } = await renderStudy();
+    await terminateWebView();
+    adapters.clock.advanceBy(3_600_000);
+
+    await terminateWebView();
+
+    expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
+  });
+});
+
+describe('a PDF from another device', () => {
+  test('shows as downloading and opens when its file arrives', async () => {
+    const deliverFile = await addSyncedPdf(await renderStudy({ hasPdf: false }));
+    expect(screen.getByText('Downloading PDF')).toBeOnTheScreen();
+
+    await deliverFile(buildFakePdf());
+
+    expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
+  });
+
+  test('asks for its password', async () => {
+    const deliverFile = await addSyncedPdf(await renderStudy({ hasPdf: false }));
+    await deliverFile(buildFakePdf({ password: 'secret' }));
+
+    await pressButton('Enter password');
+    fireEvent.changeText(screen.getByLabelText('Password'), 'secret');
+    await pressButton('Unlock');
+
+    expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
+  });
+});
+
+test('the text of a page range can be read while the Library is showing', async () => {
+  const { services, session } = await renderStudy();
+  const [pdfDoc] = session.getRecords('pdfDoc');
+  await pressButton('Back');
+  let pages;
+
+  act(() => {
+    pages = services.pdf.readPageTexts(pdfDoc, { firstPage: 3, lastPage: 4 });
+  });
+  await advanceTime();
+  await advanceTime();
+
+  expect(await pages).toEqual([
+    { pdfPage: 3, pageLabel: '3', text: 'Text of page 3' },
+    { pdfPage: 4, pageLabel: '4', text: 'Text of page 4' },
+  ]);
+});

@@ -1,0 +1,71 @@
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../components/AppText';
+import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
+import { IconButton } from '../../../components/IconButton';
+import { SearchField } from '../../../components/SearchField';
+import { createStylesHook, useTheme } from '../../../context/ThemeContext';
+import { SPACING } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+
+function FindResult({ reader, find: { matchNumber, matchCount, isPending } }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  if (isPending && matchCount === 0) {
+    return <ActivityIndicator aria-label="Searching" color={colors.secondaryText} style={styles.status} />;
+  }
+  return (
+    <>
+      <AppText
+        role="status"
+        aria-live="polite"
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.status}
+      >
+        {matchCount === 0 ? 'No matches' : `${matchNumber} / ${matchCount}`}
+      </AppText>
+      {matchCount > 0 && (
+        <>
+          <IconButton icon="chevron-up" label="Previous match" onPress={() => reader.findAgain('previous')} />
+          <IconButton icon="chevron-down" label="Next match" onPress={() => reader.findAgain('next')} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function FindBar({ reader }) {
+  const styles = useStyles();
+  const find = useStore(reader.state, (state) => state.find);
+  useHardwareBack(reader.closeFind);
+
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        autoFocus={find.input === ''}
+        label="Text to find"
+        placeholder="Find in PDF"
+        value={find.input}
+        onChangeText={reader.findText}
+        style={styles.field}
+      />
+      {find.query !== '' && <FindResult reader={reader} find={find} />}
+      <IconButton icon="close" label="Close find" onPress={reader.closeFind} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  field: { flex: 1, backgroundColor: colors.surfaceRaised },
+  status: { marginLeft: SPACING.md },
+}));

@@ -1,0 +1,47 @@
+import { toByteArray } from 'base64-js';
+
+import { createEmitter } from '../../utils/createEmitter';
+import { createId } from '../../utils/createId';
+
+const CACHE_DIRECTORY = 'pdf-text';
+
+function getCachePath(fileName, pdfPage) {
+  return `${CACHE_DIRECTORY}/${fileName}/${pdfPage}.json`;
+}
+
+/** Recognizes the pages of scanned PDFs on the device, and caches `{text, words, scale}` for each. */
+export function createRecognitionCache({ cacheStore, textRecognizer }) {
+  const emitter = createEmitter();
+
+  async function recognizeImage(base64) {
+    const imagePath = `${CACHE_DIRECTORY}/${createId()}.jpg`;
+    try {
+      await cacheStore.write(imagePath, toByteArray(base64));
+      return await textRecognizer.recognizeText(await cacheStore.getUri(imagePath));
+    } finally {
+      await cacheStore.remove(imagePath);
+    }
+  }
+
+  return {
+    /** Calls the listener with `{fileName, pdfPage, text}` for each newly recognized page. */
+    subscribe: emitter.subscribe,
+
+    /** Resolves to the cached recognition of a page, or null. */
+    async readRecognition(fileName, pdfPage) {
+      const path = getCachePath(fileName, pdfPage);
+      return (await cacheStore.getSize(path)) ? JSON.parse(await cacheStore.readText(path)) : null;
+    },
+
+    /** Recognizes the JPEG `base64` of a page rendered at `scale`, and resolves to the number of words. */
+    async recognizePage(fileName, { pdfPage, base64, scale }) {
+      const { text, words } = await recognizeImage(base64);
+      const incompletePath = `${CACHE_DIRECTORY}/${createId()}.json`;
+      await cacheStore.write(incompletePath, JSON.stringify({ text, words, scale }));
+      await cacheStore.remove(getCachePath(fileName, pdfPage));
+      await cacheStore.rename(incompletePath, getCachePath(fileName, pdfPage));
+      emitter.emit({ fileName, pdfPage, text });
+      return words.length;
+    },
+  };
+}
