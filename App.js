@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EntitlementRefresher } from './components/cloud/EntitlementRefresher';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/OverlayHost';
+import { BackgroundPdfViewers } from './components/pdf/BackgroundPdfViewers';
+import { IncomingPdfHandler } from './components/pdf/IncomingPdfHandler';
 import { StartupGate } from './components/StartupGate';
 import { StorageBanner } from './components/StorageBanner';
 import { AdaptersContext } from './context/AdaptersContext';
@@ -31,6 +33,8 @@ export function App({ adapters, children }) {
                         <RootStack />
                         <StorageBanner />
                         <EntitlementRefresher />
+                        <BackgroundPdfViewers />
+                        <IncomingPdfHandler />
                         {children}
                       </OverlayHost>
                     </NavigationRoot>

@@ -11,10 +11,13 @@ import { drive } from './drive';
 import { haptics } from './haptics';
 import { imageManipulator } from './imageManipulator';
 import { imagePicker } from './imagePicker';
+import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
 import { network } from './network';
+import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
+import { WebView } from './WebView';
 
 /**
  * Returns everything the app needs from the device. Each adapter's file describes its interface.
@@ -34,10 +37,13 @@ export function createPlatformAdapters() {
     haptics,
     imageManipulator,
     imagePicker,
+    incomingFiles,
     keyValueStore: AsyncStorage,
     linking,
     network,
+    secureStore,
     sharing,
     textRecognizer,
+    WebView,
   };
 }

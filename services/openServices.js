@@ -8,6 +8,7 @@ import { openEditTimes } from './library/openEditTimes';
 import { startTrashExpiry } from './library/startTrashExpiry';
 import { createSessionPool } from './notebook/createSessionPool';
 import { openSettings } from './openSettings';
+import { openPdfService } from './pdf/openPdfService';
 import { createImageCache } from './rendering/createImageCache';
 import { createSkiaRenderer } from './rendering/createSkiaRenderer';
 import { createThumbnailCache } from './rendering/createThumbnailCache';
@@ -65,5 +66,6 @@ export async function openServices(adapters) {
     recognitionQueue: await openRecognitionQueue({ store, adapters }),
     itemClipboard,
     thumbnails,
+    pdf: await openPdfService(adapters),
   };
 }

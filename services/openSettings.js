@@ -10,6 +10,7 @@ const DEFAULT_SETTINGS = {
   syncLocation: null,
   isDriveDenied: false,
   lastSyncAt: null,
+  pdfHighlightColor: 'yellow',
   /** Options that the user changed, by tool id. */
   toolOptions: {},
 };

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createMemoryFileStore } from './createMemoryFileStore';
 import { createTestCloudAdapters } from './createTestCloudAdapters';
 import { createTestDrive } from './createTestDrive';
+import { FakeViewerWebView } from './FakeViewerWebView';
 import { createTestImageAdapters } from './imageAdapters';
 import { createEmitter } from '../utils/createEmitter';
 
@@ -64,11 +65,14 @@ export function createTestAdapters(overrides) {
     fileStore: createMemoryFileStore(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     ...createTestImageAdapters(),
+    incomingFiles: { findFile: jest.fn(async () => null) },
     keyValueStore: createMemoryKeyValueStore(),
     linking: createTestLinking(),
     network: createTestNetwork(),
+    secureStore: createMemoryKeyValueStore(),
     sharing: { shareFile: jest.fn() },
     textRecognizer: { recognizeText: jest.fn(async () => ({ text: '', words: [] })) },
+    WebView: FakeViewerWebView,
     ...overrides,
   };
   return { ...createTestCloudAdapters(adapters), ...adapters };

@@ -7,9 +7,11 @@ import { assets } from './assets';
 import { createIndexedDbFileStore } from './createIndexedDbFileStore';
 import { documentPicker } from './documentPicker';
 import { imageManipulator } from './imageManipulator';
+import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
+import { WebView } from './WebView';
 import { camera } from '../../platform/camera';
 import { imagePicker } from '../../platform/imagePicker';
 
@@ -26,10 +28,13 @@ export function createPreviewAdapters() {
     haptics: { playImpact() {}, playSelection() {} },
     imageManipulator,
     imagePicker,
+    incomingFiles,
     keyValueStore: AsyncStorage,
     linking,
     network,
+    secureStore: AsyncStorage,
     sharing,
     textRecognizer,
+    WebView,
   });
 }

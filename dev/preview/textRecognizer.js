@@ -24,6 +24,14 @@ function getLineWords(line, lineIndex) {
   }));
 }
 
+/** Converts the `data` of a Tesseract result to `RecognizedText`. */
+export function toRecognizedText(data) {
+  const lines = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines);
+  return { text: data.text.trim(), words: lines.flatMap(getLineWords) };
+}
+
 /** Tesseract, served from `dev/public`, stands for Vision and ML Kit. It reads English only. */
 export const textRecognizer = {
   async recognizeText(imageUri) {
@@ -32,9 +40,6 @@ export const textRecognizer = {
       throw error;
     });
     const { data } = await (await workerPromise).recognize(imageUri, {}, { blocks: true });
-    const lines = (data.blocks ?? [])
-      .flatMap((block) => block.paragraphs)
-      .flatMap((paragraph) => paragraph.lines);
-    return { text: data.text.trim(), words: lines.flatMap(getLineWords) };
+    return toRecognizedText(data);
   },
 };

@@ -17,7 +17,7 @@ import { ToolPopover } from './ToolPopover';
 
 const MAX_PHONE_SLOT_COUNT = 7;
 
-function PointRequestBar({ message, onCancel }) {
+export function PointRequestBar({ message, onCancel }) {
   useHardwareBack(onCancel);
   return (
     <Capsule role="status" style={styles.request}>

@@ -2,6 +2,7 @@ import { createConnectorType } from './connector';
 import { formulaBlockType } from './formulaBlock';
 import { hotspotType } from './hotspot';
 import { imageItemType } from './imageItem';
+import { passageLinkType } from './passageLink';
 import { scanType } from './scan';
 import { shapeType } from './shape';
 import { stickyType } from './sticky';
@@ -19,4 +20,5 @@ export const ITEM_TYPES = [
   formulaBlockType,
   createConnectorType(() => ITEM_TYPES),
   hotspotType,
+  passageLinkType,
 ];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './fieldSchemas';
 import { folderType, notebookType, tagType } from './libraryTypes';
-import { pdfDocType } from './pdfTypes';
+import { pdfDocType, pdfHighlightType } from './pdfTypes';
 import { frameType, pageType } from './surfaceTypes';
 import { AppError } from '../../utils/AppError';
 import { ITEM_TYPES } from '../items/itemTypes';
@@ -27,6 +27,7 @@ export const RECORD_TYPES = [
   frameType,
   pageType,
   pdfDocType,
+  pdfHighlightType,
   ...ITEM_TYPES,
 ].map((definition) => ({
   referenceFields: [],
