@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -7,7 +8,10 @@ import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
-/** The header of a pushed screen. `center` replaces the titles; `children` are its trailing buttons. */
+/**
+ * The header of a pushed screen. `subtitle` is a string or an element, `center` replaces the titles, and
+ * `children` are its trailing buttons.
+ */
 export function StackHeader({ title, subtitle, onTitlePress, center, children }) {
   const navigation = useNavigation();
   const TitleContainer = onTitlePress ? Touchable : View;
@@ -24,7 +28,8 @@ export function StackHeader({ title, subtitle, onTitlePress, center, children })
           >
             {title}
           </AppText>
-          {Boolean(subtitle) && (
+          {isValidElement(subtitle) && subtitle}
+          {typeof subtitle === 'string' && subtitle !== '' && (
             <AppText
               variant="caption"
               color="secondaryText"

@@ -26,6 +26,8 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     selection: null,
     isDraggingSelection: false,
     pointRequest: null,
+    /** Set by `startTextEditing` while a sticky or text box is being typed in. */
+    textEditing: null,
     openError: null,
   }));
   const layers = createLayers({ session, renderer });
@@ -96,6 +98,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     const { surface, scene } = state.getState();
     if (!scene) return;
     dispatcher.endActiveGesture();
+    state.getState().textEditing?.finishEditing();
     if (surface.isUnbounded) canvasViewports.setState({ [surface.id]: view.getViewport() });
     layers.stopScene();
     scene.dispose();

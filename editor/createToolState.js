@@ -35,6 +35,7 @@ export function createToolState({ state, tools, settings }) {
       else state.setState({ toolId, toolPopover: 'hint', selection: null });
     },
 
+    showToolHint: () => state.setState({ toolPopover: 'hint' }),
     dismissToolPopover: () => state.setState({ toolPopover: null }),
 
     /** Shows `message` and resolves to the next point that the user touches, or null if they cancel. */

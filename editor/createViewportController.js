@@ -1,6 +1,6 @@
 import { makeMutable, withTiming } from 'react-native-reanimated';
 
-import { expandBounds } from '../model/geometry/bounds';
+import { expandBounds, getCenter } from '../model/geometry/bounds';
 import {
   constrainViewport,
   fitViewport,
@@ -91,6 +91,14 @@ export function createViewportController(onJump) {
 
     fitToScreen() {
       if (area && content) animateToViewport(getFittedViewport());
+    },
+
+    /** Zooms about the center of the view to `getScale(presentScale)`, within the limits. */
+    changeZoom(getScale) {
+      if (!area || !content) return;
+      const { scale } = viewport.get();
+      const movement = { from: getCenter(area), to: getCenter(area), scaleFactor: getScale(scale) / scale };
+      animateToViewport(moveViewport(viewport.get(), movement, getLimits()));
     },
 
     /** Scrolls `bounds` (surface coordinates) to the center of the view. */

@@ -24,7 +24,11 @@ export function EditorHeader({ editor, notebook, subtitle, center, menuActions =
       actions: [
         ...menuActions,
         ...bindActions(NOTEBOOK_ACTIONS, editor),
-        { label: 'Fit to screen', icon: 'fit-to-screen-outline', onPress: editor.view.fitToScreen },
+        {
+          label: notebook.kind === 'canvas' ? 'Fit to content' : 'Fit to screen',
+          icon: 'fit-to-screen-outline',
+          onPress: editor.view.fitToScreen,
+        },
         {
           label: 'Draw with finger',
           icon: 'gesture-tap',

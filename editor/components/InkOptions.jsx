@@ -43,7 +43,7 @@ export function OptionDivider() {
   return <View style={[styles.divider, { backgroundColor: useTheme().colors.capsuleBorder }]} />;
 }
 
-function Dot({ size, color }) {
+export function Dot({ size, color }) {
   return <View style={{ width: size, height: size, borderRadius: RADII.pill, backgroundColor: color }} />;
 }
 
@@ -71,18 +71,23 @@ export function WidthOptions({ widths, options, onChange }) {
   ));
 }
 
+/** The choices of `options.color`, from the ink color keys `colors`. */
+export function ColorOptions({ colors, options, onChange }) {
+  return colors.map((color) => (
+    <InkSwatch
+      key={color}
+      color={color}
+      isSelected={color === options.color}
+      onPress={() => onChange({ color })}
+    />
+  ));
+}
+
 /** The choices of `options.color` and `options.width`. */
 export function InkOptions({ colors, widths, options, onChange }) {
   return (
     <>
-      {colors.map((color) => (
-        <InkSwatch
-          key={color}
-          color={color}
-          isSelected={color === options.color}
-          onPress={() => onChange({ color })}
-        />
-      ))}
+      <ColorOptions colors={colors} options={options} onChange={onChange} />
       <OptionDivider />
       <WidthOptions widths={widths} options={options} onChange={onChange} />
     </>

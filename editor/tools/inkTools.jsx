@@ -1,23 +1,5 @@
-import { appendInkPoint } from '../../model/ink/sampling';
-import { createStrokeGeometry } from '../../model/items/stroke';
+import { startInkGesture } from './startInkGesture';
 import { InkOptions } from '../components/InkOptions';
-
-/** Collects the same points as the live ink on the UI thread, and commits them as one stroke. */
-function startInkGesture(editor, startSample) {
-  const tool = editor.getTool().id;
-  const { color, width } = editor.getToolOptions();
-  const createdAt = editor.adapters.clock.now();
-  const points = [];
-  appendInkPoint(points, startSample, false);
-
-  return {
-    onMove: (sample) => appendInkPoint(points, sample, false),
-    onEnd(sample) {
-      appendInkPoint(points, sample, true);
-      editor.addItem({ type: 'stroke', tool, color, createdAt, ...createStrokeGeometry(points, width) });
-    },
-  };
-}
 
 export const PEN_COLORS = ['black', 'blue', 'red', 'green', 'orange'];
 export const PEN_WIDTHS = [1.5, 3, 6];

@@ -1,3 +1,4 @@
+import { findEnclosingItem } from './findEnclosingItem';
 import { containsPoint, expandBounds, getDistance } from '../../model/geometry/bounds';
 import { buildPolylinePath } from '../../model/geometry/pathData';
 import { getRecordType } from '../../model/records/recordTypes';
@@ -13,7 +14,8 @@ function isSelectable(item) {
 
 /** Selects the topmost item at `sample`, opens it if it was the selection, or offers to paste there. */
 function handleTap(editor, sample, previousSelection) {
-  const item = editor.findItemsAtPoint(sample).find(isSelectable);
+  const enclosingShape = previousSelection ? undefined : findEnclosingItem(editor, sample, 'shape');
+  const item = editor.findItemsAtPoint(sample).find(isSelectable) ?? enclosingShape;
   const wasOnlySelectedItem =
     previousSelection?.items.length === 1 && previousSelection.items[0].id === item?.id;
   if (wasOnlySelectedItem) {

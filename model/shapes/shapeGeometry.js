@@ -2,12 +2,16 @@
 // `bounds` with the index `startCorner` (see `getCorners`) to the opposite one.
 import { getArrowheadPoints } from './arrowhead';
 import { getCenter, getCorners, getDistance, getPointsBounds } from '../geometry/bounds';
+import { DEFAULT_PRESSURE } from '../ink/sampling';
+import { interpolateInk } from '../ink/splitInk';
 
 export const SHAPE_LABELS = { rect: 'Rectangle', ellipse: 'Ellipse', line: 'Line', arrow: 'Arrow' };
 const ELLIPSE_SEGMENT_COUNT = 96;
 /** The tangent of 4 degrees. */
 const MAX_AXIS_SLOPE = 0.07;
 export const MAX_BARB_LENGTH = 48;
+const MIN_INK_SPACING = 2;
+const MAX_INK_POINTS_PER_SIDE = 200;
 
 export function isClosedShape({ shapeType }) {
   return shapeType === 'rect' || shapeType === 'ellipse';
@@ -47,4 +51,16 @@ export function getShapePolylines({ shapeType, bounds, startCorner, width }) {
   if (shapeType === 'line') return [shaft];
   const barbLength = Math.min(9 + 2.5 * width, getDistance(...shaft) / 2, MAX_BARB_LENGTH);
   return [shaft, getArrowheadPoints(...shaft, barbLength)];
+}
+
+/** Returns the outline of `shape` as runs of ink points, dense enough that smoothing keeps its corners. */
+export function convertShapeToInk(shape) {
+  const spacing = Math.max(
+    MIN_INK_SPACING,
+    Math.max(shape.bounds.w, shape.bounds.h) / MAX_INK_POINTS_PER_SIDE,
+  );
+  return getShapePolylines(shape).map((polyline) => {
+    const points = polyline.map(({ x, y }) => [x, y, DEFAULT_PRESSURE, 0]);
+    return points.flatMap((point, index) => interpolateInk(points[index - 1] ?? point, point, spacing));
+  });
 }

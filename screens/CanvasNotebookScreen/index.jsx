@@ -1,3 +1,7 @@
+import { EmptyCanvasHint } from './components/EmptyCanvasHint';
+import { ZoomLabel } from './components/ZoomLabel';
+import { useLayout } from '../../components/hooks/useLayout';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { EditorHeader } from '../../editor/components/EditorHeader';
 import { EditorView } from '../../editor/components/EditorView';
@@ -9,12 +13,27 @@ import { PAGE_TOOLS } from '../../editor/registry';
 export function CanvasNotebookScreen({ notebook, session, target }) {
   const { activeSurface: page } = useActiveSurface({ session, type: 'page', target });
   const editor = useEditor({ session, surface: page, tools: PAGE_TOOLS, target });
+  const { isTablet } = useLayout();
+  const { viewport, changeZoom, fitToScreen } = editor.view;
+  const menuActions = [
+    { label: 'Zoom in', icon: 'magnify-plus-outline', onPress: () => changeZoom((scale) => scale * 2) },
+    { label: 'Zoom out', icon: 'magnify-minus-outline', onPress: () => changeZoom((scale) => scale / 2) },
+    { label: 'Zoom to 100%', icon: 'magnify-scan', onPress: () => changeZoom(() => 1) },
+  ];
+
   return (
     <Screen background="pageBackground">
-      <EditorHeader editor={editor} notebook={notebook} subtitle="Canvas">
+      <EditorHeader
+        editor={editor}
+        notebook={notebook}
+        subtitle={<ZoomLabel viewport={viewport} />}
+        menuActions={menuActions}
+      >
+        {isTablet && <IconButton icon="fit-to-screen-outline" label="Fit to content" onPress={fitToScreen} />}
         <UndoButtons session={session} />
       </EditorHeader>
       <EditorView editor={editor} />
+      <EmptyCanvasHint editor={editor} />
     </Screen>
   );
 }

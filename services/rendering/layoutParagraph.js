@@ -2,7 +2,7 @@ import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
 
 import { FONT_FAMILIES } from '../../theme/typography';
 
-const DEFAULT_LINE_HEIGHT_RATIO = 1.35;
+export const DEFAULT_LINE_HEIGHT_RATIO = 1.35;
 const TEXT_ALIGNMENTS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 /** Matches text whose first letter is in a right-to-left script (Hebrew to Arabic, and their presentation forms). */
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;

@@ -1,0 +1,150 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { toViewBounds } from '../../model/geometry/viewport';
+import { STICKY_SIZE } from '../../model/items/sticky';
+import { attachEditor, renderNewNotebook } from '../../test/editorDriver';
+import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
+
+function setKeyboardHeight(height) {
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible: height > 0, height }));
+}
+
+async function typeText(text) {
+  fireEvent.changeText(screen.getByLabelText(/^(Sticky note text|Text)$/), text);
+  await advanceTime();
+}
+
+async function openTextBox(kind = 'canvas', position = [50, 100]) {
+  const app = await renderNewNotebook(kind);
+  await pressButton('Insert');
+  await pressButton('Text');
+  await app.dragPointer([position]);
+  return app;
+}
+
+async function openSticky() {
+  const app = await renderNewNotebook('canvas');
+  await pressButton('Insert');
+  await pressButton('Sticky note');
+  return app;
+}
+
+beforeEach(() => setKeyboardHeight(0));
+
+describe('text box', () => {
+  test('everything typed in one sitting is one undo step', async () => {
+    const { getItems } = await openTextBox();
+    await typeText('مرحبا');
+    await typeText('مرحبا 你好 👋');
+    await pressButton('Done');
+
+    await pressButton('Undo');
+    expect(getItems('textBox')).toEqual([]);
+
+    await pressButton('Redo');
+    expect(getItems('textBox')).toMatchObject([{ text: 'مرحبا 你好 👋' }]);
+  });
+
+  test('a box left blank leaves no item and no undo step', async () => {
+    const { getItems } = await openTextBox();
+    await typeText('a');
+    await typeText(' ');
+
+    await pressButton('Done');
+
+    expect(getItems('textBox')).toEqual([]);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('a tap on saved text edits it', async () => {
+    const { dragPointer, getItems } = await openTextBox();
+    await typeText('Sign in');
+    fireEvent.press(screen.getByTestId('typing-backdrop'));
+
+    await dragPointer([[70, 100]]);
+    await pressButton('Large', 'radio');
+
+    expect(getItems('textBox')).toMatchObject([{ text: 'Sign in', fontSize: 32 }]);
+  });
+
+  test('text survives a restart in the middle of typing', async () => {
+    const { adapters } = await openTextBox();
+    await typeText('Half a thou');
+    screen.unmount();
+
+    await renderApp({ adapters: { ...adapters } });
+    await pressButton(/^Untitled canvas/);
+
+    expect((await attachEditor()).getItems('textBox')).toMatchObject([{ text: 'Half a thou' }]);
+  });
+
+  test('undo while typing closes the field', async () => {
+    await openTextBox();
+    await typeText('Oops');
+
+    await pressButton('Undo');
+
+    expect(screen.queryByDisplayValue('Oops')).toBeNull();
+  });
+
+  test('text at the bottom of a frame moves above the keyboard', async () => {
+    const editorHeight = 700;
+    setKeyboardHeight(336);
+    const { editor, getItems } = await openTextBox('design', [50, 820]);
+
+    await typeText('Home');
+    await advanceTime(500);
+
+    const { y, h } = toViewBounds(editor.view.getViewport(), getItems('textBox')[0].bounds);
+    expect(y + h).toBeLessThan(editorHeight - 336);
+  });
+});
+
+describe('sticky note', () => {
+  test('counts an emoji as one character', async () => {
+    await openSticky();
+
+    await typeText('Idea 💡');
+
+    expect(screen.getByText('6/500')).toBeOnTheScreen();
+  });
+
+  test('grows with its text', async () => {
+    const { getItems } = await openSticky();
+
+    await typeText('word '.repeat(100));
+
+    expect(getItems('sticky')[0].bounds.h).toBeGreaterThan(2 * STICKY_SIZE.h);
+  });
+
+  test('text past 500 characters continues on a second note until it is shortened', async () => {
+    const { getItems } = await openSticky();
+
+    await typeText('word '.repeat(110));
+    expect(getItems('sticky').map(({ text }) => text.length)).toEqual([500, 50]);
+
+    await typeText('word');
+    expect(getItems('sticky')).toMatchObject([{ text: 'word' }]);
+  });
+
+  test('refuses a huge paste and keeps its text', async () => {
+    const { getItems } = await openSticky();
+    await typeText('Kept');
+
+    await typeText('x'.repeat(100_000));
+
+    expect(screen.getByText(/up to 5,000 characters/)).toBeOnTheScreen();
+    expect(getItems('sticky')).toMatchObject([{ text: 'Kept' }]);
+  });
+
+  test('can be recoloured from its selection', async () => {
+    const { getItems } = await openSticky();
+    await pressButton('Done');
+
+    await pressButton('Note colour');
+    await pressButton('Pink', 'radio');
+
+    expect(getItems('sticky')).toMatchObject([{ color: 'pink' }]);
+  });
+});

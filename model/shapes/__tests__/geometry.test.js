@@ -1,0 +1,33 @@
+import { routeConnector } from '../connectorCurve';
+import { createShapeGeometry, getShapePolylines } from '../shapeGeometry';
+
+const BOX = { x: 0, y: 0, w: 100, h: 100 };
+
+test.each([
+  [80, 60],
+  [-80, 60],
+  [80, -60],
+  [-80, -60],
+  [-80, 0],
+  [0, -60],
+])('an arrow dragged to (%d, %d) points there', (x, y) => {
+  const arrow = { ...createShapeGeometry('arrow', { x: 0, y: 0 }, { x, y }), width: 3 };
+
+  const [shaft] = getShapePolylines(arrow);
+
+  expect(shaft).toEqual([
+    { x: 0, y: 0 },
+    { x, y },
+  ]);
+});
+
+test.each([
+  ['right', { x: 300, y: 40 }, { x: 105, y: 50 }, { x: 295, y: 90 }],
+  ['left', { x: -300, y: 40 }, { x: -5, y: 50 }, { x: -195, y: 90 }],
+  ['below', { x: 40, y: 300 }, { x: 50, y: 105 }, { x: 90, y: 295 }],
+  ['above', { x: 40, y: -300 }, { x: 50, y: -5 }, { x: 90, y: -195 }],
+])('a connector to an item %s joins the facing sides', (_, position, expectedStart, expectedEnd) => {
+  const curve = routeConnector(BOX, { ...BOX, ...position });
+
+  expect([curve[0], curve[3]]).toEqual([expectedStart, expectedEnd]);
+});
