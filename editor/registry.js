@@ -13,9 +13,14 @@ import {
   pasteHereAction,
 } from './selection/editActions';
 import { recolorAction } from './selection/recolorAction';
+import { insertStickyAction, recolorStickiesAction, textItemBehavior } from './text/textActions';
+import { TextEditingOverlay } from './text/TextEditingOverlay';
+import { connectorTool } from './tools/connectorTool';
 import { eraserTool } from './tools/eraserTool';
 import { highlighterTool, penTool } from './tools/inkTools';
 import { lassoTool } from './tools/lassoTool';
+import { shapeTool } from './tools/shapeTool';
+import { textTool } from './tools/textTool';
 
 /**
  * @typedef {object} EditorAction
@@ -27,11 +32,20 @@ import { lassoTool } from './tools/lassoTool';
  */
 
 /** Tools (see `Tool`) in toolbar order. Those that do not fit move to the Insert menu. */
-export const FRAME_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
-export const PAGE_TOOLS = [penTool, highlighterTool, eraserTool, lassoTool];
+export const FRAME_TOOLS = [penTool, highlighterTool, eraserTool, shapeTool, textTool, lassoTool];
+export const PAGE_TOOLS = [
+  penTool,
+  highlighterTool,
+  eraserTool,
+  shapeTool,
+  textTool,
+  connectorTool,
+  lassoTool,
+];
 
 /** Actions of the Insert menu. */
 export const INSERT_ACTIONS = [
+  insertStickyAction,
   insertFormulaAction,
   scanAction,
   paperSketchAction,
@@ -41,7 +55,14 @@ export const INSERT_ACTIONS = [
 ];
 
 /** Actions on a selection, after those of the selected item's behavior. */
-export const SELECTION_ACTIONS = [recolorAction, duplicateAction, copyAction, cutAction, deleteAction];
+export const SELECTION_ACTIONS = [
+  recolorAction,
+  recolorStickiesAction,
+  duplicateAction,
+  copyAction,
+  cutAction,
+  deleteAction,
+];
 
 /** Actions offered where the lasso taps empty space. */
 export const EMPTY_SELECTION_ACTIONS = [pasteHereAction, pasteAction];
@@ -56,10 +77,12 @@ export const NOTEBOOK_ACTIONS = [];
  * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
  */
 export const ITEM_BEHAVIORS = {
+  sticky: textItemBehavior,
+  textBox: textItemBehavior,
   formulaBlock: formulaBehavior,
   imageItem: imageBehavior,
   scan: scanBehavior,
 };
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
-export const SURFACE_OVERLAYS = [ScanStatusOverlay];
+export const SURFACE_OVERLAYS = [ScanStatusOverlay, TextEditingOverlay];

@@ -72,8 +72,8 @@ export async function openNotebookSession(store, notebookId) {
     return [...deletions, ...includeDependents(dependents, knownIds)];
   }
 
-  function commitChange({ upserts = [], deletions = [] }) {
-    return history.commitChange({ upserts, deletions: includeDependents(deletions) });
+  function commitChange({ upserts = [], deletions = [], mergeKey }) {
+    return history.commitChange({ upserts, deletions: includeDependents(deletions) }, mergeKey);
   }
 
   return {
@@ -87,7 +87,7 @@ export async function openNotebookSession(store, notebookId) {
     subscribe: emitter.subscribe,
     /**
      * Applies a change as one undo step, and returns a function that reverts it. Deleting a record also
-     * deletes the records that depend on it.
+     * deletes the records that depend on it. Consecutive changes with the same `mergeKey` form one step.
      */
     commitChange,
     /** Finds a non-ink record, or a stroke of a loaded surface. */
