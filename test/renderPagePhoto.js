@@ -1,4 +1,4 @@
-import { ImageFormat, Skia, TileMode } from '@shopify/react-native-skia';
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 import { buildPolylinePath } from '../model/geometry/pathData';
 import { beginBitmap } from '../services/rendering/skiaCanvas';
@@ -16,14 +16,18 @@ export function renderPagePhoto({
   corners = PAGE_CORNERS,
   deskColor = '#6B4A2F',
   paperColor = '#D8D2C4',
-  lowerPaperColor = paperColor,
+  bottomShadowOpacity = 0,
 } = {}) {
   const { canvas, finish } = beginBitmap({ x: 0, y: 0, ...PHOTO_SIZE }, 1);
   const paint = Skia.Paint();
   canvas.clear(Skia.Color(deskColor));
-  const paperColors = [paperColor, lowerPaperColor].map((color) => Skia.Color(color));
-  paint.setShader(Skia.Shader.MakeLinearGradient(corners[0], corners[3], paperColors, null, TileMode.Clamp));
+  paint.setColor(Skia.Color(paperColor));
   canvas.drawPath(Skia.Path.MakeFromCmds(buildPolylinePath(corners)), paint);
+  paint.setColor(Skia.Color('black'));
+  for (let rowIndex = 0; rowIndex < PHOTO_SIZE.h; rowIndex += 1) {
+    paint.setAlphaf((bottomShadowOpacity * rowIndex) / PHOTO_SIZE.h);
+    canvas.drawRect({ x: 0, y: rowIndex, width: PHOTO_SIZE.w, height: 1 }, paint);
+  }
   const [x, y] = ['x', 'y'].map((axis) => 0.8 * corners[0][axis] + 0.2 * corners[2][axis]);
   canvas.drawCircle(x, y, 18, Skia.Paint());
   return finish().encodeToBytes(ImageFormat.JPEG, 90);

@@ -2,8 +2,8 @@
 // A matrix is nine numbers in row-major order.
 import { getCenter, getDistance } from '../geometry/bounds';
 
-/** A phone's main camera (26 mm equivalent), as a fraction of the photo's diagonal. */
-const FOCAL_LENGTH_RATIO = 0.6;
+/** A phone's main camera (26 mm equivalent), as a fraction of the photo's longer side, which no camera mode crops. */
+const FOCAL_LENGTH_RATIO = 0.75;
 
 /** Returns twice the area of the triangle: positive if its points run clockwise. */
 export function getCrossProduct(first, second, third) {
@@ -56,7 +56,7 @@ export function invertMatrix([a, b, c, d, e, f, g, h, i]) {
  */
 export function estimatePageSize(corners, photoSize) {
   const center = getCenter({ x: 0, y: 0, ...photoSize });
-  const focalLength = FOCAL_LENGTH_RATIO * Math.hypot(photoSize.w, photoSize.h);
+  const focalLength = FOCAL_LENGTH_RATIO * Math.max(photoSize.w, photoSize.h);
   const matrix = getHomography(corners.map(({ x, y }) => ({ x: x - center.x, y: y - center.y })));
   const [width, height] = [0, 1].map((column) =>
     Math.hypot(matrix[column], matrix[3 + column], focalLength * matrix[6 + column]),

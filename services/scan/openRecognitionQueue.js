@@ -1,3 +1,4 @@
+import { joinWrappedLines } from '../../model/scan/joinWrappedLines';
 import { openPersistentState } from '../storage/openPersistentState';
 import { getItemsKey } from '../storage/partitionKeys';
 
@@ -32,7 +33,7 @@ export async function openRecognitionQueue({
     try {
       if (!textsByImageUri.has(imageUri)) {
         const { text } = await textRecognizer.recognizeText(await fileStore.getUri(imageUri));
-        textsByImageUri.set(imageUri, text);
+        textsByImageUri.set(imageUri, joinWrappedLines(text));
       }
       return { status: 'done', recognizedText: textsByImageUri.get(imageUri) };
     } catch (error) {

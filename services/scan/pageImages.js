@@ -1,19 +1,11 @@
-import {
-  AlphaType,
-  BlendMode,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  TileMode,
-} from '@shopify/react-native-skia';
+import { AlphaType, BlendMode, ColorType, ImageFormat, Skia, TileMode } from '@shopify/react-native-skia';
 
 import { limitSize } from '../../model/geometry/sizes';
 import { detectPageCorners } from '../../model/scan/detectPageCorners';
 import { getHomography, invertMatrix } from '../../model/scan/perspective';
 import { AppError } from '../../utils/AppError';
-import { beginBitmap, toSkiaRect } from '../rendering/skiaCanvas';
+import { drawImageInBounds } from '../rendering/drawImageInBounds';
+import { beginBitmap } from '../rendering/skiaCanvas';
 
 const DETECTION_SIDE = 200;
 const LIGHTING_SIDE = 48;
@@ -22,10 +14,6 @@ const JPEG_QUALITY = 85;
 const DARKEST_PAPER_COLOR = '#707070';
 const CONTRAST_GAIN = 1.35;
 const CONTRAST_OFFSET = -0.27;
-
-function toRect(size) {
-  return toSkiaRect({ x: 0, y: 0, ...size });
-}
 
 function getImageSize(image) {
   return { w: image.width(), h: image.height() };
@@ -55,8 +43,7 @@ function renderImage(size, drawContent) {
 }
 
 function drawImage(canvas, image, size, paint = Skia.Paint()) {
-  const source = toRect(getImageSize(image));
-  canvas.drawImageRectOptions(image, source, toRect(size), FilterMode.Linear, MipmapMode.Nearest, paint);
+  drawImageInBounds(canvas, image, { x: 0, y: 0, ...size }, paint);
   paint.dispose();
 }
 

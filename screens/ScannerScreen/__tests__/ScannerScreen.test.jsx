@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderNewNotebook } from '../../../test/editorDriver';
@@ -131,4 +132,34 @@ test('closing the sheet during a correction asks before the typed text is lost',
   await pressButtons('Close', 'Keep editing', 'Save');
 
   expect(getItems('scan')[0].recognizedText).toBe('Entropy');
+});
+
+test('the torch stays on from page to page', async () => {
+  await openScanner();
+  await pressButton('Torch', 'switch');
+
+  await pressButtons('Take picture', 'Next page');
+
+  expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+});
+
+test('the camera starts when the user returns after allowing it in the system settings', async () => {
+  await openScanner({ isCameraGranted: false });
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  await act(async () => handleAppStateChange('active'));
+
+  expect(screen.getByRole('button', { name: 'Take picture' })).toBeEnabled();
+});
+
+test('a page that cannot be written shows an error and can be accepted again', async () => {
+  const { adapters, getItems } = await openScanner();
+  await pressButton('Take picture');
+  jest.spyOn(adapters.fileStore, 'write').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressButton('Done');
+  expect(screen.getByText('Couldn’t add the image')).toBeOnTheScreen();
+  await pressButtons('OK', 'Done', 'Save 1 page');
+
+  expect(getItems('scan')).toHaveLength(1);
 });

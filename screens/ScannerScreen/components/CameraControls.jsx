@@ -1,20 +1,22 @@
 import { View } from 'react-native';
 
 import { PageThumbnail } from './PageThumbnail';
-import { ToolButton, ToolRow } from './ToolRow';
+import { ToolButton } from './ToolRow';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/formatting';
+import { useHasSidePanel } from '../hooks/useHasSidePanel';
 
 const SHUTTER_SIZE = 76;
 
 /** The photo library, the shutter, and the last accepted page, which opens the review. */
 export function CameraControls({ scanner, canCapture, onCapture }) {
   const styles = useStyles();
+  const hasSidePanel = useHasSidePanel();
   const { pages, noun } = scanner;
   return (
-    <ToolRow>
+    <View style={hasSidePanel ? styles.column : styles.row}>
       <ToolButton icon="image-multiple-outline" label="Photos" onPress={scanner.pickPhotos} />
       <Touchable aria-label="Take picture" disabled={!canCapture} onPress={onCapture} style={styles.shutter}>
         <View style={styles.shutterCore} />
@@ -29,11 +31,13 @@ export function CameraControls({ scanner, canCapture, onCapture }) {
           />
         )}
       </View>
-    </ToolRow>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flexGrow: 1, alignItems: 'center' },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
@@ -43,5 +47,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
   },
   shutterCore: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.capsuleText },
-  lastPage: { flex: 1, alignItems: 'center' },
+  lastPage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -10,6 +10,8 @@ import { IconButton } from '../../../components/IconButton';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 
+const SIDE_PANEL_WIDTH = 112;
+
 function getTitle({ pages, step, noun }) {
   const retakenIndex = pages.findIndex((page) => page.id === step.pageId);
   return retakenIndex >= 0 ? `Retake ${noun} ${retakenIndex + 1}` : `Scan ${noun} ${pages.length + 1}`;
@@ -21,7 +23,7 @@ export function CameraStep({ scanner }) {
   const viewfinderRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn } = scanner;
   const isLive = isGranted === true && !hasFailed;
 
   function capturePhoto() {
@@ -50,7 +52,7 @@ export function CameraStep({ scanner }) {
       icon={isTorchOn ? 'flash' : 'flash-off'}
       label="Torch"
       background={isTorchOn ? 'accent' : undefined}
-      onPress={() => setIsTorchOn(!isTorchOn)}
+      onPress={scanner.toggleTorch}
     />
   );
 
@@ -62,6 +64,7 @@ export function CameraStep({ scanner }) {
       isExit={scanner.pages.length === 0}
       headerAction={isLive && torchButton}
       background={isLive && viewfinder}
+      sidePanelWidth={SIDE_PANEL_WIDTH}
       controls={<CameraControls scanner={scanner} canCapture={isLive && isReady} onCapture={capturePhoto} />}
     >
       {isLive && <FramingGuide />}

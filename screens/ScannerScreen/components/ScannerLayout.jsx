@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Capsule } from '../../../components/Capsule';
-import { useLayout } from '../../../components/hooks/useLayout';
 import { IconButton } from '../../../components/IconButton';
 import { createStylesHook, useTheme } from '../../../context/ThemeContext';
 import { MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { useHasSidePanel } from '../hooks/useHasSidePanel';
 
-const SIDE_PANEL_WIDTH = 320;
+const DEFAULT_SIDE_PANEL_WIDTH = 320;
 
 /**
  * The frame of every scanner step: a header, `children`, and `controls` below them or, on a phone in
@@ -23,13 +23,13 @@ export function ScannerLayout({
   headerAction,
   background,
   controls,
+  sidePanelWidth = DEFAULT_SIDE_PANEL_WIDTH,
   children,
 }) {
-  const { isLandscape, isTablet } = useLayout();
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const styles = useStyles();
-  const hasSidePanel = isLandscape && !isTablet;
+  const hasSidePanel = useHasSidePanel();
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>
@@ -65,7 +65,7 @@ export function ScannerLayout({
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.panel, hasSidePanel && { width: SIDE_PANEL_WIDTH + right }]}
+        style={[styles.panel, hasSidePanel && { width: sidePanelWidth + right }]}
         contentContainerStyle={[
           styles.controls,
           { paddingBottom: bottom + SPACING.lg, paddingRight: right + SPACING.lg },

@@ -34,6 +34,7 @@ export function useScanner({ session, surfaceId, center }) {
   );
   const [pages, setPages] = useState([]);
   const [step, setStep] = useState({ name: 'camera' });
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const { isBusy, runTask } = useExclusiveTask();
   const noun = isSketch ? 'screen' : 'page';
 
@@ -117,6 +118,7 @@ export function useScanner({ session, surfaceId, center }) {
     pages,
     step,
     isBusy,
+    isTorchOn,
     /** What the user is scanning, in their words. */
     noun,
     showCamera,
@@ -124,6 +126,7 @@ export function useScanner({ session, surfaceId, center }) {
     showReview,
     removePage,
     goBack,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
     capturePhoto: (takePicture) => runTask(async () => addPhotos([await takePicture()])),
     pickPhotos: () =>
       runTask(async () => addPhotos(await imagePicker.pickImages({ multiple: !step.pageId }))),

@@ -196,3 +196,22 @@ test('the result from another device also finishes a duplicate that was made her
 
   expect(session.getRecord(duplicate.id)).toMatchObject(RESULT);
 });
+
+test('a move that another device made during the job leaves no scan pending', async () => {
+  const { store, session, scan, finishJob } = await openDeviceWithScan();
+  const { versionVector, updatedAt } = session.getRecord(scan.id);
+  await finishJob();
+
+  await store.mergeRevisions([
+    {
+      ...scan,
+      bounds: MOVED_BOUNDS,
+      updatedAt: updatedAt + 1000,
+      versionVector: { ...versionVector, 'device-b': 1 },
+    },
+  ]);
+  await flushPromises();
+
+  expect(session.getRecord(scan.id)).toMatchObject({ ...RESULT, bounds: MOVED_BOUNDS });
+  expect(session.getRecords('scan').filter(({ status }) => status !== 'done')).toEqual([]);
+});

@@ -29,7 +29,7 @@ test.each([
   ['on a dark desk', { corners: PAGE_CORNERS }],
   ['on a pale desk', { corners: PAGE_CORNERS, deskColor: '#D4D4D4', paperColor: '#F2F2F2' }],
   ['in dim light', { corners: PAGE_CORNERS, deskColor: '#201810', paperColor: '#6A6252' }],
-  ['that is unevenly lit', { corners: PAGE_CORNERS, paperColor: '#F8F8F8', lowerPaperColor: '#909090' }],
+  ['that is unevenly lit', { corners: PAGE_CORNERS, paperColor: '#F8F8F8', bottomShadowOpacity: 0.45 }],
   ['turned by 35 degrees', { corners: DIAGONAL_CORNERS }],
 ])('finds the corners of a page %s', (_, options) => {
   const corners = findPageCorners(renderPagePhoto(options));
