@@ -1,6 +1,7 @@
-import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import { createPaintCache } from './createPaintCache';
+import { drawImageInBounds } from './drawImageInBounds';
 import { layoutParagraph } from './layoutParagraph';
 import { toSkiaRect } from './skiaCanvas';
 
@@ -57,22 +58,13 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
   }
 
   function compileImage({ fileName, bounds }) {
-    const target = toSkiaRect(bounds);
     return {
       draw(canvas) {
         const image = imageCache.getImage(fileName);
         if (image) {
-          const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-          canvas.drawImageRectOptions(
-            image,
-            source,
-            target,
-            FilterMode.Linear,
-            MipmapMode.Linear,
-            getImagePaint(),
-          );
+          drawImageInBounds(canvas, image, bounds, getImagePaint());
         } else {
-          canvas.drawRect(target, getPlaceholderPaint());
+          canvas.drawRect(toSkiaRect(bounds), getPlaceholderPaint());
           if (imageCache.isMissing(fileName)) drawDownloadingLabel(canvas, bounds);
         }
       },
