@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -10,6 +11,12 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 const KEY_GAP = 6;
+
+/** Returns a key width at which the last visible key is cut in half, which shows that the row scrolls. */
+function getKeyWidth(rowWidth) {
+  const wholeKeyCount = Math.max(1, Math.floor(rowWidth / (MIN_TOUCH_SIZE + KEY_GAP) - 0.5));
+  return Math.max(MIN_TOUCH_SIZE, rowWidth / (wholeKeyCount + 0.5) - KEY_GAP);
+}
 
 function KeyFace({ label, text = label, icon, latex }) {
   if (icon) return <Icon name={icon} size={22} />;
@@ -43,17 +50,19 @@ function Key({ definition, style, onPress }) {
  */
 export function KeyRow({ label, keys, onPressKey, pinnedKey }) {
   const styles = useStyles();
+  const [keyWidth, setKeyWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View role="toolbar" aria-label={label} style={styles.row}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        onLayout={(event) => setKeyWidth(getKeyWidth(event.nativeEvent.layout.width))}
         style={styles.scroll}
         contentContainerStyle={styles.row}
       >
         {keys.map((key) => (
-          <Key key={key.label} definition={key} onPress={onPressKey} />
+          <Key key={key.label} definition={key} style={{ minWidth: keyWidth }} onPress={onPressKey} />
         ))}
       </ScrollView>
       {pinnedKey && <Key definition={pinnedKey} style={styles.pinnedKey} onPress={pinnedKey.onPress} />}
@@ -63,7 +72,7 @@ export function KeyRow({ label, keys, onPressKey, pinnedKey }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: KEY_GAP },
-  scroll: { borderRadius: RADII.field },
+  scroll: { flex: 1, borderRadius: RADII.field },
   key: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -73,5 +82,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceInset,
   },
-  pinnedKey: { minWidth: 56, backgroundColor: colors.control },
+  pinnedKey: { backgroundColor: colors.control },
 }));

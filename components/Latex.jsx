@@ -9,6 +9,14 @@ import { FONT_FAMILIES } from '../theme/typography';
 
 /** Italic glyphs reach a little beyond their box. */
 const OVERHANG = 2;
+/** In em: how far a fraction bar is above the baseline. */
+const AXIS_HEIGHT = 0.25;
+
+/** Pads a formula until its axis is in the middle, so that formulas centered in a row share a baseline. */
+function getAxisCenteringStyle({ height, depth }, fontSize) {
+  const imbalance = (height - 2 * (depth + AXIS_HEIGHT)) * fontSize;
+  return imbalance > 0 ? { paddingBottom: imbalance } : { paddingTop: -imbalance };
+}
 
 /**
  * Typesets `latex`, in display style with `isDisplay`, or shows it as raw text if it is invalid. `isInText`
@@ -34,9 +42,14 @@ export const Latex = memo(function Latex({
     );
 
   const scaledSize = fontSize * Math.min(fontScale, maxFontSizeMultiplier);
-  const baselineStyle = isInText && { transform: [{ translateY: layout.depth * scaledSize + OVERHANG }] };
+  const baselineStyle = { transform: [{ translateY: layout.depth * scaledSize + OVERHANG }] };
   return (
-    <View accessible role="img" aria-label={label} style={baselineStyle}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={isInText ? baselineStyle : getAxisCenteringStyle(layout, scaledSize)}
+    >
       <SvgDrawing
         width={Math.ceil(layout.width * scaledSize) + 2 * OVERHANG}
         height={Math.ceil(layout.height * scaledSize) + 2 * OVERHANG}

@@ -92,10 +92,10 @@ export function SignTable({ table: { columns, signs, note }, symbol }) {
 const useStyles = createStylesHook((colors) => ({
   scroll: { borderRadius: RADII.card },
   table: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  headings: { minWidth: 36, borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  interval: { flexGrow: 1, minWidth: 28 },
+  headings: { minWidth: 32, borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  interval: { flexGrow: 1, minWidth: 24 },
   gap: { backgroundColor: colors.control },
-  cell: { height: 46, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  cell: { height: 46, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
   lowerCell: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   note: { marginHorizontal: SPACING.xs },
 }));

@@ -95,7 +95,7 @@ export function createListFormatter({ period, getPoint, pieces, breakpoints }, s
       const { latex, text } = joinNotations(parts, SYMBOLS.plus);
       const isExact = slopeNotation.isExact && interceptNotation.isExact;
       const line = formatEquality(getValueSymbol(symbol), {
-        latex: latex.replace('+-', '-'),
+        latex: latex.replace('+{-}', '-'),
         text: text.replace('+ −', '− '),
         isExact,
       });

@@ -52,5 +52,5 @@ export function formatEquality(symbol, notation) {
 }
 
 export function formatInfinity(direction) {
-  return concatNotations(direction < 0 ? SYMBOLS.negative : '+', SYMBOLS.infinity);
+  return concatNotations(direction < 0 ? SYMBOLS.negative : createNotation('{+}', '+'), SYMBOLS.infinity);
 }

@@ -21,7 +21,8 @@ export const SYMBOLS = {
   comma: createNotation(',\\ ', ', '),
   infinity: createNotation('\\infty', '∞'),
   minus: createNotation('-', ' − '),
-  negative: createNotation('-', '−'),
+  // The braces keep TeX from spacing it as a subtraction.
+  negative: createNotation('{-}', '−'),
   pi: createNotation('\\pi ', 'π'),
   plus: createNotation('+', ' + '),
   realLine: createNotation('\\mathbb{R}', 'ℝ'),

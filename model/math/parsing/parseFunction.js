@@ -47,7 +47,7 @@ function parseHead(tokens) {
  */
 export function parseFunction(source) {
   const latex = replaceNumberSeparators(replaceMemberships(normalizeLatex(source)));
-  const symbolCount = latex.match(/\\[a-zA-Z]+|[\d.]+|[^\s{}]/g)?.length;
+  const symbolCount = latex.match(/\\[a-zA-Z]+|[\d.]+|[^\s{}()]/g)?.length;
   if (symbolCount > MAX_SYMBOL_COUNT)
     throw new AppError('tooComplex', `symbolCount (${symbolCount}) exceeds ${MAX_SYMBOL_COUNT}`);
   const tokens = readTokens(convertLatexToMathMl(latex));

@@ -1,3 +1,4 @@
+import { excludesZero } from './encloseSum';
 import { findOscillatingRoots } from './findOscillatingRoots';
 import { findPolynomialRoots } from './findPolynomialRoots';
 import { findSeparatedRoots } from './findSeparatedRoots';
@@ -63,6 +64,7 @@ function findRootsByRolle(equation, interval) {
 function solveEquation(equation, interval) {
   if (convertToPolynomial(equation))
     return { roots: findAllPolynomialRoots(equation).filter((x) => isInside(interval, x)) };
+  if (excludesZero(equation, interval)) return { roots: [] };
   if (listNestedFactors(equation).some(({ atom }) => isOscillating(atom)))
     return findOscillatingRoots(equation, interval);
   return { roots: findRootsByRolle(equation, interval) };

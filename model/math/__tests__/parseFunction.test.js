@@ -1,0 +1,66 @@
+import { computeFunctionStudy } from '../computeFunctionStudy';
+import { evaluateTree } from '../parsing/evaluateTree';
+import { parseFunction } from '../parsing/parseFunction';
+
+const X = 0.7;
+
+test.each([
+  ['$y = x^2$', X ** 2],
+  ['\\[ y = f(t) = t^2 \\]', X ** 2],
+  ['x² − π', X ** 2 - Math.PI],
+  ['𝑥⁻¹\u00a0+ ½', 1 / X + 0.5],
+  ['0,5x + 1{,}25', 0.5 * X + 1.25],
+  ['sin(x)', Math.sin(X)],
+  ['2xlnx', 2 * X * Math.log(X)],
+  ['sqrt(x + 1) * abs(-x)', Math.sqrt(X + 1) * X],
+  ['√(x + 1)', Math.sqrt(X + 1)],
+  ['e^(-x**2)', Math.exp(-(X ** 2))],
+  ['x^10 + x^-1', X ** 10 + 1 / X],
+  ['||x| - 1||x|', Math.abs(X - 1) * X],
+  ['2e+1', 2 * Math.E + 1],
+  ['1/2x', X / 2],
+  ['2\\frac12 x', 2.5 * X],
+  ['\\cos^{-1} x', Math.acos(X)],
+  ['\\ln^2 x', Math.log(X) ** 2],
+  ['\\sin x/x', Math.sin(X) / X],
+  ['\\sin 2x \\cos x', Math.sin(2 * X) * Math.cos(X)],
+  ['\\sin x\\,e^x', Math.sin(X) * Math.exp(X)],
+  ['\\lfloor 3x \\rfloor', 2],
+  ['\\left\\{\\begin{array}{ll} 1, & x < 0 \\\\ x, & x \\geq 0. \\end{array}\\right.', X],
+  ['x, x \\in [0,1)', X],
+])('reads %s', (source, expectedValue) => {
+  expect(evaluateTree(parseFunction(source).tree, X)).toBeCloseTo(expectedValue, 12);
+});
+
+test('a condition after the formula restricts its domain', () => {
+  expect(evaluateTree(parseFunction('x^2 \\text{ for } x > 1').tree, X)).toBeNaN();
+});
+
+test.each([
+  ['f(x) = ax^2', 'multipleVariables'],
+  ['f(x) = t^2', 'multipleVariables'],
+  ['x = 3', 'notAFunction'],
+  ['x^2 + y^2 = 1', 'notAFunction'],
+  ['', 'invalidLatex'],
+  ['f(x) = x +', 'invalidLatex'],
+  ['(x + 1', 'invalidLatex'],
+  ['\\DeclareMathOperator{\\f}{f} x', 'invalidLatex'],
+  ['x!', 'unsupported'],
+  ['\\int x\\,dx', 'unsupported'],
+  ['x/2\\pi', 'ambiguousDivision'],
+  ['1,500x', 'ambiguousNumber'],
+  ['x + 1e-3', 'ambiguousNumber'],
+  ['log2(x)', 'ambiguousLogarithm'],
+])('refuses "%s" as %s', (source, expectedError) => {
+  expect(computeFunctionStudy(source).error).toBe(expectedError);
+});
+
+test.each([
+  ['tooLong', 'x+'.repeat(1000) + 'x'],
+  ['tooDeep', `${'('.repeat(500)}x${')'.repeat(500)}`],
+  ['tooComplex', 'x'.repeat(2000)],
+  ['tooComplex', `${'\\tan'.repeat(20)} x`],
+  ['tooComplex', '9^{9^{9}}'],
+])('refuses oversized input as %s', (expectedError, source) => {
+  expect(computeFunctionStudy(source).error).toBe(expectedError);
+});
