@@ -1,5 +1,5 @@
 import { createChangeRevisions } from '../../model/records/revisions';
-import { withNotebookContents } from '../../services/library/withNotebookContents';
+import { withNotebookPartitions } from '../../services/library/withNotebookPartitions';
 import { encodeBatch } from '../../services/sync/batchCodec';
 import { formatBatchName } from '../../services/sync/driveNames';
 import { LIBRARY_SCOPE } from '../../services/sync/scopes';
@@ -28,10 +28,10 @@ function planEdits(notebook, records) {
 export async function simulateConflicts({ services, adapters }) {
   const { store, library, settings, sync } = services;
   const [notebook] = library.getRecords('notebook').filter(({ deletedAt }) => !deletedAt);
-  const edits = await withNotebookContents(store, notebook.id, (records) =>
+  const edits = await withNotebookPartitions(store, notebook.id, (partitions) =>
     planEdits(
       notebook,
-      records.filter((record) => !record.conflict),
+      partitions.flatMap(({ records }) => [...records.values()]).filter((record) => !record.conflict),
     ),
   );
   const author = { deviceId: createId().slice(-12), now: adapters.clock.now() - 1 };

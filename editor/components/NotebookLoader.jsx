@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { PageGate } from './PageGate';
 import { EmptyState } from '../../components/EmptyState';
 import { OpenErrorState } from '../../components/OpenErrorState';
 import { Screen } from '../../components/Screen';
@@ -24,7 +25,13 @@ export function NotebookLoader({ notebookId, children }) {
     };
   }, [sessions, notebookId, attemptCount]);
 
-  if (notebook && result.session) return children({ notebook, session: result.session });
+  if (notebook && result.session) {
+    return (
+      <PageGate notebook={notebook} session={result.session}>
+        {children({ notebook, session: result.session })}
+      </PageGate>
+    );
+  }
   return (
     <Screen background="editorBackground">
       <StackHeader title={notebook?.title} />

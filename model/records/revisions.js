@@ -1,7 +1,7 @@
 // Creates the revisions of local edits. `author` is `{deviceId, now}`.
 import { getRecordType } from './recordTypes';
 import { mergeSibling } from './siblings';
-import { getOriginVector, listVersions } from './versions';
+import { getOriginVector, isEquivalent, listVersions } from './versions';
 import { joinVectors } from './versionVector';
 
 /** Returns the fields of `record` without its revision metadata and derived conflict state. */
@@ -57,7 +57,10 @@ export function createRevision(record, siblings, author) {
   const id = siblings[0]?.id ?? record.id;
   const content = id === record.id ? getContent(record) : { ...getContent(record), id, copyId: record.id };
   const editedVersion = listVersions(siblings).find((version) => version.id === record.id);
-  return createEdit(content, editedVersion?.siblings ?? [], siblings, author);
+  const revision = createEdit(content, editedVersion?.siblings ?? [], siblings, author);
+  // Reordering a frame repeats its old name, which must not compete with a rename on another device.
+  const repeatsContent = editedVersion && isEquivalent(editedVersion.revision, content);
+  return repeatsContent ? { ...revision, restoredFrom: getOriginVector(editedVersion.revision) } : revision;
 }
 
 /**
@@ -68,7 +71,9 @@ function createDeletion(records, siblings, author) {
   const versions = listVersions(siblings);
   const deletedVersions = versions.filter((version) => records.some((record) => record.id === version.id));
   const survivor = versions.find((version) => !deletedVersions.includes(version));
-  if (!survivor) {
+  // Only an item's versions are shown side by side. Deleting any other record deletes all of them.
+  const deletesRecord = deletedVersions.includes(versions[0]) && !getRecordType(siblings[0].type).parentField;
+  if (!survivor || deletesRecord) {
     return createEdit(createTombstone(versions[0]?.revision ?? siblings[0]), siblings, siblings, author);
   }
   const { copyId, isRecovered, ...revision } = survivor.revision;

@@ -24,7 +24,7 @@ export function deriveId(id, seed) {
   return prefix + id.slice(prefix.length);
 }
 
-/** A restored revision repeats old content, so it gives way to that content's original and descendants. */
+/** A revision with `restoredFrom` repeats old content, so it gives way to that content's original and descendants. */
 function hidesRevision(revision, { restoredFrom }) {
   if (!restoredFrom) return false;
   return revision.restoredFrom
@@ -32,7 +32,8 @@ function hidesRevision(revision, { restoredFrom }) {
     : coversVector(revision.versionVector, restoredFrom);
 }
 
-function isEquivalent(first, second) {
+/** Returns whether two revisions differ only in fields that make no conflict copy. */
+export function isEquivalent(first, second) {
   const { fields, nonConflictingFields } = getRecordType(first.type);
   return Object.keys(fields).every(
     (field) =>

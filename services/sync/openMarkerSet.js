@@ -1,11 +1,11 @@
 /**
- * Opens a persistent set of strings, which may contain slashes but no underscore. Each is the name of an
+ * Opens a persistent set of strings, which may contain slashes but no tilde. Each is the name of an
  * empty file, so no interruption leaves one half-written. Changes go through the store's write queue,
  * which orders them with the records that they describe.
  */
 export async function openMarkerSet({ store, fileStore }, directory) {
-  const markers = new Set((await fileStore.list(directory)).map((name) => name.replaceAll('_', '/')));
-  const getPath = (marker) => `${directory}/${marker.replaceAll('/', '_')}`;
+  const markers = new Set((await fileStore.list(directory)).map((name) => name.replaceAll('~', '/')));
+  const getPath = (marker) => `${directory}/${marker.replaceAll('/', '~')}`;
 
   /** Adds `marker` if `isPresent`, and removes it otherwise. */
   function toggle(marker, isPresent) {

@@ -69,7 +69,9 @@ export function createSimulatedUser({ random, pickElement }) {
       const contents = records.filter(({ notebookId, parentId }) =>
         [notebookId, parentId].includes(target.id),
       );
-      return { deletions: [target, ...contents], replaced: [target, ...contents] };
+      const versions =
+        target.type === 'stroke' ? [target] : records.filter((record) => getSourceId(record) === target.id);
+      return { deletions: [target, ...contents], replaced: [...versions, ...contents] };
     }
     const canHaveChildren = ['folder', 'notebook', 'page'].includes(target.type);
     if (canHaveChildren && random() < 0.5) return { upserts: await createChildRecords(device, target) };
@@ -91,6 +93,17 @@ export function createSimulatedUser({ random, pickElement }) {
       await device.store.loadAndApplyChange({ upserts: records, deletions });
       await device.store.flush();
       records.forEach((record) => savedSerials.add(getSerial(record)));
+    },
+
+    /** Reorders a record, or moves a notebook into or out of the Trash. Neither replaces an edit. */
+    async makeNonConflictingEdit(device) {
+      const target = pickElement((await readReachableRecords(device)).filter(isEditable));
+      if (!target) return;
+      await device.saveRecords({
+        ...target,
+        order: random(),
+        deletedAt: target.deletedAt ? null : device.clock.now(),
+      });
     },
 
     /** Draws on a page that a concurrent sync run may be deleting. */

@@ -74,6 +74,7 @@ async function runScenario(random) {
     ...Array(16).fill(syncDevice),
     ...Array(5).fill(killDevice),
     ...Array(3).fill(user.resolveConflict),
+    ...Array(4).fill(user.makeNonConflictingEdit),
     drive.deleteFiles,
   ];
 

@@ -9,8 +9,8 @@ import { openSyncedDevices, readColors } from '../../../test/sync/openSyncedDevi
 const SWITCH_NAME = /Sync with your cloud drive/;
 
 /** Renders a fresh install whose drive already holds the notebook of a `phone`. */
-async function renderWithDrive() {
-  const devices = await openSyncedDevices();
+async function renderWithDrive(options) {
+  const devices = await openSyncedDevices(options);
   return {
     ...devices,
     ...(await renderApp({ adapters: createTestAdapters({ drive: createTestDrive(devices.files) }) })),
@@ -90,6 +90,19 @@ test('changing the folder copies the notebooks there', async () => {
     expect.stringContaining(notebook.id),
     expect.stringContaining('library'),
   ]);
+});
+
+test('a canvas that arrives before its page opens once the page follows', async () => {
+  const { adapters, services, files } = await renderWithDrive({ kind: 'canvas' });
+  const libraryBatchNames = [...files.keys()].filter((name) => name.includes('library'));
+  jest.spyOn(adapters.drive.openMediaStore(), 'list').mockResolvedValueOnce(libraryBatchNames);
+  await act(services.sync.chooseLocation);
+  await pressButton(/^Notes/);
+  expect(screen.getByText('Downloading notebook')).toBeOnTheScreen();
+
+  await act(services.sync.syncNow);
+
+  expect(screen.getByTestId('editor')).toBeOnTheScreen();
 });
 
 describe('a notebook renamed on two devices', () => {

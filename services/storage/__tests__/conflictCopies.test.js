@@ -132,6 +132,28 @@ test('a frame renamed on two devices stays one frame', async () => {
   expect(session.getRecords('frame')).toMatchObject([{ name: 'Start' }]);
 });
 
+test('deleting a frame that has two names deletes both versions', async () => {
+  const { session, otherSession, surface, exchangeRevisions } = await openTestReplicas();
+  session.updateRecord(surface.id, { name: 'Home' });
+  otherSession.updateRecord(surface.id, { name: 'Start' });
+  await exchangeRevisions();
+
+  await session.deleteSurface(surface);
+
+  expect(session.getRecords('frame')).toEqual([]);
+});
+
+test('a later reorder does not compete with an edit of the same item', async () => {
+  const { session, otherSession, clock, surface, stroke, exchangeRevisions } = await openTestReplicas();
+  session.updateRecord(stroke.id, { color: 'red' });
+  clock.advanceBy(1000);
+  otherSession.updateRecord(stroke.id, { order: 9 });
+
+  await exchangeRevisions();
+
+  expect(describeStrokes(session.getItems(surface.id))).toEqual(['red']);
+});
+
 describe('undo after a remote change', () => {
   async function recolorStroke() {
     const replicas = await openTestReplicas();

@@ -4,12 +4,14 @@ import { createItem } from '../../../model/items/items';
 import { findStartFrame } from '../../../model/prototype/frames';
 import { buildFrame, buildStroke } from '../../../test/builders';
 import { openSyncedDevices, readColors, syncDevices } from '../../../test/sync/openSyncedDevices';
-import { withNotebookContents } from '../../library/withNotebookContents';
+import { withNotebookPartitions } from '../../library/withNotebookPartitions';
 import { createConflictResolver } from '../conflicts/createConflictResolver';
 
 function purgeNotebook({ store }, notebook) {
-  return withNotebookContents(store, notebook.id, (records) =>
-    store.applyChange({ deletions: [notebook, ...records] }),
+  return withNotebookPartitions(store, notebook.id, (partitions) =>
+    store.applyChange({
+      deletions: [notebook, ...partitions.flatMap(({ records }) => [...records.values()])],
+    }),
   );
 }
 

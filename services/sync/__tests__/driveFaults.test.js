@@ -139,6 +139,19 @@ test.each(['unreachable', 'denied', 'full'])(
   },
 );
 
+test('a half-written upload is removed after a restart', async () => {
+  const { files, phone, tablet, stroke } = await openSyncedDevices();
+  jest
+    .spyOn(phone.mediaStore, 'put')
+    .mockImplementationOnce(async (name, bytes) => files.set(name, bytes.slice(0, 9)));
+  await phone.saveRecords({ ...stroke, color: 'red' });
+  await expect(phone.runSync()).rejects.toMatchObject({ code: 'drive-unreachable' });
+
+  await (await phone.restartDevice()).runSync();
+
+  expect(await tablet.runSync()).toMatchObject({ incompleteBatchCount: 0 });
+});
+
 test('a damaged local file is refilled from the drive', async () => {
   const { tablet, stroke } = await openSyncedDevices();
   await tablet.fileStore.write(`${getPartitionKey(stroke)}/1.journal`, 'garbage\n');

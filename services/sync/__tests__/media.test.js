@@ -141,7 +141,7 @@ describe('removeUnreferencedMedia', () => {
   test('spares a file that only a conflict copy refers to', async () => {
     const { phone, tablet, image } = await addImage();
     await syncDevices(phone, tablet);
-    await phone.saveRecords({ ...image, order: 7 });
+    await phone.saveRecords({ ...image, bounds: { ...image.bounds, x: 70 } });
     tablet.clock.advanceBy(1000);
     await tablet.saveRecords({ ...image, imageUri: await tablet.media.saveBytes(randomBytes(9), 'png') });
     await syncDevices(phone, tablet);

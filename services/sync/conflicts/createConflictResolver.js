@@ -10,6 +10,13 @@ function listRestoringUpserts({ records, revisions }) {
   );
 }
 
+function createKeepChange({ record, versions, resolutions }, versionIndex) {
+  if (versionIndex === 0 || getSurfaceId(record)) {
+    return { deletions: versions.filter((_, index) => index !== versionIndex).flat() };
+  }
+  return { upserts: [resolutions[0].revisions[versionIndex]], deletions: versions.slice(1).flat() };
+}
+
 /** The user's decisions on a `Conflict`. A version that arrived after the list was shown is left in place. */
 export function createConflictResolver({ store, library }) {
   function deleteContents(records) {
@@ -21,11 +28,9 @@ export function createConflictResolver({ store, library }) {
 
   return {
     /** Keeps one version and deletes the others. Resolves to an async function that reverts it. */
-    async keepVersion({ versions, resolutions }, versionIndex) {
-      await store.loadAndApplyChange({
-        deletions: versions.filter((_, index) => index !== versionIndex).flat(),
-      });
-      return () => store.loadAndApplyChange({ upserts: resolutions.flatMap(listRestoringUpserts) });
+    async keepVersion(conflict, versionIndex) {
+      await store.loadAndApplyChange(createKeepChange(conflict, versionIndex));
+      return () => store.loadAndApplyChange({ upserts: conflict.resolutions.flatMap(listRestoringUpserts) });
     },
 
     /** Turns the copies of an item into items. Two devices that both do so create the same ones. */
