@@ -137,6 +137,7 @@ export const formulaBlockType = defineItemType({
   type: 'formulaBlock',
   label: 'Formula',
   parentField: 'pageId',
+  nonConflictingFields: ['studyResult'],
   fields: {
     latex: z.string().max(MAX_LATEX_LENGTH),
     showsGraph: z.boolean().default(false),

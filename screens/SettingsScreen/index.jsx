@@ -26,11 +26,11 @@ export function SettingsScreen() {
       >
         <LargeHeader title="Settings" />
         <View style={styles.groups}>
+          <PlanCard />
           <ListGroup title="Your notebooks">
             <SyncSwitchRow />
             {syncLocation && <SyncDetailsRow />}
           </ListGroup>
-          <PlanCard />
           <ListGroup title="This device">
             <SwitchRow
               icon="gesture-tap"
