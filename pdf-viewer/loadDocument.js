@@ -1,23 +1,19 @@
 import { toByteArray } from 'base64-js';
-import {
-  getDocument,
-  PDFDataRangeTransport,
-  PDFWorker,
-  VerbosityLevel,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { HostRangeTransport } from './HostRangeTransport';
+import { workerPort } from './workerPort';
 import { AppError } from '../utils/AppError';
 
 /** Opening a flat page tree reads one chunk per page, so a large chunk would read most of the file. */
 const CHUNK_BYTE_COUNT = 4 * 1024;
-const MAX_MESSAGE_BYTE_COUNT = 256 * 1024;
 
-const workerScript = JSON.parse(document.getElementById('worker').textContent);
-const workerUrl = URL.createObjectURL(new Blob([workerScript], { type: 'text/javascript' }));
-const worker = new PDFWorker({ port: new Worker(workerUrl), verbosity: VerbosityLevel.ERRORS });
+const worker = new PDFWorker({ port: workerPort, verbosity: VerbosityLevel.ERRORS });
+const htmlParsing = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
 
-/** Returns a file of pdfjs-dist that `scripts/buildPdfViewer.mjs` inlined. */
-function readResource(path) {
+/** Resolves to a file of pdfjs-dist that `scripts/buildPdfViewer.mjs` inlined after this script. */
+async function readResource(path) {
+  await htmlParsing;
   return toByteArray(document.getElementById(path).textContent);
 }
 
@@ -31,23 +27,6 @@ class StandardFontDataFactory {
 
 class WasmFactory {
   fetch = async ({ filename }) => readResource(`wasm/${filename}`);
-}
-
-/** Reads from the app only the byte ranges that pdf.js asks for. */
-class HostRangeTransport extends PDFDataRangeTransport {
-  constructor(host, byteCount) {
-    super(byteCount, null);
-    this.host = host;
-  }
-
-  async requestDataRange(begin, end) {
-    const bytes = new Uint8Array(end - begin);
-    for (let offset = begin; offset < end; offset += MAX_MESSAGE_BYTE_COUNT) {
-      const length = Math.min(MAX_MESSAGE_BYTE_COUNT, end - offset);
-      bytes.set(toByteArray(await this.host.call('readRange', { offset, length })), offset - begin);
-    }
-    this.onDataRange(begin, bytes);
-  }
 }
 
 /** Resolves to the pdf.js document, or rejects with `pdf-password-required` or `pdf-damaged`. */

@@ -57,8 +57,8 @@ const html = `<!doctype html>
 <body>
 <div id="container"><div class="pdfViewer"></div></div>
 <script type="application/json" id="worker">${JSON.stringify(workerScript).replaceAll('<', '\\u003c')}</script>
-${RESOURCE_DIRECTORIES.flatMap(buildResourceElements).join('\n')}
 <script>${script}</script>
+${RESOURCE_DIRECTORIES.flatMap(buildResourceElements).join('\n')}
 </body>
 </html>
 `;

@@ -17,7 +17,7 @@ function createFakePage(postMessage) {
   }
 
   async function openDocument({ byteCount, password }) {
-    const base64 = await channel.call('readRange', { offset: 0, length: byteCount });
+    const [base64] = await channel.call('readRanges', [{ offset: 0, length: byteCount }]);
     description = JSON.parse(Buffer.from(base64, 'base64').toString().split('\n')[1]);
     if (description.isDamaged) throw new AppError('pdf-damaged', 'Invalid PDF structure.');
     if (description.password && password !== description.password) {

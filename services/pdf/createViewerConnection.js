@@ -29,7 +29,7 @@ export function createViewerConnection({ fileStore, recognitions, fileName, list
     postMessage: (text) => webView?.postMessage(text),
     listeners: { ...listeners, start: signalStart },
     methods: {
-      readRange,
+      readRanges: (ranges) => Promise.all(ranges.map(readRange)),
       readRecognition: (pdfPage) => recognitions.readRecognition(fileName, pdfPage),
       recognizePage: (pageImage) => recognitions.recognizePage(fileName, pageImage),
     },
