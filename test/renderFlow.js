@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildFlow } from './buildFlow';
@@ -18,7 +19,7 @@ export async function renderFlow(targetsByName, options) {
 
 /** Taps the Play screen at `point`, in window coordinates. */
 export async function tapInPlay(point) {
-  act(() => fireGestureHandler(getByGestureTestId('play-tap'), [point]));
+  act(() => fireGestureHandler(getByGestureTestId('play-tap'), [{ ...point, state: State.ACTIVE }]));
   await advanceTime(20);
 }
 

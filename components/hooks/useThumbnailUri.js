@@ -18,12 +18,12 @@ export function useThumbnailUri({ notebookId, surfaceId, isPaused = false }) {
 
   useEffect(() => {
     if (isPaused) return undefined;
-    let isCurrent = true;
+    const controller = new AbortController();
     let refreshTimer;
 
     async function refreshUri() {
-      const uri = await thumbnails.getUri({ notebookId, surfaceId }, scheme);
-      if (isCurrent) setThumbnail({ key, uri });
+      const uri = await thumbnails.getUri({ notebookId, surfaceId }, scheme, controller.signal);
+      if (!controller.signal.aborted) setThumbnail({ key, uri });
     }
 
     refreshUri();
@@ -33,7 +33,7 @@ export function useThumbnailUri({ notebookId, surfaceId, isPaused = false }) {
       refreshTimer = setTimeout(refreshUri, REFRESH_DELAY_MS);
     });
     return () => {
-      isCurrent = false;
+      controller.abort();
       clearTimeout(refreshTimer);
       unsubscribe();
     };

@@ -3,6 +3,7 @@ import { createSketch } from './createSketch';
 import { drawWireframe } from './drawWireframe';
 import { createFrame } from '../../model/prototype/frames';
 import { BACK_TARGET, createHotspot } from '../../model/prototype/hotspots';
+import { createRun, extendRun, recordTap, recordVisit } from '../../model/usability/runs';
 
 export const title = 'Recipe app';
 
@@ -48,6 +49,67 @@ const SCREENS = [
   { name: 'Meal plan', layout: 'grid', labels: ['Mon', 'Tue', 'Wed', 'Thu'] },
 ];
 
+const RUN_INTERVAL_MS = 600_000;
+const TAP_INTERVAL_MS = 3400;
+const SHOPPING_TASK = { text: 'Buy everything you need to cook ramen tonight', goalName: 'Delivery' };
+
+/** Each tap is `[x, y]` for a miss, or `[x, y, nextScreenName]`. Every run starts on Home. */
+const RUNS = [
+  {
+    text: 'Find last week’s order',
+    goalName: 'Orders',
+    taps: [
+      [328, 790, 'Profile'],
+      [190, 322, 'Orders'],
+    ],
+  },
+  {
+    ...SHOPPING_TASK,
+    taps: [
+      [96, 250, 'Ramen'],
+      [190, 290],
+      [110, 566, 'Ingredients'],
+      [180, 684, 'Basket'],
+      [210, 680, 'Delivery'],
+    ],
+  },
+  {
+    ...SHOPPING_TASK,
+    taps: [
+      [100, 470],
+      [118, 452],
+      [124, 226, 'Ramen'],
+      [212, 312],
+      [176, 322],
+      [200, 686, 'Broth'],
+    ],
+  },
+  {
+    ...SHOPPING_TASK,
+    taps: [
+      [290, 120],
+      [80, 284, 'Ramen'],
+      [88, 560, 'Ingredients'],
+      [230, 678, 'Basket'],
+      [160, 688, 'Delivery'],
+    ],
+  },
+];
+
+function buildRun(frames, { text, goalName, taps }, startedAt) {
+  const findFrame = (name) => frames.find((frame) => frame.name === name);
+  let run = createRun({ text, startFrame: findFrame('Home'), goalFrame: findFrame(goalName) }, startedAt);
+  for (const [x, y, nextName] of taps) {
+    run = recordTap(
+      extendRun(run, startedAt + run.durationMs + TAP_INTERVAL_MS),
+      { x, y },
+      Boolean(nextName),
+    );
+    if (nextName) run = recordVisit(run, findFrame(nextName));
+  }
+  return run;
+}
+
 function buildRecords(firstFrame) {
   const frames = SCREENS.map(({ name, isEnding = false }, order) => ({
     ...(order === 0 ? firstFrame : createFrame(firstFrame)),
@@ -70,7 +132,11 @@ function buildRecords(firstFrame) {
       .filter(({ targetFrameId }) => targetFrameId !== undefined && targetFrameId !== frame.id);
     return [...sketch.items, ...hotspots.map(createHotspot)];
   });
-  return [...frames, ...items];
+  return [
+    ...frames,
+    ...items,
+    ...RUNS.map((run, index) => buildRun(frames, run, Date.now() - (RUNS.length - index) * RUN_INTERVAL_MS)),
+  ];
 }
 
 export function createSample({ services }) {

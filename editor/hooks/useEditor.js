@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAdapters } from '../../context/AdaptersContext';
@@ -49,9 +49,11 @@ export function useEditor({ session, surface, tools, itemBehaviors, target }) {
     editor.state,
     ({ scene }) => scene !== null && scene.surfaceId === target?.surfaceId,
   );
+  const revealedTargetRef = useRef(null);
   useEffect(() => {
     const item = isTargetOpen && editor.getScene()?.getItem(target.itemId);
-    if (!item) return;
+    if (!item || revealedTargetRef.current === target) return;
+    revealedTargetRef.current = target;
     editor.view.revealBounds(getItemBounds(item, session.getRecord));
     if (getRecordType(item.type).isSelectable) editor.selectItems([item.id]);
   }, [editor, session, target, isTargetOpen]);

@@ -5,15 +5,12 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { getLengthError, TextField } from '../../components/TextField';
 import { useRecords } from '../../context/ServicesContext';
+import { filterFramesByName } from '../../model/prototype/frames';
 import { BACK_TARGET, TRANSITIONS } from '../../model/prototype/hotspots';
 import { MAX_FRAME_NAME_LENGTH } from '../../model/records/surfaceTypes';
 
 const TRANSITION_LABELS = { instant: 'Instant', push: 'Push', slideUp: 'Slide up', fade: 'Fade' };
 const TRANSITION_OPTIONS = TRANSITIONS.map((value) => ({ value, label: TRANSITION_LABELS[value] }));
-
-function foldText(text) {
-  return text.normalize('NFKC').toLowerCase();
-}
 
 /**
  * Chooses the target and transition of a hotspot on `sourceFrame`. Closes with `{transition}` and either
@@ -50,9 +47,10 @@ export function LinkTargetSheet({
     { label: 'Copy of this', icon: 'plus-box-multiple-outline', onPress: () => chooseNewFrame(true) },
     { label: 'Back', icon: 'arrow-u-left-top', ...createTargetChoice(BACK_TARGET) },
   ];
-  const frameChoices = frames
-    .filter((frame) => foldText(frame.name).includes(foldText(name)))
-    .map((frame) => ({ frame, ...createTargetChoice(frame.id) }));
+  const frameChoices = filterFramesByName(frames, query).map((frame) => ({
+    frame,
+    ...createTargetChoice(frame.id),
+  }));
   const subtitle =
     targetFrameId === BACK_TARGET
       ? 'Back reverses the transition that led here.'

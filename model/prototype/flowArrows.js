@@ -47,7 +47,9 @@ function buildRowExit({ area, source, target }) {
       ],
     };
   }
-  const side = getFacingSide(source, target);
+  // A hotspot in one half of its frame exits on that side, so its arrow crosses no neighbor.
+  const spansCenter = Math.abs(getCenter(area).x - getCenter(source).x) < area.w / 2;
+  const side = getFacingSide(source, spansCenter ? target : area);
   const start = getSidePoint(area, side);
   const edgeX = getSidePoint(source, side).x;
   const x = edgeX + side * GUTTER_OFFSET;

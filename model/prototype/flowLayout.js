@@ -9,7 +9,8 @@ export const COLUMN_GAP = 48;
 const ROW_GAP = 84;
 const ROW_PITCH = NODE_LABEL_HEIGHT + NODE_HEIGHT + ROW_GAP;
 const MAP_MARGIN = { x: 48, y: 16 };
-const MIN_ROW_CAPACITY = 3;
+/** Arrows to a wrapped row must pass under the row above it, so linked frames wrap late. */
+const MIN_LINKED_ROW_CAPACITY = 12;
 
 function getNodeWidth(frame) {
   return Math.round((frame.width * NODE_HEIGHT) / frame.height);
@@ -17,17 +18,6 @@ function getNodeWidth(frame) {
 
 function getRowWidth(frames) {
   return frames.reduce((width, frame) => width + getNodeWidth(frame) + COLUMN_GAP, -COLUMN_GAP);
-}
-
-/** Returns the frames grouped by their distance in taps from the start frame, then the unreachable ones. */
-function groupIntoLayers({ frames, hotspots }) {
-  const framesById = new Map(frames.map((frame) => [frame.id, frame]));
-  const distances = getTapDistances(hotspots, findStartFrame(frames).id);
-  const reachableFrames = [...distances.keys()].map((id) => framesById.get(id));
-  const unreachableFrames = frames.filter((frame) => !distances.has(frame.id));
-  return [
-    ...groupBy([...reachableFrames, ...unreachableFrames], (frame) => distances.get(frame.id)).values(),
-  ];
 }
 
 /** Splits `layer` into the fewest rows of at most `capacity` frames, all of about the same length. */
@@ -39,14 +29,27 @@ function splitIntoRows(layer, capacity) {
   );
 }
 
+/** Returns rows of frames by their distance in taps from the start frame, then rows of the unreachable ones. */
+function groupIntoRows({ frames, hotspots }) {
+  const framesById = new Map(frames.map((frame) => [frame.id, frame]));
+  const distances = getTapDistances(hotspots, findStartFrame(frames).id);
+  const reachableFrames = [...distances.keys()].map((id) => framesById.get(id));
+  const unreachableFrames = frames.filter((frame) => !distances.has(frame.id));
+  const layers = [...groupBy(reachableFrames, (frame) => distances.get(frame.id)).values()];
+  // A cell is about twice as tall as it is wide, so full rows of this capacity make a square map.
+  const capacity = Math.ceil(Math.sqrt(2 * frames.length));
+  return [
+    ...layers.flatMap((layer) => splitIntoRows(layer, Math.max(capacity, MIN_LINKED_ROW_CAPACITY))),
+    ...splitIntoRows(unreachableFrames, capacity),
+  ];
+}
+
 /**
  * Lays out `flow` (`{frames, hotspots}`, with at least one frame) in centered rows from the start frame
  * down. Returns the map's `bounds` and its `nodes`, each `{frame, bounds, rowIndex}` for a thumbnail.
  */
 export function layOutFlow(flow) {
-  // A cell is about twice as tall as it is wide, so full rows of this capacity make a square map.
-  const rowCapacity = Math.max(MIN_ROW_CAPACITY, Math.ceil(Math.sqrt(2 * flow.frames.length)));
-  const rows = groupIntoLayers(flow).flatMap((layer) => splitIntoRows(layer, rowCapacity));
+  const rows = groupIntoRows(flow);
   const mapWidth = Math.max(...rows.map(getRowWidth)) + 2 * MAP_MARGIN.x;
 
   const nodes = rows.flatMap((row, rowIndex) => {

@@ -1,5 +1,6 @@
 import { compareStrings } from '../../utils/collections';
 import { createId } from '../../utils/createId';
+import { getSearchKey } from '../library/names';
 import { getNextOrder } from '../records/ordering';
 
 export const DEVICE_PRESETS = {
@@ -42,4 +43,9 @@ export function findStartFrame(frames) {
 export function createStartFrameChange(frames, frameId) {
   const changedFrames = frames.filter((frame) => frame.isStart !== (frame.id === frameId));
   return { upserts: changedFrames.map((frame) => ({ ...frame, isStart: frame.id === frameId })) };
+}
+
+export function filterFramesByName(frames, query) {
+  const queryKey = getSearchKey(query);
+  return frames.filter((frame) => getSearchKey(frame.name).includes(queryKey));
 }

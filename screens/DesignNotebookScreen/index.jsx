@@ -17,6 +17,7 @@ import { UndoButtons } from '../../editor/components/UndoButtons';
 import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
 import { PlayButton } from '../../editor/prototype/PlayButton';
+import { promptUsabilityTest } from '../../editor/prototype/promptUsabilityTest';
 import { useFrameActions } from '../../editor/prototype/useFrameActions';
 import { FRAME_TOOLS } from '../../editor/registry';
 import { SHADOWS, SPACING } from '../../theme/metrics';
@@ -55,6 +56,12 @@ export function DesignNotebookScreen({ notebook, session, target }) {
       onPress: () => showFrameMenu(frame),
     },
     frame && { label: 'Flow map', icon: 'sitemap-outline', onPress: showFlowMap },
+    frame && { label: 'Run a test', icon: 'account-eye-outline', onPress: () => promptUsabilityTest(editor) },
+    {
+      label: 'Test results',
+      icon: 'chart-box-outline',
+      onPress: () => navigation.navigate('TestResults', { notebookId: notebook.id }),
+    },
   ];
 
   return (

@@ -20,11 +20,15 @@ function listAffectedKeys(record) {
   return [getThumbnailKey({ notebookId }), getThumbnailKey({ notebookId, surfaceId })];
 }
 
+function isActiveSignal(signal) {
+  return !signal?.aborted;
+}
+
 /** Renders covers and surface thumbnails on demand, one at a time, and keeps them as files until an edit. */
 export function createThumbnailCache({ store, cacheStore, renderer, library }) {
   const emitter = createEmitter();
-  /** By key, the promised URI for each scheme. An empty entry means that the key's files are removed. */
-  const urisByKey = new Map();
+  /** By key, the request `{uri, signals}` for each scheme. An empty entry means that the key's files are removed. */
+  const requestsByKey = new Map();
   let lastTask = Promise.resolve();
 
   function enqueueTask(task) {
@@ -63,9 +67,9 @@ export function createThumbnailCache({ store, cacheStore, renderer, library }) {
   /** Discards the thumbnails that show any of `records`. */
   function invalidateRecords(records) {
     for (const key of new Set(records.flatMap(listAffectedKeys))) {
-      const mayHaveFiles = urisByKey.get(key)?.size !== 0;
+      const mayHaveFiles = requestsByKey.get(key)?.size !== 0;
       if (mayHaveFiles) enqueueTask(() => cacheStore.remove(key));
-      urisByKey.set(key, new Map());
+      requestsByKey.set(key, new Map());
       emitter.emit(key);
     }
   }
@@ -77,17 +81,23 @@ export function createThumbnailCache({ store, cacheStore, renderer, library }) {
     subscribe: emitter.subscribe,
     invalidateRecords,
 
-    /** Resolves to an image URI for `target` (`{notebookId, surfaceId?}`), or null if none can be made. */
-    getUri(target, scheme) {
+    /**
+     * Resolves to an image URI for `target` (`{notebookId, surfaceId?}`), or null if none can be made. A
+     * thumbnail is skipped if every caller has aborted its `signal`, so those in view do not wait for it.
+     */
+    getUri(target, scheme, signal) {
       const key = getThumbnailKey(target);
-      if (!urisByKey.has(key)) urisByKey.set(key, new Map());
-      const uris = urisByKey.get(key);
-      if (!uris.has(scheme))
-        uris.set(
-          scheme,
-          enqueueTask(() => findOrRenderThumbnail(target, scheme)),
-        );
-      return uris.get(scheme);
+      if (!requestsByKey.has(key)) requestsByKey.set(key, new Map());
+      const requests = requestsByKey.get(key);
+      const request = requests.get(scheme) ?? { uri: null, signals: [] };
+      requests.set(scheme, request);
+      request.signals = [...request.signals.filter(isActiveSignal), signal];
+      request.uri ??= enqueueTask(() => {
+        if (request.signals.some(isActiveSignal)) return findOrRenderThumbnail(target, scheme);
+        request.uri = null;
+        return null;
+      });
+      return request.uri;
     },
   };
 }

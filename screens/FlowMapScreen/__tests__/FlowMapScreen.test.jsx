@@ -57,3 +57,15 @@ test('panning a map of 200 frames mounts the frames in view in place of the othe
   expect(screen.getByLabelText('Edit Step 200')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Edit Step 2')).toBeNull();
 });
+
+test('a link that a check opened is not selected again when its frame reopens', async () => {
+  const { editor, session, hotspots } = await openFlowMap({ Home: ['Add', 'Done'], Add: [], Done: [] });
+  act(() => session.updateRecord(hotspots[1].id, { bounds: hotspots[0].bounds }));
+  await pressButton(/Links overlap on Home/);
+  expect(editor.getSelectedItems()).toMatchObject([{ id: hotspots[0].id }]);
+
+  await pressButton('Add');
+  await pressButton('Home, start frame');
+
+  expect(editor.getSelectedItems()).toEqual([]);
+});

@@ -9,8 +9,8 @@ import { SurfaceThumbnail } from '../../../components/SurfaceThumbnail';
 import { useFlow } from '../../../editor/prototype/useFlow';
 import { SPACING } from '../../../theme/metrics';
 
-const THUMBNAIL_SIZE = 64;
-const ROW_HEIGHT = THUMBNAIL_SIZE + 2 * SPACING.sm;
+const THUMBNAIL_SIZE = { width: 40, height: 64 };
+const ROW_HEIGHT = THUMBNAIL_SIZE.height + 2 * SPACING.sm;
 
 /** Lists the problems of the kind that `summary` describes. Closes with the one that the user taps. */
 export function ProblemListSheet({ session, summary, onClose }) {
@@ -29,7 +29,13 @@ export function ProblemListSheet({ session, summary, onClose }) {
           <ListRow
             aria-label={problem.description}
             leading={
-              <SurfaceThumbnail surface={frame} maxWidth={THUMBNAIL_SIZE} maxHeight={THUMBNAIL_SIZE} />
+              <View style={styles.thumbnail}>
+                <SurfaceThumbnail
+                  surface={frame}
+                  maxWidth={THUMBNAIL_SIZE.width}
+                  maxHeight={THUMBNAIL_SIZE.height}
+                />
+              </View>
             }
             title={frame.name}
             detail={problem.hotspotId && problem.description}
@@ -63,4 +69,8 @@ export function ProblemListSheet({ session, summary, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  frame: { flex: 1 },
+  thumbnail: { ...THUMBNAIL_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -38,3 +38,14 @@ test('an edit replaces the cover', async () => {
 
   expect(await thumbnails.getUri(target, 'light')).not.toBe(uri);
 });
+
+test('an aborted request is skipped, and a later one renders the thumbnail', async () => {
+  const { thumbnails, target } = await renderCover();
+  const controller = new AbortController();
+  const skippedUri = thumbnails.getUri(target, 'dark', controller.signal);
+
+  controller.abort();
+
+  expect(await skippedUri).toBeNull();
+  expect(await thumbnails.getUri(target, 'dark')).toMatch(/\.png$/);
+});
