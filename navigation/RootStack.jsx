@@ -8,6 +8,7 @@ import { PlayScreen } from '../screens/PlayScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SyncScreen } from '../screens/SyncScreen';
+import { TestResultsScreen } from '../screens/TestResultsScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -21,6 +22,7 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Notebook" component={NotebookRoute} options={EDITOR_OPTIONS} />
       <Stack.Screen name="FlowMap" component={FlowMapScreen} options={EDITOR_OPTIONS} />
+      <Stack.Screen name="TestResults" component={TestResultsScreen} />
       <Stack.Screen name="Play" component={PlayScreen} options={{ ...EDITOR_OPTIONS, animation: 'fade' }} />
       <Stack.Screen
         name="Scanner"

@@ -6,6 +6,7 @@ import { pdfDocType, pdfHighlightType } from './pdfTypes';
 import { frameType, pageType } from './surfaceTypes';
 import { AppError } from '../../utils/AppError';
 import { ITEM_TYPES } from '../items/itemTypes';
+import { usabilityTestRunType } from '../usability/runs';
 
 /**
  * A record is immutable JSON: `{id, type, updatedAt, versionVector, ...fields}`. Every record inside a
@@ -27,6 +28,7 @@ export const RECORD_TYPES = [
   frameType,
   pageType,
   pdfDocType,
+  usabilityTestRunType,
   pdfHighlightType,
   ...ITEM_TYPES,
 ].map((definition) => ({
