@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { toViewBounds } from '../../model/geometry/viewport';
 import { STICKY_SIZE } from '../../model/items/sticky';
+import { createFrame } from '../../model/prototype/frames';
 import { attachEditor, renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
+import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
 function setKeyboardHeight(height) {
   useKeyboardState.mockImplementation((selector) => selector({ isVisible: height > 0, height }));
@@ -23,8 +24,8 @@ async function openTextBox(kind = 'canvas', position = [50, 100]) {
   return app;
 }
 
-async function openSticky() {
-  const app = await renderNewNotebook('canvas');
+async function openSticky(kind = 'canvas', options) {
+  const app = await renderNewNotebook(kind, options);
   await pressButton('Insert');
   await pressButton('Sticky note');
   return app;
@@ -79,6 +80,20 @@ describe('text box', () => {
     expect((await attachEditor()).getItems('textBox')).toMatchObject([{ text: 'Half a thou' }]);
   });
 
+  test('switching frames in the middle of typing leaves the text on its own frame', async () => {
+    const { editor, session } = await openTextBox('design');
+    const frame = editor.getSurface();
+    act(() => {
+      session.commitChange({ upserts: [createFrame({ ...frame, frames: [frame] })] });
+    });
+    await typeText('Welcome');
+
+    await pressButton(/^Frame 2/);
+
+    expect(screen.queryByDisplayValue('Welcome')).toBeNull();
+    expect(session.getRecords('textBox')).toMatchObject([{ text: 'Welcome', parentId: frame.id }]);
+  });
+
   test('undo while typing closes the field', async () => {
     await openTextBox();
     await typeText('Oops');
@@ -108,6 +123,14 @@ describe('sticky note', () => {
     await typeText('Idea 💡');
 
     expect(screen.getByText('6/500')).toBeOnTheScreen();
+  });
+
+  test('can be added to a study page', async () => {
+    const { getItems } = await openSticky('study', { window: TABLET_WINDOW });
+
+    await typeText('Reread this');
+
+    expect(getItems('sticky')).toMatchObject([{ text: 'Reread this' }]);
   });
 
   test('grows with its text', async () => {

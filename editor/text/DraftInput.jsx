@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -16,6 +17,8 @@ import { FONT_FAMILIES } from '../../theme/typography';
 export function DraftInput({ editor, draft, area, onChangeText, ref }) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  // The caret starts after the text. Once focused, the field controls it.
+  const [selection, setSelection] = useState({ start: draft.text.length, end: draft.text.length });
   const { viewport } = editor.view;
   const bounds = getDraftBounds(draft, editor.services.renderer.measureText);
   const scale = useTypingViewport(editor, { bounds, fontSize: draft.fontSize }, area);
@@ -50,6 +53,8 @@ export function DraftInput({ editor, draft, area, onChangeText, ref }) {
         aria-label={isSticky ? 'Sticky note text' : 'Text'}
         keyboardAppearance={scheme}
         value={draft.text}
+        selection={selection}
+        onFocus={() => setSelection(undefined)}
         onChangeText={onChangeText}
         style={[styles.input, inputStyle]}
       />

@@ -61,8 +61,8 @@ export function TextEditingOverlay({ editor, area }) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: SPACING.xs,
-    right: SPACING.xs,
+    left: SPACING.sm,
+    right: SPACING.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -11,7 +11,7 @@ export const STICKY_COLOR_KEYS = ['yellow', 'orange', 'pink', 'green', 'blue'];
 export const STICKY_SIZE = { w: 168, h: 148 };
 export const STICKY_CORNER_RADIUS = 6;
 const MAX_FONT_SIZE = 17;
-const FONT_SHRINK_FACTOR = 0.92;
+export const FONT_SHRINK_FACTOR = 0.92;
 const MAX_SHRINK_COUNT = 80;
 const MAX_PADDING = 14;
 

@@ -1,7 +1,12 @@
 // Layout of a draft: a sticky or text box whose text is being typed and may exceed its type's limit.
 import { splitText } from './textLength';
 import { constrainBounds } from '../geometry/bounds';
-import { fitStickyFontSize, MAX_STICKY_LENGTH, measureStickyHeight } from '../items/sticky';
+import {
+  fitStickyFontSize,
+  FONT_SHRINK_FACTOR,
+  MAX_STICKY_LENGTH,
+  measureStickyHeight,
+} from '../items/sticky';
 import { getTextBoxCommand, MAX_TEXT_BOX_LENGTH } from '../items/textBox';
 import { getSurfaceBounds } from '../records/surfaceTypes';
 
@@ -47,12 +52,21 @@ function getFinishedBounds(draft, measureText) {
   );
 }
 
+/** Returns `draft` with its finished bounds, and a smaller font if it would be taller than its surface. */
+function fitToSurface(draft, { surface, measureText }) {
+  const bounds = getFinishedBounds(draft, measureText);
+  if (surface.isUnbounded || draft.type === 'sticky' || bounds.h <= surface.height)
+    return { ...draft, bounds };
+  return fitToSurface({ ...draft, fontSize: draft.fontSize * FONT_SHRINK_FACTOR }, { surface, measureText });
+}
+
 /** Returns the items that hold the text of `draft`: itself, then one below it for each part over the limit. */
 export function splitDraft(draft, { surface, measureText }) {
   let { y } = draft.bounds;
   return splitText(draft.text, MAX_LENGTHS[draft.type]).map((text) => {
-    const bounds = { ...getFinishedBounds({ ...draft, text }, measureText), y };
+    const item = fitToSurface({ ...draft, text }, { surface, measureText });
+    const bounds = { ...item.bounds, y };
     y += bounds.h + CONTINUATION_GAP;
-    return { ...draft, text, bounds: constrainBounds(bounds, getSurfaceBounds(surface) ?? bounds) };
+    return { ...item, bounds: constrainBounds(bounds, getSurfaceBounds(surface) ?? bounds) };
   });
 }

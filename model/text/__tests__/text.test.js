@@ -4,6 +4,7 @@ import { assertProperty } from '../../../test/assertProperty';
 import { createTestRenderer } from '../../../test/pixels';
 import { toViewBounds } from '../../geometry/viewport';
 import { fitStickyFontSize, measureStickyHeight } from '../../items/sticky';
+import { getTextBoxCommand } from '../../items/textBox';
 import { createPage } from '../../records/surfaceTypes';
 import { getTypingViewport } from '../getTypingViewport';
 import { splitDraft } from '../textLayout';
@@ -46,6 +47,21 @@ test('text that grows past the bottom of a page moves up onto it', async () => {
   const [{ bounds }] = splitDraft(draft, { surface, measureText });
 
   expect(bounds).toMatchObject({ y: surface.height - 81, h: 81 });
+});
+
+test('text that is taller than its page gets a font small enough to show it all', async () => {
+  const { measureText } = await createTestRenderer();
+  const surface = createPage({});
+  const draft = {
+    type: 'textBox',
+    text: 'a\n'.repeat(60),
+    fontSize: 20,
+    bounds: { x: 0, y: 0, w: 200, h: 20 },
+  };
+
+  const [textBox] = splitDraft(draft, { surface, measureText });
+
+  expect(measureText(getTextBoxCommand(textBox)).height).toBeLessThanOrEqual(surface.height);
 });
 
 test('typing brings small text from under the keyboard into view at a legible size', () => {
