@@ -29,6 +29,24 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
  */
 
 /**
+ * Text blocks are structured text for export. They hold raw text, which each format escapes. A `label`
+ * introduces the blocks after it, and a `note` is a remark in the app's words. A list entry with `latex`
+ * is typeset where the format allows, and one with an http(s) `url` is a link.
+ *
+ * @typedef {{kind: 'paragraph' | 'label' | 'note', text: string}
+ * | {kind: 'heading', text: string, level: 1 | 2}
+ * | {kind: 'quote', text: string, source: string}
+ * | {kind: 'code', text: string, language?: string}
+ * | {kind: 'math', text: string}
+ * | {kind: 'list', entries: {text: string, label?: string, latex?: string, url?: string}[]}
+ * } TextBlock
+ *
+ * Where a tap on an item leads in an exported PDF. `passage` has the `passageFields` of `pdfTypes.js`.
+ *
+ * @typedef {{kind: 'surface', surfaceId: string} | {kind: 'back'} | {kind: 'passage', passage: object}} LinkTarget
+ */
+
+/**
  * Completes the definition of a record type (see `RecordType`) that is drawn on a frame or page.
  * `definition` needs `type`, `parentField`, `fields`, `label` and `getDrawCommands(item, drawContext)`.
  * The defaults below suit an item that fills its `bounds` field.
@@ -57,6 +75,17 @@ export function defineItemType(definition) {
     applyTransform: (item, transform) => ({ ...item, bounds: transformBounds(item.bounds, transform) }),
     /** Whether a copy of the item may be pasted on the surface given as second argument. */
     isAllowedOnSurface: () => true,
+    /** `(item, getRecord) => TextBlock[]`: the item in Markdown and plain text. Blank blocks are dropped. */
+    getTextBlocks: (item) => [{ kind: 'paragraph', text: getPlainText(item) }],
+    /**
+     * `(item, getRecord) => TextBlock[]`: what the drawing leaves out, such as a transcript or a program's
+     * output. It follows `getTextBlocks` in text exports, and is printed after the pages of a PDF.
+     */
+    getDetailBlocks: () => [],
+    /** `(item) => LinkTarget | null` */
+    getLinkTarget: () => null,
+    /** If set, exports leave this type out unless the user turns on the switch with this label. */
+    exportOptionLabel: null,
     ...definition,
     fields: {
       notebookId: idSchema,

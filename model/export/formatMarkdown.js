@@ -1,0 +1,66 @@
+import { collapseWhitespace, isWebUrl, prefixLines, splitLines } from './textLines';
+
+const INLINE_MARKUP_PATTERN = /[\\`*_[\]<>#|~$]|&(?=#?\w+;)/g;
+/** What a reader without maths support would take for HTML, a link, code or a new block. */
+const MARKUP_IN_LATEX_PATTERN = /[$`\n\r]|<[a-z/!?]|\]\(/i;
+const HARD_LINE_BREAK = '  \n';
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Escapes only what would be read as markup, so that the file stays legible as plain text. */
+function escapeLine(line) {
+  return line
+    .trimEnd()
+    .replace(INLINE_MARKUP_PATTERN, '\\$&')
+    .replace(/^[-+=:]/, '\\$&')
+    .replace(/^(\d+)([.)](?:\s|$))/, '$1\\$2')
+    .replace(/^\s+/, (indentation) => NO_BREAK_SPACE.repeat(indentation.length));
+}
+
+function escapeInline(text) {
+  return escapeLine(collapseWhitespace(text));
+}
+
+function escapeParagraphs(text) {
+  const paragraphs = splitLines(text.trim())
+    .map(escapeLine)
+    .join('\n')
+    .split(/\n{2,}/);
+  return paragraphs.map((paragraph) => paragraph.replaceAll('\n', HARD_LINE_BREAK)).join('\n\n');
+}
+
+function formatCode({ text, language = '' }) {
+  let fence = '```';
+  while (text.includes(fence)) fence += '`';
+  return `${fence}${language.replace(/[^\w+#-]/g, '')}\n${text.trimEnd()}\n${fence}`;
+}
+
+function formatMath({ text }) {
+  const latex = text.trim();
+  return MARKUP_IN_LATEX_PATTERN.test(latex) ? formatCode({ text: latex, language: 'math' }) : `$$${latex}$$`;
+}
+
+function formatEntryValue({ text, latex, url }) {
+  if (isWebUrl(url)) return `[${escapeInline(text)}](<${url}>)`;
+  return latex && !MARKUP_IN_LATEX_PATTERN.test(latex) ? `$${latex.trim()}$` : escapeInline(text);
+}
+
+function formatEntry(entry) {
+  const label = entry.label ? `**${escapeInline(entry.label)}:** ` : '';
+  return `- ${label}${formatEntryValue(entry)}`;
+}
+
+const FORMATTERS_BY_KIND = {
+  heading: ({ text, level }) => `${'#'.repeat(level)} ${escapeInline(text)}`,
+  paragraph: ({ text }) => escapeParagraphs(text),
+  label: ({ text }) => `**${escapeInline(text)}**`,
+  note: ({ text }) => `*${escapeInline(text)}*`,
+  quote: ({ text, source }) => prefixLines(`${escapeParagraphs(text)}\n\n— ${escapeInline(source)}`, '> '),
+  code: formatCode,
+  math: formatMath,
+  list: ({ entries }) => entries.map(formatEntry).join('\n'),
+};
+
+/** Returns `blocks` (see `TextBlock`) as a CommonMark document. */
+export function formatMarkdown(blocks) {
+  return `${blocks.map((block) => FORMATTERS_BY_KIND[block.kind](block)).join('\n\n')}\n`;
+}

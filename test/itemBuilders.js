@@ -1,0 +1,50 @@
+import { buildStroke } from './builders';
+import { createItem } from '../model/items/items';
+import { createId } from '../utils/createId';
+
+const BOUNDS = { x: 40, y: 40, w: 168, h: 148 };
+const PASSAGE = {
+  pdfPage: 1,
+  quads: [[72, 720, 300, 720, 72, 700, 300, 700]],
+  continuations: [],
+  pageLabel: '1',
+  text: 'A limit is unique.',
+  textOffset: 0,
+};
+export const IMAGE_FILE_NAME = 'media/00000000-0000-4000-8000-000000000001.png';
+
+const DEFAULT_FIELDS_BY_TYPE = {
+  connector: { color: 'black' },
+  formulaBlock: { latex: 'x^2-1', showsGraph: false, studyResult: null, bounds: BOUNDS },
+  hotspot: { targetFrameId: null, transition: 'instant', bounds: BOUNDS },
+  imageItem: { imageUri: IMAGE_FILE_NAME, bounds: BOUNDS },
+  passageLink: { ...PASSAGE, anchor: { x: 40, y: 40 }, size: { w: 220, h: 36 } },
+  scan: { imageUri: IMAGE_FILE_NAME, recognizedText: 'Scanned words', status: 'done', bounds: BOUNDS },
+  shape: { shapeType: 'rectangle', startCorner: 0, color: 'black', width: 2, bounds: BOUNDS },
+  sticky: { text: 'Sticky words', color: 'yellow', bounds: BOUNDS },
+  textBox: { text: 'Typed words', color: 'black', fontSize: 17, bounds: BOUNDS },
+};
+
+/** Returns a valid item of `type` on `surface`. */
+export function buildItem(type, surface, fields) {
+  if (type === 'stroke') return buildStroke(surface, fields);
+  return createItem({ type, ...DEFAULT_FIELDS_BY_TYPE[type], ...fields }, surface, 0);
+}
+
+export function buildPdfDoc(notebook, fields) {
+  const fileUri = `media/${createId()}.pdf`;
+  return {
+    id: createId(),
+    type: 'pdfDoc',
+    notebookId: notebook.id,
+    order: 0,
+    name: 'Calculus',
+    fileUri,
+    pageCount: 3,
+    ...fields,
+  };
+}
+
+export function buildHighlight({ id: pdfId, notebookId }, fields) {
+  return { id: createId(), type: 'pdfHighlight', notebookId, pdfId, color: 'yellow', ...PASSAGE, ...fields };
+}
