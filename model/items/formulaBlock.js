@@ -7,7 +7,7 @@ import { getGraphCommands } from '../math/graph/getGraphCommands';
 import { createPlot, isPlottable } from '../math/graph/plots';
 import { MAX_LATEX_LENGTH } from '../math/latex/convertLatex';
 import { typesetFormula } from '../math/latex/typesetLatex';
-import { getFunctionStudy } from '../math/storedStudy';
+import { getFunctionStudy, getStudyRows } from '../math/storedStudy';
 import { boundsSchema } from '../records/fieldSchemas';
 
 // A block is laid out in these units, and then scaled to its bounds.
@@ -133,6 +133,11 @@ function getDrawCommands(block, { colors, measureText }) {
   ];
 }
 
+function getDetailBlocks(block) {
+  const entries = block.studyResult ? getStudyRows(getFunctionStudy(block)) : [];
+  return [{ kind: 'list', entries }];
+}
+
 export const formulaBlockType = defineItemType({
   type: 'formulaBlock',
   label: 'Formula',
@@ -146,5 +151,7 @@ export const formulaBlockType = defineItemType({
     studyResult: z.looseObject({}).nullable().default(null),
   },
   getPlainText: (block) => block.latex,
+  getTextBlocks: (block) => [{ kind: 'math', text: block.latex }],
+  getDetailBlocks,
   getDrawCommands,
 });

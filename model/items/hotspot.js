@@ -57,6 +57,8 @@ export const hotspotType = defineItemType({
   isEditorOnly: true,
   getLayer: () => LAYERS.link,
   getAccessibilityLabel: (hotspot, getRecord) => `Link to ${getTargetName(hotspot, getRecord)}`,
+  getLinkTarget: (hotspot) =>
+    isBackHotspot(hotspot) ? { kind: 'back' } : { kind: 'surface', surfaceId: hotspot.targetFrameId },
   getDrawCommands: (hotspot, drawContext) => [
     ...getHotspotAreaCommands(hotspot.bounds, drawContext.colors),
     ...getLabelCommands(hotspot, drawContext),

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
+import { createPassageBlock } from '../export/passageBlock';
 import { constrainBounds } from '../geometry/bounds';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformPoint } from '../geometry/transform';
@@ -116,6 +117,8 @@ export const passageLinkType = defineItemType({
   getLayer: () => LAYERS.link,
   getBounds: getChipBounds,
   getPlainText: (link) => link.text,
+  getTextBlocks: (link, getRecord) => [createPassageBlock(link, getRecord(link.pdfId))],
+  getLinkTarget: (link) => ({ kind: 'passage', passage: link }),
   getAccessibilityLabel: (link) => `Link to ${formatCaption(link)}`,
   getDrawCommands,
   applyTransform: (link, transform, page) => ({

@@ -19,6 +19,9 @@ export const scanType = defineItemType({
   },
   getLayer: () => LAYERS.image,
   getPlainText: (scan) => scan.recognizedText,
+  getTextBlocks: ({ recognizedText: text }) => [
+    text ? { kind: 'paragraph', text } : { kind: 'note', text: 'Scan without recognised text' },
+  ],
   getDrawCommands: ({ imageUri, bounds }, { colors }) => [
     { kind: 'image', fileName: imageUri, bounds },
     { kind: 'path', path: buildRectanglePath(bounds), stroke: colors.paperDot, strokeWidth: 1 },
