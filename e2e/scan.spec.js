@@ -103,7 +103,8 @@ test('with the camera denied, a photo is scanned and a restart resumes its recog
 }) => {
   const photo = await renderSkewedPagePhoto(browser);
   await app.runDevCommand('Stall text recognition');
-  await app.createNotebook('canvas');
+  await app.createNotebook('study');
+  await app.tapButton('Page', 'tab');
   await app.tapButton('Insert');
   await app.tapButton('Scan');
   await expect(app.getButton('Open Settings')).toBeVisible();

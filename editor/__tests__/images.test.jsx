@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { PROGRESS_DELAY_MS } from '../../components/runWithProgress';
 import { renderNewNotebook } from '../../test/editorDriver';
 import { buildSourceImage } from '../../test/imageAdapters';
 import { advanceTime, pressButton } from '../../test/renderApp';
@@ -78,8 +79,9 @@ test('cancelling an import adds nothing', async () => {
     new Promise((resolve) => (finishConversion = resolve)),
   );
   await pickImages(app, [PHOTO]);
+  await advanceTime(PROGRESS_DELAY_MS);
 
-  await pressButton('Cancel');
+  await pressButton('Stop');
   finishConversion({ bytes: renderPagePhoto(), size: PHOTO_SIZE });
   await advanceTime();
 

@@ -34,7 +34,8 @@ async function insertImages(editor, getSources) {
         imageUri: await services.media.saveBytes(bytes, extension),
       }),
     );
-    if (images.length === 0) return;
+    // There is no scene if the user has left the notebook during the conversion.
+    if (images.length === 0 || !editor.getScene()) return;
     const firstOrder = editor.getScene().getNextOrder();
     const items = images.map(({ imageUri, size }, index) =>
       createItem(

@@ -92,8 +92,9 @@ export function useScanner({ session, surfaceId, center }) {
 
   async function savePages() {
     const items = await saveScanPages({ services, session, surface, center, pages });
-    // A sketch is not selected, so that the user can draw or link on it at once.
-    const target = { surfaceId: getSurfaceId(items[0]), itemId: isSketch ? undefined : items[0].id };
+    // An item that fills its surface is not selected, so that the user can draw on it at once.
+    const fillsSurface = isSketch || (items.length > 1 && !surface.isUnbounded);
+    const target = { surfaceId: getSurfaceId(items[0]), itemId: fillsSurface ? undefined : items[0].id };
     navigation.popTo('Notebook', { notebookId: session.notebookId, target });
     if (items.length === 1) return;
     const arrangement = surface.isUnbounded ? 'side by side' : `one per ${surface.type}`;
