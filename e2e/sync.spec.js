@@ -62,8 +62,8 @@ test('two devices exchange a prototype and a PDF with its links', async ({ app, 
   await test.step('the prototype plays on the other device', async () => {
     await otherApp.openNotebook('Plant care app');
     await otherApp.tapButton('Play');
-    await otherApp.tapOver(otherApp.page.getByRole('link', { name: 'Go to New plant' }));
-    await expect(otherApp.page.getByRole('img', { name: 'Playing New plant' })).toBeVisible();
+    await otherApp.tapOver(otherApp.page.getByRole('link', { name: 'Go to Add' }));
+    await expect(otherApp.page.getByRole('img', { name: 'Playing Add' })).toBeVisible();
   });
 
   await test.step('a link opens its passage in the received PDF', async () => {

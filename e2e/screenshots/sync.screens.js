@@ -7,18 +7,18 @@ test('sync set-up, details and conflicts', async ({ app, page, saveScreenshot })
   await app.runDevCommand('Add Calculus, week 6');
   await app.tapButton('Settings', 'tab');
   await page.getByRole('switch', { name: 'Sync with your cloud drive' }).tap();
-  await saveScreenshot('sync-1-setup');
+  await saveScreenshot('sync-setup');
   await app.tapButton('Choose folder');
   await page.getByText('Up to date').waitFor();
-  await saveScreenshot('sync-2-settings');
+  await saveScreenshot('sync-settings');
   await app.tapButton('Sync details');
-  await saveScreenshot('sync-3-details');
+  await saveScreenshot('sync-details');
 
   await app.runDevCommand('Simulate conflicts');
   await app.tapButton('Review');
-  await saveScreenshot('sync-4-conflicts');
+  await saveScreenshot('sync-conflicts');
   await page.getByTestId('conflict-card').filter({ hasText: 'Sticky' }).getByText('Open').tap();
-  await saveScreenshot('sync-5-conflict-copies');
+  await saveScreenshot('sync-conflict-copies');
 
   await app.runDevCommand('Fill the drive');
   await app.dragFinger(
@@ -30,11 +30,40 @@ test('sync set-up, details and conflicts', async ({ app, page, saveScreenshot })
   await app.tapButton('Back');
   await app.tapButton('Back');
   await page.getByRole('heading', { name: 'Your drive is full' }).waitFor();
-  await saveScreenshot('sync-6-full');
+  await saveScreenshot('sync-full');
   await app.runDevCommand('Deny access to the drive');
   await app.getButton('Choose folder again').waitFor();
-  await saveScreenshot('sync-7-denied');
+  await saveScreenshot('sync-denied');
   await app.tapButton('Back');
   await app.tapButton('Library', 'tab');
-  await saveScreenshot('sync-8-library');
+  await saveScreenshot('sync-library');
+});
+
+test('a recovered frame and an image that is downloading', async ({ app, page, saveScreenshot }) => {
+  await selectDrive(app);
+  await app.runDevCommand('Add Plant care app');
+  const [frame] = await app.readRecords('frame');
+  await page.evaluate(async (deletedFrame) => {
+    const { store, sync } = window.nibfolioDev.services;
+    const { id: parentId, notebookId, versionVector } = deletedFrame;
+    const bounds = { x: 70, y: 600, w: 250, h: 110 };
+    const image = { id: crypto.randomUUID(), type: 'imageItem', notebookId, parentId, order: 0, bounds };
+    await store.loadAndApplyChange({ upserts: [{ ...image, imageUri: `media/${image.id}.png` }] });
+    await store.mergeRevisions([
+      {
+        ...deletedFrame,
+        isTombstone: true,
+        updatedAt: Date.now(),
+        versionVector: { ...versionVector, tablet: 1 },
+      },
+    ]);
+    await sync.chooseLocation();
+  }, frame);
+
+  await page.getByRole('button', { name: 'Sync status' }).tap();
+  await saveScreenshot('sync-waiting');
+  await app.tapButton('Review');
+  await saveScreenshot('sync-recovered');
+  await app.tapButton('Open Plant care app');
+  await saveScreenshot('sync-downloading');
 });

@@ -47,7 +47,7 @@ export function SyncScreen({ navigation }) {
             icon="call-split"
             color="accentText"
             title={describeConflictCount(conflictCount)}
-            message="Every version is kept until you choose."
+            message="Every version is kept."
             action={{ label: 'Review', onPress: () => navigation.navigate('Conflicts') }}
           />
         )}

@@ -52,9 +52,10 @@ export function createRecordTable(recoveredIds) {
     if (siblings === previousSiblings) return false;
     siblingsById.set(revision.id, siblings);
 
-    // Opening a partition merges thousands of records that have one live revision and need no resolution.
-    if (previousSiblings || revision.isTombstone || revision.isRecovered) resolveRecord(revision.id);
-    else records.set(revision.id, revision);
+    // Opening a partition merges thousands of records that have one revision and need no resolution.
+    const isDeletedContainer = revision.isTombstone && getRecordType(revision.type).isContainer;
+    if (previousSiblings || isDeletedContainer || revision.isRecovered) resolveRecord(revision.id);
+    else if (!revision.isTombstone) records.set(revision.id, revision);
     return true;
   }
 

@@ -6,7 +6,7 @@ import { STORAGE_FORMAT_VERSION } from '../storage/revisionLog';
 const PREFIX = `nibfolio-v${STORAGE_FORMAT_VERSION}`;
 const VERSION_PATTERN = /^nibfolio-v(\d+)_/;
 const BATCH_PATTERN = new RegExp(
-  `^${PREFIX}_(library|[0-9a-f-]{36})_([0-9a-z-]+)_(\\d+)_(full|delta)_([0-9a-f]{8})\\.batch$`,
+  `^${PREFIX}_(library|[0-9a-fA-F-]{36})_([0-9a-z-]+)_(\\d+)_(full|delta)_([0-9a-f]{8})\\.batch$`,
 );
 const CHUNK_PATTERN = new RegExp(
   `^${PREFIX}_([0-9a-f-]{36}\\.[a-z0-9]{2,4})_(\\d+)_([1-9]\\d*)_([0-9a-f]{8})\\.chunk$`,

@@ -22,7 +22,7 @@ export function ConflictCard({ conflict }) {
   const surfaceId = getSurfaceId(record);
 
   function openNotebook() {
-    const target = surfaceId ? { surfaceId, itemId: record.id } : { surfaceId: record.id };
+    const target = surfaceId ? { surfaceId, itemId: versions.at(-1)[0].id } : { surfaceId: record.id };
     navigation.navigate('Notebook', { notebookId, target });
   }
 

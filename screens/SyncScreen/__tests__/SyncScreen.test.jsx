@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { POLL_INTERVAL_MS } from '../../../services/sync/createSyncScheduler';
 import { buildStroke } from '../../../test/builders';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { createTestDrive } from '../../../test/createTestDrive';
+import { attachEditor } from '../../../test/editorDriver';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import { openSyncedDevices, readColors } from '../../../test/sync/openSyncedDevices';
 
@@ -103,6 +105,40 @@ test('a canvas that arrives before its page opens once the page follows', async 
   await act(services.sync.syncNow);
 
   expect(screen.getByTestId('editor')).toBeOnTheScreen();
+});
+
+describe('a remote stroke that arrives in an open notebook', () => {
+  async function receiveStroke() {
+    const { services, phone, surface, stroke } = await renderWithDrive({ kind: 'canvas' });
+    await act(services.sync.chooseLocation);
+    await pressButton(/^Notes/);
+    const driver = await attachEditor();
+    await driver.dragPointer([
+      [40, 60],
+      [90, 90],
+    ]);
+    const viewportBefore = driver.editor.view.getViewport();
+    const remoteStroke = buildStroke(surface, { positions: [[4000, 4000]] });
+    await phone.saveRecords(remoteStroke);
+    await phone.runSync();
+    await advanceTime(POLL_INTERVAL_MS);
+    return { ...driver, viewportBefore, stroke, remoteStroke };
+  }
+
+  test('appears without moving the viewport', async () => {
+    const { editor, viewportBefore, remoteStroke } = await receiveStroke();
+
+    expect(editor.getScene().getItem(remoteStroke.id)).toMatchObject(remoteStroke);
+    expect(editor.view.getViewport()).toEqual(viewportBefore);
+  });
+
+  test('stays when the last local stroke is undone', async () => {
+    const { getItems, stroke, remoteStroke } = await receiveStroke();
+
+    await pressButton('Undo');
+
+    expect(getItems('stroke')).toMatchObject([stroke, remoteStroke]);
+  });
 });
 
 describe('a notebook renamed on two devices', () => {

@@ -103,6 +103,21 @@ test('sends the edits made while it was off', async () => {
   expect(await phone.readRecords('tag')).toMatchObject([{ name: 'exam' }]);
 });
 
+test('a scan that another device is recognizing is not recognized here', async () => {
+  const { sync, adapters, phone, surface } = await openSyncingApp();
+  const recognizeText = jest.spyOn(adapters.textRecognizer, 'recognizeText');
+  const imageUri = await phone.media.saveBytes(Uint8Array.of(1), 'jpg');
+  const fields = { type: 'scan', bounds: { x: 0, y: 0, w: 9, h: 9 }, recognizedText: '', status: 'pending' };
+  await phone.saveRecords(createItem({ ...fields, imageUri }, surface, 1));
+  await phone.runSync();
+
+  await sync.syncNow();
+  await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+  expect(await adapters.fileStore.getSize(imageUri)).toBe(1);
+  expect(recognizeText).not.toHaveBeenCalled();
+});
+
 test('a cover is refreshed when its image arrives after the record', async () => {
   const { sync, thumbnails, phone, files, surface, notebook, listSpy } = await openSyncingApp();
   const imageUri = await phone.media.saveBytes(Uint8Array.of(1), 'png');
