@@ -38,7 +38,14 @@ export function OverlayHost({ children }) {
       {entries.map((entry) => (
         <OverlayLayer key={entry.key} entry={entry} isTopmost={entry === topmostEntry} />
       ))}
-      {toast && <Toast key={toast.key} message={toast.message} action={toast.action} />}
+      {toast && (
+        <Toast
+          key={toast.key}
+          message={toast.message}
+          action={toast.action}
+          isAtTop={Boolean(topmostEntry)}
+        />
+      )}
     </>
   );
 }

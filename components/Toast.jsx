@@ -11,7 +11,8 @@ import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 
 export const TOAST_DURATION_MS = 5000;
 
-export function Toast({ message, action }) {
+/** Sits above the toolbar, or with `isAtTop` clear of an open sheet. */
+export function Toast({ message, action, isAtTop }) {
   const { hideToast } = useOverlays();
   const insets = useSafeAreaInsets();
 
@@ -21,13 +22,15 @@ export function Toast({ message, action }) {
     return () => clearTimeout(timer);
   }, [hideToast, message]);
 
+  const position = isAtTop ? { top: insets.top + SPACING.xs } : { bottom: insets.bottom + CAPSULE_CLEARANCE };
+
   function runAction() {
     hideToast();
     action.onPress();
   }
 
   return (
-    <FadeView style={[styles.container, { bottom: insets.bottom + CAPSULE_CLEARANCE }]}>
+    <FadeView style={[styles.container, position]}>
       <Capsule role="status" style={[styles.toast, !action && styles.inert]}>
         <AppText variant="label" color="capsuleText" numberOfLines={4} style={styles.message}>
           {message}
