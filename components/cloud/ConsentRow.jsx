@@ -12,9 +12,30 @@ import { Touchable } from '../Touchable';
 const EXCERPT_LENGTH = 240;
 const EXCERPT_LINE_COUNT = 6;
 const IMAGE_HEIGHT = 150;
+const ENLARGED_IMAGE_HEIGHT = 400;
 
 function getExcerpt(text) {
   return [...text].slice(0, EXCERPT_LENGTH).join('').split('\n').slice(0, EXCERPT_LINE_COUNT).join('\n');
+}
+
+function ConsentImage({ image: { mimeType, base64 }, title }) {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  return (
+    <Touchable
+      aria-label={`Enlarge: ${title}`}
+      aria-expanded={isEnlarged}
+      onPress={() => setIsEnlarged(!isEnlarged)}
+      style={styles.imageFrame}
+    >
+      <Image
+        accessibilityLabel={title}
+        source={{ uri: `data:${mimeType};base64,${base64}` }}
+        contentFit="contain"
+        cachePolicy="none"
+        style={{ height: isEnlarged ? ENLARGED_IMAGE_HEIGHT : IMAGE_HEIGHT }}
+      />
+    </Touchable>
+  );
 }
 
 /** One part of what will be sent. Long `text` starts as an excerpt that expands to all of it. */
@@ -26,17 +47,8 @@ export function ConsentRow({ icon, title, text, images = [], isCode }) {
 
   return (
     <View style={styles.container}>
-      {images.map(({ mimeType, base64 }, index) => (
-        <View key={index} style={styles.imageFrame}>
-          <Image
-            accessible
-            accessibilityLabel={title}
-            source={{ uri: `data:${mimeType};base64,${base64}` }}
-            contentFit="contain"
-            cachePolicy="none"
-            style={styles.image}
-          />
-        </View>
+      {images.map((image, index) => (
+        <ConsentImage key={index} image={image} title={title} />
       ))}
       <View style={styles.row}>
         <Icon name={icon} style={styles.icon} />
@@ -68,7 +80,6 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
   // Cloud images use the light palette on white in both appearances.
   imageFrame: { padding: SPACING.sm, borderRadius: RADII.field, backgroundColor: LIGHT_COLORS.background },
-  image: { height: IMAGE_HEIGHT },
   row: { flexDirection: 'row', gap: SPACING.md },
   icon: { marginTop: SPACING.sm },
   labels: { flex: 1 },

@@ -86,7 +86,7 @@ const DESCRIPTIONS_BY_CODE = {
   'trial-used': { title: 'Trial already used', message: 'This Apple account has had its free trial.' },
   'store-failed': {
     title: 'The App Store couldn’t finish that',
-    message: 'You haven’t been charged. Try again.',
+    message: 'Check your connection and payment details, then try again.',
   },
   'store-unavailable': {
     title: 'Couldn’t check your plan',

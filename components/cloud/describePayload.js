@@ -72,6 +72,17 @@ function describeSurface({
   ];
 }
 
+/** Several surfaces start with a summary, because all but the first are scrolled out of view. */
+function describeCritique({ scope, surfaces }) {
+  const groups = surfaces.map(describeSurface);
+  if (surfaces.length === 1) return groups;
+  const title = formatCount(surfaces.length, scope === 'frames' ? 'frame' : 'page');
+  return [
+    [{ icon: 'image-multiple-outline', title, text: surfaces.map(({ name }) => name).join(' · ') }],
+    ...groups,
+  ];
+}
+
 const GROUP_BUILDERS = {
   ask: (payload) => [describeQuestion(payload)],
   search: (payload) => [
@@ -81,7 +92,7 @@ const GROUP_BUILDERS = {
     ],
   ],
   latexFromInk: ({ image }) => [[describeImages('The handwriting you circled', [image])]],
-  critique: ({ surfaces }) => surfaces.map(describeSurface),
+  critique: describeCritique,
   explainStudy: ({ latex, rows }) => [
     [
       { icon: 'function-variant', title: 'Your formula', text: latex, isCode: true },

@@ -6,7 +6,7 @@ import { PaywallFooter } from './PaywallFooter';
 import { PlanChooser } from './PlanChooser';
 import { PlanConfirmation } from './PlanConfirmation';
 import { PlanTable } from './PlanTable';
-import { usePaywallOperations } from './usePaywall';
+import { usePaywallOperations } from './usePaywallOperations';
 import { useCurrentOverlay } from '../../context/OverlaysContext';
 import { includesFeature, PLANS } from '../../functions/contract/plans';
 import { MAX_SHEET_WIDTH, SPACING } from '../../theme/metrics';
@@ -90,7 +90,7 @@ export function Paywall({ feature, onClose }) {
   );
 
   return (
-    <FadeView testID="paywall" isVisible={!isClosing} style={StyleSheet.absoluteFill}>
+    <FadeView isVisible={!isClosing} style={StyleSheet.absoluteFill}>
       <Screen>
         {isUnlocked ? <PlanConfirmation entitlement={entitlement} onContinue={onClose} /> : offer}
       </Screen>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanOption } from './PlanOption';
-import { useOffers } from './usePaywall';
+import { useOffers } from './useOffers';
 import { useAdapters } from '../../context/AdaptersContext';
 import { FEATURES, PAID_PLAN_IDS, PLANS, TRIAL_DAY_COUNT } from '../../functions/contract/plans';
 import { SPACING } from '../../theme/metrics';

@@ -66,6 +66,7 @@ export function useCloudAction(feature, onReply) {
       if (result) await onReply(result.reply, result.payload);
       reportState(IDLE_STATE);
     } catch (error) {
+      if (!error.code) console.warn(`${request.feature} failed unexpectedly`, error);
       reportState({ status: 'failed', error, request });
     }
   }

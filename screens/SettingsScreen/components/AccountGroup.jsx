@@ -14,7 +14,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 
 const DELETION_MESSAGE =
-  'Your plan and credits are removed from our server, and a trial can’t be started again. Your notebooks stay as they are.';
+  'Your sign-in and plan are removed from our server. A used trial can’t be started again. Your notebooks stay as they are.';
 const RENEWAL_WARNING = 'This does not cancel your subscription. Cancel it in the App Store first.';
 
 function getTitle({ isSignedIn, isExpired }) {

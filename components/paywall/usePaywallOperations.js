@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { useServices } from '../../context/ServicesContext';
@@ -29,16 +29,6 @@ const RESTORED_NOTICE = {
   title: 'Purchases restored',
   message: 'Your plan is up to date.',
 };
-
-/** Returns `{offers, reloadOffers}`. `offers` is null while loading, and empty if the store gave no prices. */
-export function useOffers() {
-  const { billing } = useAdapters();
-  const [offers, setOffers] = useState(null);
-  useEffect(() => {
-    if (offers === null) billing.getOffers().then(setOffers, () => setOffers([]));
-  }, [billing, offers]);
-  return { offers, reloadOffers: () => setOffers(null) };
-}
 
 /** The paywall's operations, each of which signs the user in first. `notice` holds `Banner` props for the outcome. */
 export function usePaywallOperations() {
