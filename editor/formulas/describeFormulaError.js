@@ -19,7 +19,7 @@ const MESSAGES_BY_ERROR = {
   },
   tooDeep: {
     title: 'This formula is nested too deeply',
-    message: `Use at most ${MAX_NESTING_DEPTH} levels of brackets.`,
+    message: `Use at most ${MAX_NESTING_DEPTH} levels of brackets or functions.`,
   },
   tooComplex: {
     title: 'Too complex to work out',

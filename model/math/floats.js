@@ -3,6 +3,8 @@
 const POSITION_TOLERANCE = 1e-12;
 const VALUE_TOLERANCE = 1e-10;
 const ROUNDING_TOLERANCE = 2e-14;
+const ERROR_GROWTH = 50;
+const MAX_SNAPPED_ANGLE = 1e4;
 /** Not simple ratios, so that a sample does not fall on a special point of a textbook function. */
 const SAMPLE_FRACTIONS = [0.4871393, 0.2360679, 0.7853107, 0.0901699, 0.9270509];
 
@@ -26,14 +28,19 @@ export function raiseFloat(base, exponent, exponentValue = exponent.valueOf()) {
   return (exponent.n % 2n === 0n ? 1 : -1) * (-base) ** exponentValue;
 }
 
+/** Like `snapToZero`, for operands that already carry the rounding error of many operations. */
+export function snapAccumulatedError(value, magnitude) {
+  return snapToZero(value, ERROR_GROWTH * magnitude);
+}
+
 /** The elementary functions, with results such as sin(π) snapped to exactly 0. */
 export const SNAPPED_FUNCTIONS = {
   exp: Math.exp,
-  ln: (value) => (value > 0 ? snapToZero(Math.log(value), 0.1) : NaN),
-  sin: (value) => snapToZero(Math.sin(value), Math.min(Math.abs(value), 1e4)),
-  cos: (value) => snapToZero(Math.cos(value), Math.min(Math.abs(value), 1e4)),
+  ln: (value) => (value > 0 ? snapAccumulatedError(Math.log(value), 1) : NaN),
+  sin: (value) => snapAccumulatedError(Math.sin(value), Math.min(Math.abs(value), MAX_SNAPPED_ANGLE)),
+  cos: (value) => snapAccumulatedError(Math.cos(value), Math.min(Math.abs(value), MAX_SNAPPED_ANGLE)),
   atan: Math.atan,
-  asin: (value) => Math.asin(snapToZero(Math.abs(value) - 1, 1) === 0 ? Math.sign(value) : value),
+  asin: (value) => Math.asin(isClose(Math.abs(value), 1) ? Math.sign(value) : value),
 };
 
 export function isInside({ min, max }, x) {

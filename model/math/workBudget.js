@@ -9,12 +9,12 @@ export const STEP_BUDGETS = {
   period: 5_000,
   pieces: 60_000,
   domain: 15_000,
-  signChart: 80_000,
-  sampling: 25_000,
+  signChart: 65_000,
+  sampling: 20_000,
   limits: 50_000,
   asymptotes: 25_000,
   symmetry: 20_000,
-  exactForms: 60_000,
+  exactForms: 45_000,
 };
 
 let budget = null;

@@ -58,6 +58,7 @@ test.each([
 test.each([
   ['tooLong', 'x+'.repeat(1000) + 'x'],
   ['tooDeep', `${'('.repeat(500)}x${')'.repeat(500)}`],
+  ['tooDeep', `${'sin '.repeat(400)}x`],
   ['tooComplex', 'x'.repeat(2000)],
   ['tooComplex', `${'\\tan'.repeat(20)} x`],
   ['tooComplex', '9^{9^{9}}'],

@@ -12,6 +12,7 @@ test.each([
   ['\\ln(x-1)-2', 'roots', '1 + e^2'],
   ['2^x-5', 'roots', '(ln 5)/(ln 2)'],
   ['|x|+x', 'roots', '(−∞, 0]'],
+  ['|\\ln(x^3-10x)|', 'roots', '≈ −3.111, ≈ −0.1001, ≈ 3.2111'],
   ['x-x', 'roots', 'ℝ'],
   ['\\cos x', 'roots', `x = π/2 + kπ ${FOR_EVERY_K}`],
   ['\\cos x+1.0000001', 'roots', 'None'],

@@ -4,10 +4,7 @@ import { addSums, multiplySums, raiseSum } from './arithmetic';
 import { applyFunction } from './elementaryFunctions';
 import { evaluateSum } from './evaluateSum';
 import { createRational } from './sums';
-import { raiseFloat, SNAPPED_FUNCTIONS, snapToZero } from '../floats';
-
-/** Series coefficients carry the rounding of many operations. */
-const ERROR_GROWTH = 20;
+import { raiseFloat, snapAccumulatedError, SNAPPED_FUNCTIONS } from '../floats';
 
 export function createQuantity(value, computeExact = () => null) {
   let exact;
@@ -41,7 +38,7 @@ export function addQuantities(quantities) {
   if (quantities.length === 1) return quantities[0];
   const total = quantities.reduce((sum, { value }) => sum + value, 0);
   const magnitude = quantities.reduce((sum, { value }) => sum + Math.abs(value), 0);
-  return deriveQuantity(snapToZero(total, ERROR_GROWTH * magnitude), quantities, addSums);
+  return deriveQuantity(snapAccumulatedError(total, magnitude), quantities, addSums);
 }
 
 export function multiplyQuantities(first, second) {

@@ -123,6 +123,7 @@ export function listFactors(sum) {
 
 /** Like `listFactors`, with the factors inside arguments too. */
 export function listNestedFactors(sum) {
+  spendSteps(sum.terms.length);
   return listFactors(sum).flatMap((factor) =>
     factor.atom.argument ? [factor, ...listNestedFactors(factor.atom.argument)] : [factor],
   );

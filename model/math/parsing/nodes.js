@@ -1,9 +1,10 @@
 // The expression tree keeps the formula as written, so x²/x still has no value at 0. A node is
-// `{kind, operands, size, hasVariable}`. Its kind is number (with `value`), pi, variable, add, multiply,
+// `{kind, operands, size, depth, hasVariable}`. Its kind is number (with `value`), pi, variable, add, multiply,
 // power (with a rational `exponent`), exp, ln, sin, cos, atan, asin, abs, sign, floor or cases.
 import Fraction from 'fraction.js';
 
 import { AppError } from '../../../utils/AppError';
+import { MAX_NESTING_DEPTH } from '../latex/convertLatex';
 
 const MAX_NODE_COUNT = 600;
 const MAX_EXPONENT = 1000;
@@ -13,8 +14,12 @@ export function createNode(kind, operands = [], fields = {}) {
   const size = operands.reduce((total, operand) => total + operand.size, 1);
   if (size > MAX_NODE_COUNT)
     throw new AppError('tooComplex', `size (${size}) exceeds ${MAX_NODE_COUNT} nodes`);
+  const isArithmetic = kind === 'add' || kind === 'multiply' || operands.length === 0;
+  const depth = Math.max(0, ...operands.map((operand) => operand.depth)) + (isArithmetic ? 0 : 1);
+  if (depth > MAX_NESTING_DEPTH)
+    throw new AppError('tooDeep', `depth (${depth}) exceeds ${MAX_NESTING_DEPTH} nested functions`);
   const hasVariable = kind === 'variable' || operands.some((operand) => operand.hasVariable);
-  return { kind, operands, size, hasVariable, ...fields };
+  return { kind, operands, size, depth, hasVariable, ...fields };
 }
 
 /** `source` is an integer, a decimal string or a Fraction. */

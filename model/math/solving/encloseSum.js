@@ -63,7 +63,7 @@ function encloseFactor(factor, range) {
 function encloseTerms(sum, range) {
   let total = [0, 0];
   for (const { coefficientValue, factors } of sum.terms) {
-    spendSteps(1 + 2 * factors.length);
+    spendSteps(2 + 3 * factors.length);
     let product = encloseValues(coefficientValue);
     for (const factor of factors) product = multiplyEnclosures(product, encloseFactor(factor, range));
     total = encloseValues(total[0] + product[0], total[1] + product[1]);

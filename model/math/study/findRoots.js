@@ -1,4 +1,5 @@
-import { COMPLETE, createList, getWeakestCoverage, RESTRICTED } from './coverage';
+import { COMPLETE, createList, getWeakestCoverage, PARTIAL, RESTRICTED } from './coverage';
+import { isInDomain } from './createPointFactory';
 import { uniteIntervals } from './intervalSets';
 import { sortDistinct } from '../floats';
 
@@ -8,6 +9,7 @@ export function findRoots({ valueChart, breakpoints, getPoint, ...curve }) {
     curve.coverage,
     valueChart.coverage,
     valueChart.omitsZeros ? RESTRICTED : COMPLETE,
+    breakpoints.filter(isInDomain).some(({ limits }) => limits.includes(null)) ? PARTIAL : COMPLETE,
   );
   const positions = [...valueChart.zeros, ...breakpoints.filter(({ value }) => value.value === 0)].map(
     ({ x }) => x,

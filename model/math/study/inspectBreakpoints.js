@@ -4,6 +4,13 @@ import { isSameValue } from '../floats';
 import { findLimit } from '../limits/findLimit';
 import { runWithBudget, STEP_BUDGETS, tryResolve } from '../workBudget';
 
+const MIN_CERTAIN_GAP = 1e-9;
+
+/** Whether `limit` and `value` differ by so little that rounding could be the cause. */
+function isDoubtfulGap(limit, value) {
+  return !isSameValue(limit, value) && Math.abs(limit - value) < MIN_CERTAIN_GAP;
+}
+
 function inspectBreakpoint(point, adjacentPieces) {
   /** Returns the limits of `getSum(formula)` from each side: undefined outside the domain, null if unknown. */
   const findSideLimits = (getSum) =>
@@ -12,7 +19,9 @@ function inspectBreakpoint(point, adjacentPieces) {
       return formula ? tryResolve(() => findLimit(getSum(formula), approach)) : undefined;
     });
 
-  const limits = findSideLimits((formula) => formula);
+  const limits = findSideLimits((formula) => formula).map((limit) =>
+    limit && isDoubtfulGap(limit.value, point.value.value) ? null : limit,
+  );
   const isContinuous =
     isInDomain(point) && limits.every((limit) => limit && isSameValue(limit.value, point.value.value));
   const slopes = isContinuous ? findSideLimits(differentiateSum) : [];
