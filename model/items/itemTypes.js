@@ -3,6 +3,7 @@ import { formulaBlockType } from './formulaBlock';
 import { hotspotType } from './hotspot';
 import { imageItemType } from './imageItem';
 import { passageLinkType } from './passageLink';
+import { recordingType } from './recording';
 import { scanType } from './scan';
 import { shapeType } from './shape';
 import { stickyType } from './sticky';
@@ -16,6 +17,7 @@ export const ITEM_TYPES = [
   textBoxType,
   imageItemType,
   scanType,
+  recordingType,
   stickyType,
   formulaBlockType,
   createConnectorType(() => ITEM_TYPES),
