@@ -29,7 +29,9 @@ function withFileHandle(file, mode, callback) {
 
 /** @returns {FileStore} */
 export function createFileStore(rootDirectory) {
-  const getFile = (path) => new File(rootDirectory, path);
+  // `Paths.join` leaves these characters unescaped, and Android's URI parser rejects them.
+  const resolveUri = (path) => Paths.join(rootDirectory, path).replace(/[[\]^]/g, encodeURIComponent);
+  const getFile = (path) => new File(resolveUri(path));
 
   function prepareFile(path) {
     const file = getFile(path);
@@ -38,9 +40,9 @@ export function createFileStore(rootDirectory) {
   }
 
   function findEntry(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(rootDirectory, path));
+    const { exists, isDirectory } = Paths.info(resolveUri(path));
     if (!exists) return null;
-    return isDirectory ? new Directory(rootDirectory, path) : getFile(path);
+    return isDirectory ? new Directory(resolveUri(path)) : getFile(path);
   }
 
   return {

@@ -20,7 +20,7 @@ const DEFAULT_FIELDS_BY_TYPE = {
   imageItem: { imageUri: IMAGE_FILE_NAME, bounds: BOUNDS },
   passageLink: { ...PASSAGE, anchor: { x: 40, y: 40 }, size: { w: 220, h: 36 } },
   scan: { imageUri: IMAGE_FILE_NAME, recognizedText: 'Scanned words', status: 'done', bounds: BOUNDS },
-  shape: { shapeType: 'rectangle', startCorner: 0, color: 'black', width: 2, bounds: BOUNDS },
+  shape: { shapeType: 'rect', startCorner: 0, color: 'black', width: 2, bounds: BOUNDS },
   sticky: { text: 'Sticky words', color: 'yellow', bounds: BOUNDS },
   textBox: { text: 'Typed words', color: 'black', fontSize: 17, bounds: BOUNDS },
 };

@@ -2,10 +2,15 @@
 import { sortByReadingOrder } from './sortByReadingOrder';
 import { getItemBounds, sortItems } from '../items/items';
 import { CONFLICT_LABEL } from '../records/conflictLabel';
-import { getRecordType } from '../records/recordTypes';
+import { getRecordType, RECORD_TYPES } from '../records/recordTypes';
 
 function hasContent(block) {
   return block.kind === 'list' ? block.entries.length > 0 : block.text.trim() !== '';
+}
+
+/** Returns the definitions of the item types that are exported only on request. */
+export function listOptionalItemTypes() {
+  return RECORD_TYPES.filter(({ exportOptionLabel }) => exportOptionLabel);
 }
 
 /** Returns whether `item` is exported when the user has turned on the types in `optionalTypes`. */

@@ -31,7 +31,7 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
 /**
  * Text blocks are structured text for export. They hold raw text, which each format escapes. A `label`
  * introduces the blocks after it, and a `note` is a remark in the app's words. A list entry with `latex`
- * is typeset where the format allows, and one with an http(s) `url` is a link.
+ * is written as maths in Markdown, and one with an http(s) `url` is a link.
  *
  * @typedef {{kind: 'paragraph' | 'label' | 'note', text: string}
  * | {kind: 'heading', text: string, level: 1 | 2}

@@ -1,8 +1,10 @@
 import { listExportedSurfaces, listSurfaces } from './listExportedSurfaces';
+import { listTaskResults } from './listTaskResults';
 import { formatMarkdown } from '../../model/export/formatMarkdown';
 import { formatPlainText } from '../../model/export/formatPlainText';
 import { listItemBlocks } from '../../model/export/itemBlocks';
 import { createPassageBlock } from '../../model/export/passageBlock';
+import { getTaskResultBlocks } from '../../model/export/usabilityBlocks';
 import { compareByReadingOrder } from '../../model/pdf/passages';
 import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
 import { withNotebookSession } from '../notebook/openNotebookSession';
@@ -40,7 +42,11 @@ function getHighlightBlocks(session) {
 
 function readNotebookBlocks(store, notebook, options) {
   return withNotebookSession(store, notebook.id, (session) => {
-    const blocks = [...getSurfaceBlocks(session, options), ...getHighlightBlocks(session)];
+    const blocks = [
+      ...getSurfaceBlocks(session, options),
+      ...getHighlightBlocks(session),
+      ...listTaskResults(session, options).flatMap(getTaskResultBlocks),
+    ];
     return [
       { kind: 'heading', level: 1, text: notebook.title },
       ...(blocks.length > 0 ? blocks : [NO_TEXT_NOTE]),

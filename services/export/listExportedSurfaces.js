@@ -1,4 +1,7 @@
 import { isItemExported } from '../../model/export/itemBlocks';
+import { ITEM_TYPES } from '../../model/items/itemTypes';
+import { getSurfaceId } from '../../model/records/recordTypes';
+import { groupBy } from '../../utils/collections';
 
 /** Returns the frames or pages of the notebook in `session`. A notebook has only one of the two. */
 export function listSurfaces(session) {
@@ -10,11 +13,14 @@ export function listSurfaces(session) {
  * `optionalTypes` are the item types with an `exportOptionLabel` to include.
  */
 export function listExportedSurfaces(session, { pageNumbers, optionalTypes = [] }) {
+  const items = ITEM_TYPES.flatMap(({ type }) => session.getRecords(type));
+  const itemsBySurfaceId = groupBy(
+    items.filter((item) => isItemExported(item, optionalTypes)),
+    getSurfaceId,
+  );
   return listSurfaces(session).flatMap((surface, index) => {
     if (pageNumbers && !pageNumbers.includes(index + 1)) return [];
-    const nonInkItems = session
-      .getNonInkItems(surface.id)
-      .filter((item) => isItemExported(item, optionalTypes));
+    const nonInkItems = itemsBySurfaceId.get(surface.id) ?? [];
     return [{ surface, title: surface.name ?? `Page ${index + 1}`, nonInkItems }];
   });
 }

@@ -3,6 +3,7 @@ import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
 import { FONT_FAMILIES } from '../../theme/typography';
 
 export const DEFAULT_LINE_HEIGHT_RATIO = 1.35;
+const ELLIPSIS = '…';
 const TEXT_ALIGNMENTS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 /** Matches text whose first letter is in a right-to-left script (Hebrew to Arabic, and their presentation forms). */
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
@@ -14,7 +15,7 @@ export function layoutParagraph(command, fontProvider) {
     {
       textAlign: TEXT_ALIGNMENTS[align] ?? TextAlign.Start,
       textDirection: RIGHT_TO_LEFT_PATTERN.test(text) ? TextDirection.RTL : TextDirection.LTR,
-      ...(maxLines && { maxLines, ellipsis: '…' }),
+      ...(maxLines && { maxLines, ellipsis: ELLIPSIS }),
     },
     fontProvider,
   );
@@ -29,4 +30,28 @@ export function layoutParagraph(command, fontProvider) {
   const paragraph = builder.build();
   paragraph.layout(width);
   return paragraph;
+}
+
+/**
+ * Returns `{isRightToLeft, isWrapped, lines}` for a text draw command, as Skia breaks it. Each line is
+ * `{text, left, width, baseline}`, measured from the command's `x` and `y`.
+ */
+export function layoutTextLines(command, fontProvider) {
+  const { text } = command;
+  const paragraph = layoutParagraph(command, fontProvider);
+  const metrics = paragraph.getLineMetrics();
+  paragraph.dispose();
+  const lines = metrics.map(({ startIndex, endExcludingWhitespaces, left, width, baseline }) => ({
+    text: text.slice(startIndex, endExcludingWhitespaces).trimEnd(),
+    left,
+    width,
+    baseline,
+  }));
+  const isTruncated = lines.length > 0 && text.slice(metrics.at(-1).endIndex).trim() !== '';
+  if (isTruncated) lines.at(-1).text += ELLIPSIS;
+  return {
+    isRightToLeft: RIGHT_TO_LEFT_PATTERN.test(text),
+    isWrapped: metrics.slice(0, -1).some(({ isHardBreak }) => !isHardBreak),
+    lines,
+  };
 }

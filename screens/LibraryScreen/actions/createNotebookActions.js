@@ -1,3 +1,4 @@
+import { showNotebookExportSheet } from '../../../components/export/NotebookExportSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { promptNotebookTitle } from '../../../components/promptNotebookTitle';
 import { runWithProgress } from '../../../components/runWithProgress';
@@ -80,6 +81,11 @@ export function createNotebookActions(context) {
         { label: 'Move', icon: 'folder-move-outline', onPress: () => moveNotebooks([notebook]) },
         { label: 'Tags', icon: 'pound', onPress: () => assignTags([notebook]) },
         { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateNotebooks([notebook]) },
+        {
+          label: 'Export',
+          icon: 'export-variant',
+          onPress: () => showNotebookExportSheet({ overlays, store: services.store, notebook }),
+        },
         { label: 'Select', icon: 'check-circle-outline', onPress: () => startSelection([notebook]) },
         {
           label: 'Delete',

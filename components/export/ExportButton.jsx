@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getExportErrorMessage } from './exportMessages';
+import { ExportNoticesDialog } from './ExportNoticesDialog';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useOverlays } from '../../context/OverlaysContext';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { runWithProgress } from '../runWithProgress';
+
+/**
+ * Runs `createExport(progress)`, a method of the exporter, and opens the share sheet for its file. Notices are
+ * shown first, and a failure stays above the button. Unmounting cancels the export.
+ */
+export function ExportButton({ label, disabled, createExport, onShared }) {
+  const { sharing } = useAdapters();
+  const overlays = useOverlays();
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState(null);
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function exportAndShare(signal) {
+    const { file, notices } = await runWithProgress(overlays, 'Exporting…', ({ onProgress, isCanceled }) =>
+      createExport({ onProgress, isCanceled: () => signal.aborted || isCanceled() }),
+    );
+    if (notices.length > 0 && !(await overlays.showOverlay(ExportNoticesDialog, { notices }))) return;
+    await sharing.shareFile(file);
+    onShared();
+  }
+
+  async function startExport() {
+    controllerRef.current = new AbortController();
+    Keyboard.dismiss();
+    setError(null);
+    setIsBusy(true);
+    await exportAndShare(controllerRef.current.signal).catch((exportError) => {
+      if (exportError.code !== 'cancelled') setError(exportError);
+    });
+    setIsBusy(false);
+  }
+
+  return (
+    <>
+      {error && <Banner title="Couldn’t export" message={getExportErrorMessage(error)} />}
+      <Button icon="export-variant" label={label} disabled={disabled} isBusy={isBusy} onPress={startExport} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { ExportButton } from './ExportButton';
+import { ExportOptionFields } from './ExportOptionFields';
+import { FORMAT_PRESENTATIONS } from './FormatPicker';
+import { PageStrip } from './PageStrip';
+import { usePageRange } from './usePageRange';
+import { useServices } from '../../context/ServicesContext';
+import { DEFAULT_EXPORT_OPTIONS } from '../../services/export/exportFormats';
+import { readNotebookContents } from '../../services/export/readNotebookContents';
+import { Sheet } from '../Sheet';
+import { showNotebookFailures } from '../showNotebookFailures';
+import { TextField } from '../TextField';
+
+function NotebookExportSheet({ notebook, contents, onClose }) {
+  const { exporter } = useServices();
+  const { surfaces } = contents;
+  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+  const range = usePageRange(surfaces.length);
+  // Without a range, pages that sync adds while the sheet is open are exported too.
+  const pageNumbers = range.text.trim() ? range.pageNumbers : undefined;
+
+  return (
+    <Sheet title={`Export “${notebook.title}”`}>
+      <ExportOptionFields contents={contents} options={options} onChange={setOptions} />
+      {surfaces.length > 1 && (
+        <>
+          <PageStrip surfaces={surfaces} pageNumbers={range.pageNumbers} onToggle={range.togglePage} />
+          <TextField
+            label={notebook.kind === 'design' ? 'Frames to export' : 'Note pages to export'}
+            placeholder={`All ${surfaces.length}, or a range such as 1–2`}
+            value={range.text}
+            error={range.error}
+            onChangeText={range.setText}
+            keyboardType="numbers-and-punctuation"
+            returnKeyType="done"
+            autoCorrect={false}
+          />
+        </>
+      )}
+      <ExportButton
+        label={`Export as ${FORMAT_PRESENTATIONS[options.format].label}`}
+        disabled={Boolean(range.error)}
+        createExport={(progress) => exporter.exportNotebook(notebook, { ...options, pageNumbers }, progress)}
+        onShared={onClose}
+      />
+    </Sheet>
+  );
+}
+
+export function showNotebookExportSheet({ overlays, store, notebook }) {
+  return readNotebookContents(store, notebook.id).then(
+    (contents) => overlays.showOverlay(NotebookExportSheet, { notebook, contents }),
+    (error) => showNotebookFailures(overlays, 'export', [{ notebook, error }]),
+  );
+}

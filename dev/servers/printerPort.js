@@ -1,0 +1,1 @@
+module.exports = { PRINTER_PORT: 8197 };

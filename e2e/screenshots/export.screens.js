@@ -1,0 +1,38 @@
+import { PRINTER_PORT } from '../../dev/servers/printerPort';
+import { openExportSheet } from '../support/exportDriver';
+import { test } from '../support/fixtures';
+
+test('export', async ({ app, page, saveScreenshot }) => {
+  await app.runDevCommand('Add Recipe app');
+  await app.runDevCommand('Add Thermodynamics');
+  await app.runDevCommand('Add a wide canvas with a missing image');
+
+  await openExportSheet(app, 'Recipe app');
+  await page.getByLabel('Frames to export').fill('1-2, 4-');
+  await saveScreenshot('export-design');
+  await app.tapButton('Close');
+
+  await openExportSheet(app, 'Thermodynamics');
+  await app.tapButton('Marked', 'tab');
+  await page.getByLabel('Note pages to export').fill('1-7');
+  await saveScreenshot('export-study-range-error');
+  await app.tapButton('Close');
+
+  await openExportSheet(app, 'Wide canvas');
+  await app.tapButton('Export as PDF');
+  await app.getButton('Share anyway').waitFor();
+  await saveScreenshot('export-notices');
+  await app.tapButton('Cancel');
+  await page.route(
+    ({ port }) => Number(port) === PRINTER_PORT,
+    (route) => route.abort(),
+  );
+  await app.tapButton('Export as PDF');
+  await page.getByText('Couldn’t export').waitFor();
+  await saveScreenshot('export-canvas-failed');
+  await app.tapButton('Close');
+
+  await app.tapButton('Settings', 'tab');
+  await page.getByText('Export', { exact: true }).tap();
+  await saveScreenshot('export-library');
+});
