@@ -2,6 +2,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { READY_URL } = require('./dev/backendAddresses');
 const { DRIVE_PORT } = require('./dev/servers/drivePort');
+const { PRINTER_PORT } = require('./dev/servers/printerPort');
 const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 
 const PREVIEW_PORT = 8190;
@@ -29,6 +30,7 @@ const PREVIEW_SERVERS = [
 ];
 
 const DRIVE_SERVER = { command: 'npm run dev:drive', port: DRIVE_PORT, reuseExistingServer: true };
+const PRINTER_SERVER = { command: 'npm run dev:printer', port: PRINTER_PORT, reuseExistingServer: true };
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -53,5 +55,5 @@ module.exports = defineConfig({
     { name: 'screenshots-phone', testMatch: '*.screens.js', use: { ...DEVICES.phone, deviceScaleFactor: 2 } },
     { name: 'screenshots-tablet', testMatch: '*.screens.js', use: DEVICES.tablet },
   ],
-  webServer: [DRIVE_SERVER, ...(previewUrl ? [] : PREVIEW_SERVERS)],
+  webServer: [DRIVE_SERVER, PRINTER_SERVER, ...(previewUrl ? [] : PREVIEW_SERVERS)],
 });

@@ -1,4 +1,5 @@
 // Everything that plugs into the editor of every notebook kind.
+import { exportAction } from './exportAction';
 import { formulaBehavior, insertFormulaAction } from './formulas/formulaActions';
 import { pickImageAction, takePhotoAction } from './images/imageActions';
 import { imageBehavior } from './images/imageBehavior';
@@ -68,7 +69,7 @@ export const SELECTION_ACTIONS = [
 export const EMPTY_SELECTION_ACTIONS = [pasteHereAction, pasteAction];
 
 /** Actions of the header's menu. */
-export const NOTEBOOK_ACTIONS = [];
+export const NOTEBOOK_ACTIONS = [exportAction];
 
 /**
  * By item type, how the editor responds to an item:

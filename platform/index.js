@@ -14,6 +14,7 @@ import { imagePicker } from './imagePicker';
 import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
 import { network } from './network';
+import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
@@ -41,6 +42,7 @@ export function createPlatformAdapters() {
     keyValueStore: AsyncStorage,
     linking,
     network,
+    printer,
     secureStore,
     sharing,
     textRecognizer,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createCloud } from './cloud/createCloud';
 import { openAccount } from './cloud/openAccount';
+import { openExporter } from './export/openExporter';
 import { createLibrary } from './library/createLibrary';
 import { createTrash } from './library/createTrash';
 import { openEditTimes } from './library/openEditTimes';
@@ -61,6 +62,7 @@ export async function openServices(adapters) {
     sessions,
     sync,
     trash,
+    exporter: await openExporter(adapters, { store, library, renderer }),
     editTimes: await openEditTimes({ store, keyValueStore }),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createMemoryFileStore } from './createMemoryFileStore';
 import { createTestCloudAdapters } from './createTestCloudAdapters';
 import { createTestDrive } from './createTestDrive';
+import { createTestPrinter } from './createTestPrinter';
 import { FakeViewerWebView } from './FakeViewerWebView';
 import { createTestImageAdapters } from './imageAdapters';
 import { createEmitter } from '../utils/createEmitter';
@@ -69,6 +70,7 @@ export function createTestAdapters(overrides) {
     keyValueStore: createMemoryKeyValueStore(),
     linking: createTestLinking(),
     network: createTestNetwork(),
+    printer: createTestPrinter(),
     secureStore: createMemoryKeyValueStore(),
     sharing: { shareFile: jest.fn() },
     textRecognizer: { recognizeText: jest.fn(async () => ({ text: '', words: [] })) },

@@ -9,6 +9,7 @@ import { documentPicker } from './documentPicker';
 import { imageManipulator } from './imageManipulator';
 import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
+import { printer } from './printer';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
 import { WebView } from './WebView';
@@ -32,6 +33,7 @@ export function createPreviewAdapters() {
     keyValueStore: AsyncStorage,
     linking,
     network,
+    printer,
     secureStore: AsyncStorage,
     sharing,
     textRecognizer,

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboutGroup } from './components/AboutGroup';
 import { AccountGroup } from './components/AccountGroup';
+import { ExportLibraryRow } from './components/ExportLibraryRow';
 import { PlanCard } from './components/PlanCard';
 import { StorageRow } from './components/StorageRow';
 import { SyncDetailsRow } from './components/SyncDetailsRow';
@@ -30,6 +31,7 @@ export function SettingsScreen() {
           <ListGroup title="Your notebooks">
             <SyncSwitchRow />
             {syncLocation && <SyncDetailsRow />}
+            <ExportLibraryRow />
           </ListGroup>
           <ListGroup title="This device">
             <SwitchRow
