@@ -2,15 +2,17 @@ import { toByteArray } from 'base64-js';
 import { PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const MAX_MESSAGE_BYTE_COUNT = 256 * 1024;
+/** More than one, so that the app reads the next batch while this page decodes the last. */
+const MAX_PENDING_MESSAGE_COUNT = 3;
 
 /**
- * Reads from the app only the byte ranges that pdf.js asks for. One message is in flight at a time: a
- * long range is split over several, and the short ranges that queue up meanwhile share the next one.
+ * Reads from the app only the byte ranges that pdf.js asks for. A long range is split over several
+ * messages, and short ranges that queue up share one.
  */
 export class HostRangeTransport extends PDFDataRangeTransport {
   #host;
   #queuedReads = [];
-  #isReading = false;
+  #pendingMessageCount = 0;
 
   constructor(host, byteCount) {
     super(byteCount, null);
@@ -29,7 +31,7 @@ export class HostRangeTransport extends PDFDataRangeTransport {
   #readRange(range) {
     return new Promise((resolve) => {
       this.#queuedReads.push({ range, resolve });
-      if (!this.#isReading) this.#drainQueue();
+      if (this.#pendingMessageCount < MAX_PENDING_MESSAGE_COUNT) this.#drainQueue();
     });
   }
 
@@ -44,7 +46,7 @@ export class HostRangeTransport extends PDFDataRangeTransport {
   }
 
   async #drainQueue() {
-    this.#isReading = true;
+    this.#pendingMessageCount += 1;
     while (this.#queuedReads.length > 0) {
       const batch = this.#takeBatch();
       const encodedRanges = await this.#host.call(
@@ -53,6 +55,6 @@ export class HostRangeTransport extends PDFDataRangeTransport {
       );
       batch.forEach(({ resolve }, index) => resolve(toByteArray(encodedRanges[index])));
     }
-    this.#isReading = false;
+    this.#pendingMessageCount -= 1;
   }
 }

@@ -19,15 +19,15 @@ class RevealingFindController extends PDFFindController {
   }
 }
 
-/** Wraps pdf.js's find controller, and emits `findChange` with `{query, matchNumber, matchCount, isPending}`. */
-export function createFinder({ host, eventBus, linkService, pdfDocument, revealElement }) {
+/** Searches the document, and emits `findChange` with `{query, matchNumber, matchCount, isPending, isPartial}`. */
+export function createFinder({ host, eventBus, linkService, pdfDocument, pageText, revealElement }) {
   const findController = new RevealingFindController({ eventBus, linkService, revealElement });
   let result = { query: '', matchNumber: 0, matchCount: 0, isPending: false };
   let isTextStale = false;
 
   function reportResult({ matchesCount }, isPending) {
     result = { ...result, matchNumber: matchesCount.current, matchCount: matchesCount.total, isPending };
-    host.emit('findChange', result);
+    host.emit('findChange', { ...result, isPartial: pageText.hasUnrecognizedScans() });
   }
 
   /** Without `direction` ('next' or 'previous'), starts at the present page. An empty `query` ends the search. */
@@ -37,7 +37,7 @@ export function createFinder({ host, eventBus, linkService, pdfDocument, revealE
       eventBus.dispatch('findbarclose', {});
       return;
     }
-    if (isTextStale && !direction) {
+    if (isTextStale) {
       findController.setDocument(pdfDocument);
       isTextStale = false;
     }

@@ -8,6 +8,10 @@ import { CAPSULE_CLEARANCE, SPACING } from '../theme/metrics';
 /** Zoom is relative to the scale at which a typical page fits the width. */
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 8;
+/** A pinch that ends this close to fitting the width snaps to it. */
+const SNAP_TOLERANCE = 0.12;
+/** Browsers cannot lay out an element taller than about 33 million pixels. */
+const MAX_CONTENT_HEIGHT = 30_000_000;
 /** Equals the padding of `.pdfViewer` in style.css. */
 const PAGE_MARGIN = SPACING.sm;
 const REPORT_DELAY_MS = 100;
@@ -87,12 +91,16 @@ export function createNavigation({ host, viewer, typicalPageWidth }) {
   return {
     loadPageView,
     reportPosition,
-    limitZoomFactor: (factor) => clampNumber(factor, MIN_ZOOM / zoom, MAX_ZOOM / zoom),
+
+    limitZoomFactor(factor) {
+      const maxFactor = Math.min(MAX_ZOOM / zoom, MAX_CONTENT_HEIGHT / viewer.viewer.offsetHeight);
+      return clampNumber(factor, MIN_ZOOM / zoom, maxFactor);
+    },
 
     /** Zooms by `factor` and moves the content at the client point `from` to `to`. */
     zoomBy({ factor, from, to }) {
       const anchor = getAnchor(viewer.currentPageNumber, from);
-      setZoom(zoom * factor);
+      setZoom(Math.abs(zoom * factor - 1) < SNAP_TOLERANCE ? 1 : zoom * factor);
       scrollAnchorTo(anchor, to);
     },
 

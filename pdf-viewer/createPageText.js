@@ -5,6 +5,8 @@ import { renderPageImage } from './renderPageImage';
 const MAX_STAMP_LENGTH = 40;
 /** Recognized text replaces such characters only if it is this long, so a title page keeps its exact text. */
 const MIN_SCAN_LENGTH = 160;
+/** Any book has a few blank pages. Above this fraction, the pages without text are taken to be scans. */
+const MAX_BLANK_FRACTION = 0.2;
 const RECOGNITION_IMAGE = { maxSide: 2200, mimeType: 'image/jpeg' };
 
 function joinItems(items) {
@@ -55,6 +57,7 @@ export function createPageText({ host, pdfDocument }) {
   return {
     /** Whether reading the page's text found neither embedded text nor a cached recognition. */
     needsRecognition: (pdfPage) => unrecognizedPages.has(pdfPage),
+    hasUnrecognizedScans: () => unrecognizedPages.size > pdfDocument.numPages * MAX_BLANK_FRACTION,
 
     /** Has the app recognize and cache the page's text, and resolves to the number of words. */
     async recognizePage(pdfPage) {

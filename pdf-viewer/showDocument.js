@@ -37,7 +37,7 @@ export async function showDocument({ host, pdfDocument, pageLabels, pageText, po
     prepareJump,
     onExternalLink: (url) => host.emit('externalLinkTap', url),
   });
-  const finder = createFinder({ host, eventBus, linkService, pdfDocument, revealElement });
+  const finder = createFinder({ host, eventBus, linkService, pdfDocument, pageText, revealElement });
   // Without a scripting manager, pdf.js runs no script from the document.
   const viewer = new PDFViewer({
     container: document.getElementById('container'),

@@ -13,8 +13,8 @@ test('study notebook: marking', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Select an area');
   await study.viewer.locator('#area-picker').waitFor();
   await app.dragFinger([
-    await app.getPointIn(study.getPdfPage(3), 0.3, 0.41),
-    await app.getPointIn(study.getPdfPage(3), 0.7, 0.49),
+    await app.getPointIn(study.getPdfPage(3), 0.3, 0.385),
+    await app.getPointIn(study.getPdfPage(3), 0.7, 0.455),
   ]);
   await app.tapButton('Link to note');
   await page.getByText('Tap where the link should go').waitFor();

@@ -1,6 +1,5 @@
 // The actions on a selection in the PDF. Each is an `EditorAction` whose argument is a `PassageContext`.
 import { layOutChip } from '../../model/items/passageLink';
-import { createPage } from '../../model/records/surfaceTypes';
 import { createId } from '../../utils/createId';
 
 /**
@@ -17,10 +16,6 @@ async function saveAreaImage({ study, editor, selection }) {
 }
 
 async function placeChip({ study, editor }, link) {
-  const { session, services } = editor;
-  if (session.getRecords('page').length === 0) {
-    session.commitChange({ upserts: [createPage({ notebookId: session.notebookId })] });
-  }
   study.showPane('page');
   const point = await editor.requestPoint('Tap where the link should go');
   study.reader.clearSelection();
@@ -31,7 +26,7 @@ async function placeChip({ study, editor }, link) {
   const layout = layOutChip(link, {
     point,
     page: editor.getSurface(),
-    measureText: services.renderer.measureText,
+    measureText: editor.services.renderer.measureText,
   });
   editor.addItem({ ...link, ...layout });
   editor.adapters.haptics.playImpact();

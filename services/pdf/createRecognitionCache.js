@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 
 import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
+import { MEDIA_DIRECTORY } from '../storage/openMediaFiles';
 
 const CACHE_DIRECTORY = 'pdf-text';
 
@@ -26,6 +27,14 @@ export function createRecognitionCache({ cacheStore, textRecognizer }) {
   return {
     /** Calls the listener with `{fileName, pdfPage, text}` for each newly recognized page. */
     subscribe: emitter.subscribe,
+
+    removeRecognitions: (fileName) => cacheStore.remove(`${CACHE_DIRECTORY}/${fileName}`),
+
+    /** Resolves to the media files that have cached pages. */
+    async listFileNames() {
+      const names = await cacheStore.list(`${CACHE_DIRECTORY}/${MEDIA_DIRECTORY}`);
+      return names.map((name) => `${MEDIA_DIRECTORY}/${name}`);
+    },
 
     /** Resolves to the cached recognition of a page, or null. */
     async readRecognition(fileName, pdfPage) {

@@ -8,6 +8,17 @@ import { openPersistentState } from '../storage/openPersistentState';
 
 const SAVE_DELAY_MS = 300;
 
+/** Removes the passwords and recognized text of the PDFs that are no longer on this device. */
+async function removeOrphanedData({ fileStore, passwords, recognitions }) {
+  const isMissing = async (fileName) => (await fileStore.getSize(fileName)) === null;
+  for (const fileName of await recognitions.listFileNames()) {
+    if (await isMissing(fileName)) await recognitions.removeRecognitions(fileName);
+  }
+  for (const fileName of await passwords.listFileNames()) {
+    if (await isMissing(fileName)) await passwords.removePassword(fileName);
+  }
+}
+
 /** Opens what the study screen, import, search and export share to read PDFs. */
 export async function openPdfService({ fileStore, cacheStore, keyValueStore, secureStore, textRecognizer }) {
   const passwords = createPasswordStore(secureStore);
@@ -17,6 +28,10 @@ export async function openPdfService({ fileStore, cacheStore, keyValueStore, sec
     ['pdfPositions', 'studyViews'].map((key) =>
       openPersistentState(keyValueStore, key, { saveDelayMs: SAVE_DELAY_MS }),
     ),
+  );
+
+  removeOrphanedData({ fileStore, passwords, recognitions }).catch((error) =>
+    console.warn('removeOrphanedData failed', error),
   );
 
   function connectViewer(options) {

@@ -43,18 +43,25 @@ export function FindBar({ reader }) {
   useHardwareBack(reader.closeFind);
 
   return (
-    <View style={styles.bar}>
-      <SearchField
-        autoFocus={find.input === ''}
-        label="Text to find"
-        placeholder="Find in PDF"
-        value={find.input}
-        onChangeText={reader.findText}
-        style={styles.field}
-      />
-      {find.query !== '' && <FindResult reader={reader} find={find} />}
-      <IconButton icon="close" label="Close find" onPress={reader.closeFind} />
-    </View>
+    <>
+      <View style={styles.bar}>
+        <SearchField
+          autoFocus={find.input === ''}
+          label="Text to find"
+          placeholder="Find in PDF"
+          value={find.input}
+          onChangeText={reader.findText}
+          style={styles.field}
+        />
+        {find.query !== '' && <FindResult reader={reader} find={find} />}
+        <IconButton icon="close" label="Close find" onPress={reader.closeFind} />
+      </View>
+      {find.isPartial && (
+        <AppText variant="caption" color="secondaryText" style={styles.note}>
+          Scanned pages are searched once you’ve viewed them.
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -67,5 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
   },
   field: { flex: 1, backgroundColor: colors.surfaceRaised },
+  note: { marginHorizontal: SPACING.xl, marginBottom: SPACING.xs },
   status: { marginLeft: SPACING.md },
 }));

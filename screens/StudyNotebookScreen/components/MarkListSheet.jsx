@@ -14,7 +14,7 @@ import { groupBy } from '../../../utils/collections';
 import { formatNotePage } from '../formatNotePage';
 
 const BATCH_SIZE = 50;
-const MAX_EXCERPT_LENGTH = 120;
+const MAX_EXCERPT_LENGTH = 90;
 const EMPTY_MESSAGE =
   'Nothing is marked yet. Hold a word in the PDF to select it, then choose Link to note or Highlight.';
 

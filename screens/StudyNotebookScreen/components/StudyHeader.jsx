@@ -78,7 +78,7 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
       {pdfActions.slice(0, buttonCount).map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
-      {isTablet && notePages.page && <PageStepper notePages={notePages} style={styles.stepper} />}
+      {isTablet && <PageStepper notePages={notePages} style={styles.stepper} />}
       {showsPage && <UndoButtons session={session} />}
     </EditorHeader>
   );

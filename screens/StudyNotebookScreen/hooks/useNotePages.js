@@ -27,22 +27,29 @@ export function useNotePages(study) {
     activeIndex,
     openSurface,
   } = useActiveSurface({ session, type: 'page', target });
-  const pageId = page?.id;
+  const pageId = page.id;
 
   useEffect(() => pdf.updateStudyView(session.notebookId, { pageId }), [pdf, session, pageId]);
 
-  function addPage() {
-    const newPage = createPage({
+  function buildPage() {
+    return createPage({
       notebookId: session.notebookId,
       pages: session.getRecords('page'),
-      paper: page?.paper,
+      paper: page.paper,
     });
+  }
+
+  function addPage() {
+    const newPage = buildPage();
     session.commitChange({ upserts: [newPage] });
     openSurface(newPage.id);
   }
 
+  /** An empty page replaces the only one, so that there is always a page to write and link on. */
   async function deletePage() {
-    const revertDeletion = await session.deleteSurface(page);
+    await session.loadInk(pageId);
+    const upserts = pages.length === 1 ? [buildPage()] : [];
+    const revertDeletion = session.commitChange({ upserts, deletions: [page] });
     showUndoToast(`Page ${activeIndex + 1} deleted`, () => {
       revertDeletion();
       openSurface(pageId);
@@ -84,6 +91,6 @@ export function useNotePages(study) {
     openPage: openSurface,
     addPage,
     showOverview,
-    menuActions: page ? listMenuActions() : [],
+    menuActions: listMenuActions(),
   };
 }
