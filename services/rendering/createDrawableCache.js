@@ -1,4 +1,5 @@
 import { getItemCommands } from '../../model/items/items';
+import { getRecordType } from '../../model/records/recordTypes';
 
 /** Caches the compiled drawable of each item. `getOpacity(itemId)` is 1 unless the item is dimmed or hidden. */
 export function createDrawableCache({ renderer, drawContext, getOpacity }) {
@@ -6,7 +7,7 @@ export function createDrawableCache({ renderer, drawContext, getOpacity }) {
 
   function getCommands(item) {
     const opacity = getOpacity(item.id);
-    if (opacity === 0) return [];
+    if (opacity === 0 || getRecordType(item.type).isDrawnByOverlay) return [];
     const commands = getItemCommands(item, drawContext);
     if (opacity === 1) return commands;
     // A translucent group needs an offscreen layer, which a lone path can do without.

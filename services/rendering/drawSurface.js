@@ -19,7 +19,7 @@ export async function loadContentItems(session, surface) {
 /** Returns the area that a picture of `surface` shows: all of it, or the content of an unbounded page. */
 export async function loadPictureBounds(session, surface) {
   if (!surface.isUnbounded) return getSurfaceBounds(surface);
-  const contentBounds = getItemsBounds(await session.loadItems(surface.id), session.getRecord);
+  const contentBounds = getItemsBounds(await loadContentItems(session, surface), session.getRecord);
   return contentBounds
     ? expandBounds(contentBounds, CONTENT_MARGIN)
     : { x: 0, y: 0, w: surface.width, h: surface.height };
