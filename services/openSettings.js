@@ -3,6 +3,7 @@ import { openPersistentState } from './storage/openPersistentState';
 const DEFAULT_SETTINGS = {
   drawWithFinger: true,
   hasUsedStylus: false,
+  hideMentorNotes: false,
   isFrameStripCollapsed: false,
   librarySortOrder: 'edited',
   syncEnabled: false,

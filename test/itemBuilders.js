@@ -14,10 +14,20 @@ const PASSAGE = {
 export const IMAGE_FILE_NAME = 'media/00000000-0000-4000-8000-000000000001.png';
 
 const DEFAULT_FIELDS_BY_TYPE = {
+  codeBlock: { language: 'python', source: 'print(6 * 7)', stdin: '', lastRun: null, bounds: BOUNDS },
   connector: { color: 'black' },
   formulaBlock: { latex: 'x^2-1', showsGraph: false, studyResult: null, bounds: BOUNDS },
   hotspot: { targetFrameId: null, transition: 'instant', bounds: BOUNDS },
   imageItem: { imageUri: IMAGE_FILE_NAME, bounds: BOUNDS },
+  mentorNote: {
+    kind: 'question',
+    text: 'What does this step assume?',
+    anchor: { x: 100, y: 100 },
+    number: 1,
+    status: 'open',
+    reply: '',
+    createdAt: 0,
+  },
   passageLink: { ...PASSAGE, anchor: { x: 40, y: 40 }, size: { w: 220, h: 36 } },
   scan: { imageUri: IMAGE_FILE_NAME, recognizedText: 'Scanned words', status: 'done', bounds: BOUNDS },
   shape: { shapeType: 'rect', startCorner: 0, color: 'black', width: 2, bounds: BOUNDS },

@@ -62,6 +62,8 @@ export function defineItemType(definition) {
     isErasable: false,
     /** Left out of Play and thumbnails. */
     isEditorOnly: false,
+    /** The editor shows it through `SURFACE_OVERLAYS`, and only exports use its draw commands. */
+    isDrawnByOverlay: false,
     /** Whether the `color` field is an ink color that a selection can change. */
     hasInkColor: false,
     getLayer: () => LAYERS.card,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineItemType } from './defineItemType';
-import { constrainBounds } from '../geometry/bounds';
+import { getLayoutScale, resizeToLayout } from './scaledLayout';
 import { buildEllipsePath, buildRectanglePath } from '../geometry/pathData';
 import { getGraphCommands } from '../math/graph/getGraphCommands';
 import { createPlot, isPlottable } from '../math/graph/plots';
@@ -44,10 +44,6 @@ function layOutBlock({ latex, showsGraph }, measureText) {
   return { formula, graphBounds, w: w + 2 * PADDING, h: graphBounds.y + graphBounds.h + PADDING };
 }
 
-function getScale(bounds, layout) {
-  return Math.min(bounds.w / layout.w, bounds.h / layout.h);
-}
-
 /** Returns the size `{w, h}` for a new block with `{latex, showsGraph}`, shrunk if wider than `maxWidth`. */
 export function measureFormulaBlock(fields, measureText, maxWidth = Infinity) {
   const { w, h } = layOutBlock(fields, measureText);
@@ -62,14 +58,10 @@ export function measureFormulaBlock(fields, measureText, maxWidth = Infinity) {
 export function updateFormulaBlock(block, fields, { measureText, pageBounds }) {
   const updatedBlock = { ...block, ...fields };
   const layout = layOutBlock(updatedBlock, measureText);
-  const scale = Math.min(
-    getScale(block.bounds, layOutBlock(block, measureText)),
-    pageBounds ? getScale(pageBounds, layout) : Infinity,
-  );
-  const bounds = { ...block.bounds, w: layout.w * scale, h: layout.h * scale };
+  const previousLayout = layOutBlock(block, measureText);
   return {
     ...updatedBlock,
-    bounds: pageBounds ? constrainBounds(bounds, pageBounds) : bounds,
+    bounds: resizeToLayout(block.bounds, { previousLayout, layout, pageBounds }),
     studyResult: updatedBlock.latex === block.latex ? block.studyResult : null,
   };
 }
@@ -117,7 +109,7 @@ function getGraphGroup(block, { x, y, w, h }, colors) {
 function getDrawCommands(block, { colors, measureText }) {
   const layout = layOutBlock(block, measureText);
   const { formula, graphBounds } = layout;
-  const scale = getScale(block.bounds, layout);
+  const scale = getLayoutScale(block.bounds, layout);
   const commands = formula
     ? [formula.getCommand({ x: PADDING, y: PADDING, fontSize: FONT_SIZE, color: colors.text })]
     : getErrorCommands(block.latex, colors);

@@ -1,7 +1,9 @@
+import { codeBlockType } from './codeBlock';
 import { createConnectorType } from './connector';
 import { formulaBlockType } from './formulaBlock';
 import { hotspotType } from './hotspot';
 import { imageItemType } from './imageItem';
+import { mentorNoteType } from './mentorNote';
 import { passageLinkType } from './passageLink';
 import { recordingType } from './recording';
 import { scanType } from './scan';
@@ -20,7 +22,9 @@ export const ITEM_TYPES = [
   recordingType,
   stickyType,
   formulaBlockType,
+  codeBlockType,
   createConnectorType(() => ITEM_TYPES),
   hotspotType,
   passageLinkType,
+  mentorNoteType,
 ];
