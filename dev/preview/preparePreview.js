@@ -6,7 +6,7 @@ import { loadScript } from './loadScript';
 const PAGE_STYLE = `
   input, textarea { outline: none }
   body { user-select: none }
-  #root { overflow: clip }
+  #root, [role='dialog'] > div { overflow: clip !important }
   [role='dialog'][aria-hidden='true'] * { pointer-events: none !important }`;
 
 /** Gives the browser what the app expects of a phone before any app module loads. */
