@@ -1,48 +1,42 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Capsule } from './Capsule';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
-/** A floating row of actions on a selection: `[{label, onPress, icon?, isIconOnly?, color?, disabled?}]`. */
-export function ActionBar({ label, actions }) {
+function renderAction({ label, icon, isIconOnly, color = 'capsuleText', disabled, onPress }) {
   return (
-    <Capsule role="toolbar" aria-label={label} style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.actions}
-      >
-        {actions.map(({ label: actionLabel, icon, isIconOnly, color = 'capsuleText', disabled, onPress }) => (
-          <Touchable
-            key={actionLabel}
-            aria-label={actionLabel}
-            disabled={disabled}
-            onPress={onPress}
-            style={styles.action}
-          >
-            {icon && <Icon name={icon} size={isIconOnly ? 21 : 18} color={color} />}
-            {!isIconOnly && (
-              <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {actionLabel}
-              </AppText>
-            )}
-          </Touchable>
-        ))}
-      </ScrollView>
+    <Touchable key={label} aria-label={label} disabled={disabled} onPress={onPress} style={styles.action}>
+      {icon && <Icon name={icon} size={isIconOnly ? 21 : 18} color={color} />}
+      {!isIconOnly && (
+        <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+/**
+ * A floating row of actions on a selection: `[{label, onPress, icon?, isIconOnly?, color?, disabled?}]`.
+ * Where they do not fit, the trailing icon-only actions move to a second row together.
+ */
+export function ActionBar({ label, actions }) {
+  const iconGroupIndex = actions.findLastIndex((action) => !action.isIconOnly) + 1;
+  return (
+    <Capsule role="toolbar" aria-label={label} style={[styles.group, styles.bar]}>
+      {actions.slice(0, iconGroupIndex).map(renderAction)}
+      <View style={styles.group}>{actions.slice(iconGroupIndex).map(renderAction)}</View>
     </Capsule>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { maxWidth: '100%' },
-  scroll: { flexGrow: 0, borderRadius: RADII.pill },
-  actions: { paddingHorizontal: SPACING.sm },
+  bar: { paddingHorizontal: SPACING.sm, borderRadius: MIN_TOUCH_SIZE / 2 + 1 },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -7,7 +7,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { createStylesHook } from '../../context/ThemeContext';
 import { clampNumber } from '../../model/geometry/bounds';
 import { toViewBounds } from '../../model/geometry/viewport';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { bindActions } from '../bindActions';
 import { EMPTY_SELECTION_ACTIONS, SELECTION_ACTIONS } from '../registry';
 import { getResizeMode, SELECTION_PADDING } from '../selection/selectionGeometry';
@@ -53,22 +53,22 @@ function SelectionOutline({ viewBounds, hasHandles }) {
 /** Sits above the selection, or below it where there is no room, and always inside `area`. */
 function SelectionActions({ actions, viewBounds, area }) {
   const styles = useStyles();
-  const [barWidth, setBarWidth] = useState(0);
+  const [{ width: barWidth, height: barHeight }, setBarLayout] = useState({ width: 0, height: 0 });
   const positionStyle = useAnimatedStyle(() => {
     const { x, y, w, h } = viewBounds.get();
-    const topIfAbove = y - BAR_GAP - MIN_TOUCH_SIZE;
+    const topIfAbove = y - BAR_GAP - barHeight;
     const top = topIfAbove >= area.y ? topIfAbove : y + h + BAR_GAP;
     return {
       opacity: barWidth > 0 ? 1 : 0,
       transform: [
         { translateX: clampNumber(x + (w - barWidth) / 2, area.x, area.x + area.w - barWidth) },
-        { translateY: clampNumber(top, area.y, area.y + area.h - MIN_TOUCH_SIZE) },
+        { translateY: clampNumber(top, area.y, area.y + area.h - barHeight) },
       ],
     };
   });
   return (
     <Animated.View
-      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setBarLayout(event.nativeEvent.layout)}
       style={[styles.bar, { maxWidth: area.w }, positionStyle]}
     >
       <ActionBar label="Selection" actions={actions} />
