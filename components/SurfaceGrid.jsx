@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -5,14 +6,26 @@ import Sortable from 'react-native-sortables';
 import { SurfaceTile } from './SurfaceTile';
 import { useAdapters } from '../context/AdaptersContext';
 import { clampNumber } from '../model/geometry/bounds';
-import { SPACING } from '../theme/metrics';
+import { DURATIONS_MS, SPACING } from '../theme/metrics';
 
 export const GRID_TILE_SIZES = { frame: { width: 80, height: 168 }, page: { width: 106, height: 168 } };
 const DRAG_DELAY_MS = 300;
+const MOUNT_BATCH_SIZE = 24;
 const MOVE_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
   { name: 'moveLater', label: 'Move later' },
 ];
+
+/** The sortable grid is not virtualized, so its tiles mount in batches. Returns how many to mount by now. */
+function useMountedCount(totalCount, isPaused) {
+  const [mountedCount, setMountedCount] = useState(MOUNT_BATCH_SIZE);
+  useEffect(() => {
+    if (isPaused || mountedCount >= totalCount) return undefined;
+    const timer = setTimeout(() => setMountedCount(mountedCount + MOUNT_BATCH_SIZE), DURATIONS_MS.long);
+    return () => clearTimeout(timer);
+  }, [mountedCount, totalCount, isPaused]);
+  return mountedCount;
+}
 
 /**
  * A scrolling grid of frames or pages (`type`), `width` wide. A tap calls `onOpen(id)`; a long press
@@ -21,25 +34,35 @@ const MOVE_ACTIONS = [
 export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, onOpen, onMove }) {
   const { haptics } = useAdapters();
   const scrollRef = useAnimatedRef();
+  const [isDragging, setIsDragging] = useState(false);
+  const mountedCount = useMountedCount(surfaces.length, isDragging);
   const tileSize = GRID_TILE_SIZES[type];
 
-  function renderTile({ item: surface, index }) {
-    function moveByAction({ nativeEvent: { actionName } }) {
-      const offset = actionName === 'moveLater' ? 1 : -1;
-      onMove(index, clampNumber(index + offset, 0, surfaces.length - 1));
-    }
-    return (
-      <SurfaceTile
-        {...tileSize}
-        {...getTileProps(surface, index)}
-        surface={surface}
-        accessibilityActions={MOVE_ACTIONS}
-        onAccessibilityAction={moveByAction}
-        onPress={() => onOpen(surface.id)}
-        delayLongPress={DRAG_DELAY_MS}
-        onLongPress={() => haptics.playImpact()}
-      />
-    );
+  const renderTile = useCallback(
+    ({ item: surface, index }) => {
+      function moveByAction({ nativeEvent: { actionName } }) {
+        const offset = actionName === 'moveLater' ? 1 : -1;
+        onMove(index, clampNumber(index + offset, 0, surfaces.length - 1));
+      }
+      return (
+        <SurfaceTile
+          {...tileSize}
+          {...getTileProps(surface, index)}
+          surface={surface}
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={moveByAction}
+          onPress={() => onOpen(surface.id)}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={() => haptics.playImpact()}
+        />
+      );
+    },
+    [surfaces.length, tileSize, haptics, getTileProps, onOpen, onMove],
+  );
+
+  function handleDragEnd({ fromIndex, toIndex }) {
+    setIsDragging(false);
+    onMove(fromIndex, toIndex);
   }
 
   return (
@@ -50,14 +73,16 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
       contentContainerStyle={styles.content}
     >
       <Sortable.Grid
-        data={surfaces}
+        data={surfaces.slice(0, mountedCount)}
         columns={Math.floor(width / tileSize.width)}
         rowGap={SPACING.sm}
         renderItem={renderTile}
         scrollableRef={scrollRef}
         dragActivationDelay={DRAG_DELAY_MS}
         activeItemShadowOpacity={0}
-        onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+        itemEntering={null}
+        onDragStart={() => setIsDragging(true)}
+        onDragEnd={handleDragEnd}
       />
     </Animated.ScrollView>
   );

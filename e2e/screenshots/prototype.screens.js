@@ -1,38 +1,39 @@
 import { test } from '../support/fixtures';
+import { openSample } from '../support/prototypeDriver';
+
+const THUMBNAIL_RENDERING_MS = 5000;
 
 test('frames and links', async ({ app, page, saveScreenshot }) => {
-  await app.runDevCommand('Add Recipe app');
-  await app.openNotebook('Recipe app');
+  await openSample(app, 'Recipe app');
   await app.tapButton('Ramen');
   await app.tapButton('Select');
   await app.tapOver(page.getByRole('img', { name: 'Link to Broth' }));
   await saveScreenshot('prototype-link-selected');
 
   await app.tapButton('Edit link');
-  await saveScreenshot('prototype-edit-link');
+  await saveScreenshot('prototype-edit-link', () => page.waitForTimeout(THUMBNAIL_RENDERING_MS));
   await app.tapButton('Close');
 
   await app.tapButton('All frames');
-  await saveScreenshot('prototype-all-frames');
+  await saveScreenshot('prototype-all-frames', () => page.waitForTimeout(THUMBNAIL_RENDERING_MS));
   await app.tapButton('Close');
 
+  if (app.isTablet) return;
   await app.tapButton('Hide frames');
   await saveScreenshot('prototype-strip-hidden');
 });
 
-test('flow map of 25 frames', async ({ app, saveScreenshot }) => {
-  await app.runDevCommand('Add Recipe app');
-  await app.openNotebook('Recipe app');
+test('flow map of 25 frames', async ({ app, page, saveScreenshot }) => {
+  await openSample(app, 'Recipe app');
   await app.tapButton('Flow map');
-  await saveScreenshot('prototype-flow-large');
+  await saveScreenshot('prototype-flow-large', () => page.waitForTimeout(THUMBNAIL_RENDERING_MS));
 
   await app.tapButton('Fit to screen');
-  await saveScreenshot('prototype-flow-fitted');
+  await saveScreenshot('prototype-flow-fitted', () => page.waitForTimeout(THUMBNAIL_RENDERING_MS));
 });
 
 test('flow map checks', async ({ app, page, saveScreenshot }) => {
-  await app.runDevCommand('Add Plant care app');
-  await app.openNotebook('Plant care app');
+  await openSample(app, 'Plant care app');
   await app.tapButton('Flow map');
   await saveScreenshot('prototype-flow-small');
   await app.tapButton('Back');

@@ -60,11 +60,7 @@ export function TestSetupSheet({ session, onClose }) {
   }
 
   return (
-    <Sheet
-      title="Run a test"
-      subtitle="Give someone a task, then see where they tapped."
-      onRequestClose={requestClose}
-    >
+    <Sheet title="Run a test" subtitle="Set a task, then see where people tap." onRequestClose={requestClose}>
       <TextField
         multiline
         label="Task"

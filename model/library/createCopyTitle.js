@@ -2,14 +2,14 @@ import { MAX_TITLE_LENGTH } from '../records/libraryTypes';
 
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-function formatCopyTitle(title, copyNumber) {
+function formatCopyTitle(title, copyNumber, maxLength) {
   const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
-  return title.slice(0, MAX_TITLE_LENGTH - suffix.length).replace(TRAILING_HIGH_SURROGATE, '') + suffix;
+  return title.slice(0, maxLength - suffix.length).replace(TRAILING_HIGH_SURROGATE, '') + suffix;
 }
 
-/** Returns "`title` copy", numbered if `existingTitles` has it, and shortened to `MAX_TITLE_LENGTH`. */
-export function createCopyTitle(title, existingTitles) {
+/** Returns "`title` copy", numbered if `existingTitles` has it, and shortened to `maxLength`. */
+export function createCopyTitle(title, existingTitles, maxLength = MAX_TITLE_LENGTH) {
   let copyNumber = 1;
-  while (existingTitles.includes(formatCopyTitle(title, copyNumber))) copyNumber += 1;
-  return formatCopyTitle(title, copyNumber);
+  while (existingTitles.includes(formatCopyTitle(title, copyNumber, maxLength))) copyNumber += 1;
+  return formatCopyTitle(title, copyNumber, maxLength);
 }

@@ -4,23 +4,16 @@ import { filterFrameHotspots } from './hotspots';
 import { createId } from '../../utils/createId';
 import { createTranslation } from '../geometry/transform';
 import { copyItems } from '../items/copyItems';
+import { createCopyTitle } from '../library/createCopyTitle';
 import { createInsertChange } from '../records/ordering';
 import { getRecordType } from '../records/recordTypes';
 import { MAX_FRAME_NAME_LENGTH } from '../records/surfaceTypes';
 
 const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
-const SPLIT_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 function findUnusedCopyName(frame, frames) {
-  const names = new Set(frames.map(({ name }) => name));
-  const baseName = frame.name.replace(COPY_SUFFIX_PATTERN, '');
-  for (let copyNumber = 1; ; copyNumber += 1) {
-    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
-    const prefix = baseName
-      .slice(0, MAX_FRAME_NAME_LENGTH - suffix.length)
-      .replace(SPLIT_SURROGATE_PATTERN, '');
-    if (!names.has(prefix + suffix)) return prefix + suffix;
-  }
+  const names = frames.map(({ name }) => name);
+  return createCopyTitle(frame.name.replace(COPY_SUFFIX_PATTERN, ''), names, MAX_FRAME_NAME_LENGTH);
 }
 
 function copyFrame(notebook, sourceFrame, name) {

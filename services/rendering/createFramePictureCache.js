@@ -1,4 +1,5 @@
 import { drawSurface } from './drawSurface';
+import { schedulePictureDisposal } from './schedulePictureDisposal';
 import { beginPicture } from './skiaCanvas';
 import { getSurfaceId } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
@@ -8,12 +9,6 @@ import { withNotebookSession } from '../notebook/openNotebookSession';
 export const MAX_PICTURE_COUNT = 32;
 /** Small enough that the frame on screen, the one leaving it and the prefetches of both fit in the cache. */
 const MAX_PREFETCH_COUNT = MAX_PICTURE_COUNT / 2 - 1;
-/** The UI thread may still be drawing a picture that has left the cache. */
-export const DISPOSAL_DELAY_MS = 1000;
-
-function schedulePictureDisposal(picture) {
-  if (picture) setTimeout(() => picture.dispose(), DISPOSAL_DELAY_MS);
-}
 
 /** Holds a Skia picture of each recently used frame, so that Play shows a prefetched frame at once. */
 export function createFramePictureCache({ store, renderer, colors }) {

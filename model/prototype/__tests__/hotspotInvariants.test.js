@@ -8,6 +8,7 @@ import { compareStrings } from '../../../utils/collections';
 import { copyItems } from '../../items/copyItems';
 import { transformItem } from '../../items/items';
 import { createReorderChange } from '../../records/ordering';
+import { getContent } from '../../records/revisions';
 import { planFrameDuplication } from '../frameChanges';
 import { createFrame, createStartFrameChange } from '../frames';
 import { BACK_TARGET, createHotspot } from '../hotspots';
@@ -96,9 +97,7 @@ async function openNotebook() {
       await store.listPartitionKeys(session.notebookId),
       (partitions) => partitions.flatMap((partition) => [...partition.records.values()]),
     );
-    return records
-      .map(({ updatedAt, versionVector, ...content }) => content)
-      .sort((first, second) => compareStrings(first.id, second.id));
+    return records.map(getContent).sort((first, second) => compareStrings(first.id, second.id));
   }
 
   return { session, runStep, readContent };

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../test/renderApp';
+import { renderFlow } from '../../../test/renderFlow';
 import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
 
 test('linking to a new frame is one undo step', async () => {
@@ -75,4 +76,14 @@ test('one tap hides the frame strip, and one shows it again', async () => {
 
   await pressButton('Show frames');
   expect(screen.getByRole('button', { name: 'Frame 2' })).toBeOnTheScreen();
+});
+
+test('the frame grid opens with its first tiles and then mounts the rest', async () => {
+  await renderFlow(Object.fromEntries(Array.from({ length: 30 }, (_, index) => [`Step ${index + 1}`, []])));
+
+  await pressButton('All frames');
+  expect(screen.queryByLabelText('Step 30')).toBeNull();
+
+  await advanceTime(500);
+  expect(screen.getByLabelText('Step 30')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,27 +6,19 @@ import { useLayout } from '../../../components/hooks/useLayout';
 import { SurfaceTile } from '../../../components/SurfaceTile';
 import { findStartFrame } from '../../../model/prototype/frames';
 import { SPACING } from '../../../theme/metrics';
+import { useStripScroll } from '../hooks/useStripScroll';
 
 const PHONE_TILE_SIZE = { width: 66, height: 96 };
 const TABLET_TILE_SIZE = { width: 116, height: 164 };
-/** A longer scroll is not animated, because each tile that passes renders its thumbnail. */
-const MAX_ANIMATED_TILE_COUNT = 6;
 
 /** The notebook's frames, then `children`. A tap opens a frame; a second tap or a long press shows its menu. */
 export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu, children }) {
-  const listRef = useRef(null);
-  const previousIndexRef = useRef(0);
   const [listLength, setListLength] = useState(0);
+  const listRef = useStripScroll({ frames, activeIndex, listLength });
   const insets = useSafeAreaInsets();
   const tileSize = useLayout().isTablet ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
   const tileLength = isVertical ? tileSize.height : tileSize.width;
   const startFrame = findStartFrame(frames);
-
-  useEffect(() => {
-    const animated = Math.abs(activeIndex - previousIndexRef.current) <= MAX_ANIMATED_TILE_COUNT;
-    previousIndexRef.current = activeIndex;
-    listRef.current.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated });
-  }, [activeIndex, listLength, frames.length]);
 
   function renderFrame({ item: frame, index }) {
     const isActive = index === activeIndex;

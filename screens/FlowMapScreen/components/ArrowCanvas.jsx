@@ -1,30 +1,31 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../../context/ServicesContext';
-import { createPictureSlot } from '../../../editor/layers/createPictureSlot';
+import { schedulePictureDisposal } from '../../../services/rendering/schedulePictureDisposal';
 import { recordPicture } from '../../../services/rendering/skiaCanvas';
 
 /** Fills its parent with draw `commands`, moved by the shared value `viewport`. It takes no touches. */
 export const ArrowCanvas = memo(function ArrowCanvas({ commands, viewport }) {
   const { renderer } = useServices();
-  const [slot] = useState(createPictureSlot);
+  const picture = useMemo(
+    () => recordPicture((canvas) => renderer.drawCommands(canvas, commands)),
+    [renderer, commands],
+  );
   const transform = useDerivedValue(() => {
     const { x, y, scale } = viewport.get();
     return [{ translateX: x }, { translateY: y }, { scale }];
   });
 
-  useEffect(() => {
-    slot.setPicture(recordPicture((canvas) => renderer.drawCommands(canvas, commands)));
-  }, [slot, renderer, commands]);
+  useEffect(() => () => schedulePictureDisposal(picture), [picture]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.inert]}>
       <Canvas colorSpace="srgb" style={styles.canvas}>
         <Group transform={transform}>
-          <Picture picture={slot.sharedPicture} />
+          <Picture picture={picture} />
         </Group>
       </Canvas>
     </View>

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { FrameStage } from './FrameStage';
 import { MissFlash } from './MissFlash';
 import { PlayControls } from './PlayControls';
 import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
+import { useLayout } from '../../../components/hooks/useLayout';
 import { OpenErrorState } from '../../../components/OpenErrorState';
 import { useTheme } from '../../../context/ThemeContext';
 import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
@@ -27,7 +28,7 @@ const MAX_TAP_DURATION_MS = 2000;
 export function Player({ session, playback, controls, missPoint, onTap, onBack }) {
   const { frame, hotspots, lastMove, moveCount, canGoBack } = playback;
   const { colors } = useTheme();
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setSize] = useState(useLayout());
   const { picture, outgoingPicture, error } = useFramePictures(session, playback);
   const area = { x: 0, y: 0, w: width, h: height };
   const viewport = fitViewport(getSurfaceBounds(frame), area);
@@ -47,7 +48,10 @@ export function Player({ session, playback, controls, missPoint, onTap, onBack }
     .onEnd(({ translationX }) => translationX > MIN_BACK_SWIPE_DISTANCE && onBack());
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.editorBackground }]}>
+    <View
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      style={[styles.fill, { backgroundColor: colors.editorBackground }]}
+    >
       <StatusBar hidden />
       <GestureDetector gesture={Gesture.Race(backSwipe, tap)}>
         <View collapsable={false} style={styles.fill}>

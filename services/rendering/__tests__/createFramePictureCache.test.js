@@ -2,7 +2,8 @@ import { buildFrame, buildStroke } from '../../../test/builders';
 import { openTestNotebook } from '../../../test/openTestNotebook';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
-import { createFramePictureCache, DISPOSAL_DELAY_MS, MAX_PICTURE_COUNT } from '../createFramePictureCache';
+import { createFramePictureCache, MAX_PICTURE_COUNT } from '../createFramePictureCache';
+import { DISPOSAL_DELAY_MS } from '../schedulePictureDisposal';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] }));
 
