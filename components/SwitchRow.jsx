@@ -8,8 +8,8 @@ import { DURATIONS_MS, RADII, SHADOWS } from '../theme/metrics';
 const THUMB_TRAVEL = 20;
 const TIMING = { duration: DURATIONS_MS.short };
 
-/** A `ListRow` that is a switch as a whole. */
-export function SwitchRow({ value, onChange, ...rowProps }) {
+/** A `ListRow` that is a switch as a whole. `children` precede the switch. */
+export function SwitchRow({ value, onChange, children, ...rowProps }) {
   const { haptics } = useAdapters();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -26,6 +26,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 
   return (
     <ListRow {...rowProps} role="switch" aria-checked={value} onPress={toggleValue}>
+      {children}
       <Animated.View style={[styles.track, trackStyle]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </Animated.View>

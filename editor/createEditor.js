@@ -22,12 +22,14 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     toolId: tools[0].id,
     /** 'options', 'hint' or null. */
     toolPopover: null,
-    /** `{items, bounds, lassoPolygon}`. `items` is empty where the user tapped to paste. */
+    /** `{items, bounds, lassoPolygon}`. `items` is empty after a tap to paste, or a loop around part of an item. */
     selection: null,
     isDraggingSelection: false,
     pointRequest: null,
     /** Set by `startTextEditing` while a sticky or text box is being typed in. */
     textEditing: null,
+    /** The `{subject, turns}` of the Ask sheet's last answer. */
+    lastConversation: null,
     openError: null,
   }));
   const layers = createLayers({ session, renderer });

@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LIGHT_COLORS } from '../../theme/colors';
-import { RADII, SPACING } from '../../theme/metrics';
+import { ImagePreview } from './ImagePreview';
+import { SPACING } from '../../theme/metrics';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -18,22 +17,15 @@ function getExcerpt(text) {
   return [...text].slice(0, EXCERPT_LENGTH).join('').split('\n').slice(0, EXCERPT_LINE_COUNT).join('\n');
 }
 
-function ConsentImage({ image: { mimeType, base64 }, title }) {
+function ConsentImage({ image, title }) {
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <Touchable
       aria-label={`Enlarge: ${title}`}
       aria-expanded={isEnlarged}
       onPress={() => setIsEnlarged(!isEnlarged)}
-      style={styles.imageFrame}
     >
-      <Image
-        accessibilityLabel={title}
-        source={{ uri: `data:${mimeType};base64,${base64}` }}
-        contentFit="contain"
-        cachePolicy="none"
-        style={{ height: isEnlarged ? ENLARGED_IMAGE_HEIGHT : IMAGE_HEIGHT }}
-      />
+      <ImagePreview image={image} label={title} height={isEnlarged ? ENLARGED_IMAGE_HEIGHT : IMAGE_HEIGHT} />
     </Touchable>
   );
 }
@@ -78,8 +70,6 @@ export function ConsentRow({ icon, title, text, images = [], isCode }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  // Cloud images use the light palette on white in both appearances.
-  imageFrame: { padding: SPACING.sm, borderRadius: RADII.field, backgroundColor: LIGHT_COLORS.background },
   row: { flexDirection: 'row', gap: SPACING.md },
   icon: { marginTop: SPACING.sm },
   labels: { flex: 1 },

@@ -4,12 +4,13 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import { useStore } from 'zustand';
 
 import { ActionBar } from '../../components/ActionBar';
-import { createStylesHook } from '../../context/ThemeContext';
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { clampNumber } from '../../model/geometry/bounds';
 import { toViewBounds } from '../../model/geometry/viewport';
 import { RADII, SPACING } from '../../theme/metrics';
 import { bindActions } from '../bindActions';
 import { EMPTY_SELECTION_ACTIONS, SELECTION_ACTIONS } from '../registry';
+import { getLassoCommands } from '../selection/getLassoCommands';
 import { getResizeMode, SELECTION_PADDING } from '../selection/selectionGeometry';
 
 const HANDLE_SIZE = 14;
@@ -50,6 +51,17 @@ function SelectionOutline({ viewBounds, hasHandles }) {
   );
 }
 
+/** Keeps the loop of a selection without items on the canvas, because it has no other outline. */
+function useRegionOutline({ layers, view }, { items, lassoPolygon }) {
+  const { colors } = useTheme();
+  const polygon = items.length === 0 ? lassoPolygon : null;
+  useEffect(() => {
+    if (!polygon) return undefined;
+    layers.showPreview(getLassoCommands([...polygon, polygon[0]], colors, view.getViewport().scale));
+    return layers.clearPreview;
+  }, [colors, layers, polygon, view]);
+}
+
 /** Sits above the selection, or below it where there is no room, and always inside `area`. */
 function SelectionActions({ actions, viewBounds, area }) {
   const styles = useStyles();
@@ -84,6 +96,7 @@ export function SelectionOverlay({ editor, selection, area }) {
   const { bounds } = selection;
   const viewBounds = useDerivedValue(() => toViewBounds(viewport.get(), draggedBounds.get() ?? bounds));
   const actions = bindActions(listActions(editor, selection), editor);
+  useRegionOutline(editor, selection);
 
   // Cleared only after the moved selection has rendered, so that the outline does not jump back.
   useEffect(() => {

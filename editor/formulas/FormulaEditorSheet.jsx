@@ -41,20 +41,30 @@ function FormulaKeys({ input }) {
   );
 }
 
-/** Closes with the LaTeX that the user confirms, which may be invalid. `children` go above the button. */
-export function FormulaEditorSheet({ title, confirmLabel, initialLatex = '', onClose, children }) {
+/**
+ * Closes with the LaTeX that the user confirms, which may be invalid. Closing it otherwise needs confirmation if
+ * the text differs from `savedLatex`. `header` goes above the preview, and `children` above the button.
+ */
+export function FormulaEditorSheet({
+  title,
+  confirmLabel,
+  initialLatex = '',
+  savedLatex = initialLatex,
+  autoFocus = true,
+  header,
+  onClose,
+  children,
+}) {
   const { showOverlay } = useOverlays();
   const input = useSnippetInput(initialLatex);
   const latex = input.text.trim();
 
   async function requestClose() {
     const isConfirmed =
-      latex === initialLatex.trim() ||
+      latex === savedLatex.trim() ||
       (await showOverlay(ConfirmDialog, {
-        title: 'Discard what you typed?',
-        message: initialLatex
-          ? 'The formula goes back to how it was.'
-          : 'This formula isn’t on the page yet.',
+        title: latex === initialLatex ? 'Discard this formula?' : 'Discard what you typed?',
+        message: savedLatex ? 'The formula goes back to how it was.' : 'This formula isn’t on the page yet.',
         cancelLabel: 'Keep editing',
         confirmLabel: 'Discard',
         isDestructive: true,
@@ -64,10 +74,11 @@ export function FormulaEditorSheet({ title, confirmLabel, initialLatex = '', onC
 
   return (
     <Sheet title={title} isContentDraggable={false} onRequestClose={requestClose}>
+      {header}
       <FormulaPreview source={latex} />
       <TextField
         {...input.inputProps}
-        autoFocus
+        autoFocus={autoFocus}
         multiline
         label="LaTeX"
         placeholder="f(x) = x^3 - 3x"

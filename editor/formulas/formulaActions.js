@@ -35,20 +35,33 @@ function loadStudy(editor, block) {
   return { study, plot: createPlot(block.latex, study) };
 }
 
+/** Keeps `explanation` without adding an undo step, unless the block was edited or deleted meanwhile. */
+function saveExplanation({ session, services }, blockId, explanation) {
+  const block = session.getRecord(blockId);
+  if (block?.latex === explanation.latex)
+    services.store.applyChange({ upserts: [{ ...block, explanation }] });
+}
+
+/** Returns an unsaved block for the open page, positioned by `getBounds(size)`. */
+export function buildFormulaBlock(editor, latex, getBounds) {
+  const size = measureFormulaBlock({ latex }, editor.services.renderer.measureText, getMaxWidth(editor));
+  return editor.buildItem({
+    type: 'formulaBlock',
+    latex,
+    showsGraph: false,
+    studyResult: null,
+    bounds: getBounds(size),
+  });
+}
+
 async function insertFormula(editor) {
   const latex = await editor.overlays.showOverlay(FormulaEditorSheet, {
     title: 'New formula',
     confirmLabel: 'Add to page',
   });
   if (!latex) return;
-  const size = measureFormulaBlock({ latex }, editor.services.renderer.measureText, getMaxWidth(editor));
-  const block = editor.addItem({
-    type: 'formulaBlock',
-    latex,
-    showsGraph: false,
-    studyResult: null,
-    bounds: editor.getInsertionBounds(size),
-  });
+  const block = buildFormulaBlock(editor, latex, editor.getInsertionBounds);
+  editor.session.commitChange({ upserts: [block] });
   editor.selectItems([block.id]);
 }
 
@@ -81,7 +94,8 @@ function showStudy(editor, block) {
   const { study, plot } = loadStudy(editor, block);
   if (study.error) return showFailure(editor, block, 'Function study', study);
   const onOpenGraph = () => showGraph(editor, getLatestBlock(editor, block));
-  return editor.overlays.showOverlay(StudySheet, { block, study, plot, onOpenGraph });
+  const onExplain = (explanation) => saveExplanation(editor, block.id, explanation);
+  return editor.overlays.showOverlay(StudySheet, { block, study, plot, onOpenGraph, onExplain });
 }
 
 const withSelectedBlock = (action) => (editor) => action(editor, editor.getSelectedItems()[0]);

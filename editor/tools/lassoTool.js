@@ -1,12 +1,14 @@
 import { findEnclosingItem } from './findEnclosingItem';
-import { containsPoint, expandBounds, getDistance } from '../../model/geometry/bounds';
-import { buildPolylinePath } from '../../model/geometry/pathData';
+import { containsPoint, expandBounds, getDistance, getPointsBounds } from '../../model/geometry/bounds';
+import { listPolygonEdges } from '../../model/geometry/polyline';
 import { getRecordType } from '../../model/records/recordTypes';
+import { getLassoCommands } from '../selection/getLassoCommands';
 import { findHandleIndex, SELECTION_PADDING } from '../selection/selectionGeometry';
 import { startSelectionDrag } from '../selection/startSelectionDrag';
 
-/** In view points. */
+// In view points.
 const MIN_VERTEX_DISTANCE = 5;
+const MIN_REGION_SIDE = 12;
 
 function isSelectable(item) {
   return getRecordType(item.type).isSelectable;
@@ -31,6 +33,22 @@ function handleTap(editor, sample, previousSelection) {
   }
 }
 
+/** Selects the items inside `polygon`. If it only cuts across some, the selection is the region, with no items. */
+function selectInPolygon(editor, polygon) {
+  const scene = editor.getScene();
+  const itemIds = scene
+    .findItemsInPolygon(polygon)
+    .filter(isSelectable)
+    .map((item) => item.id);
+  const bounds = getPointsBounds(polygon);
+  const isRegion =
+    itemIds.length === 0 &&
+    Math.min(bounds.w, bounds.h) * editor.view.getViewport().scale >= MIN_REGION_SIDE &&
+    listPolygonEdges(polygon).some((edge) => scene.findItemsHitBy(edge).some(isSelectable));
+  if (isRegion) editor.state.setState({ selection: { items: [], bounds, lassoPolygon: polygon } });
+  else editor.selectItems(itemIds, polygon);
+}
+
 function startLasso(editor, startSample) {
   const polygon = [{ x: startSample.x, y: startSample.y }];
   const { colors } = editor.getDrawContext();
@@ -39,19 +57,9 @@ function startLasso(editor, startSample) {
     onMove({ x, y, scale }) {
       if (getDistance(polygon.at(-1), { x, y }) * scale < MIN_VERTEX_DISTANCE) return;
       polygon.push({ x, y });
-      const path = buildPolylinePath(polygon);
-      editor.layers.showPreview([
-        { kind: 'path', path, fill: colors.accent, opacity: 0.08 },
-        { kind: 'path', path, stroke: colors.accent, strokeWidth: 1.5 / scale, dash: [5 / scale, 5 / scale] },
-      ]);
+      editor.layers.showPreview(getLassoCommands(polygon, colors, scale));
     },
-    onEnd() {
-      const items = editor.getScene().findItemsInPolygon(polygon).filter(isSelectable);
-      editor.selectItems(
-        items.map((item) => item.id),
-        polygon,
-      );
-    },
+    onEnd: () => selectInPolygon(editor, polygon),
   };
 }
 

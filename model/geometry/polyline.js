@@ -59,3 +59,16 @@ export function polygonContainsPoint(polygon, point) {
   }
   return windingNumber !== 0;
 }
+
+/** Returns a `Sweep` without width for each edge of the implicitly closed `polygon`. */
+export function listPolygonEdges(polygon) {
+  return polygon.map((end, index) => ({ start: polygon.at(index - 1), end, radius: 0 }));
+}
+
+/** Returns whether all of `bounds` is inside `polygon`, which may be concave. */
+export function polygonContainsBounds(polygon, bounds) {
+  return (
+    polygonContainsPoint(polygon, bounds) &&
+    !listPolygonEdges(polygon).some((edge) => sweepHitsBounds(edge, bounds))
+  );
+}

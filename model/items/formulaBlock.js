@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineItemType } from './defineItemType';
 import { getLayoutScale, resizeToLayout } from './scaledLayout';
+import { explanationSchema, getExplanation, getExplanationBlocks } from '../ask/explanation';
 import { buildEllipsePath, buildRectanglePath } from '../geometry/pathData';
 import { getGraphCommands } from '../math/graph/getGraphCommands';
 import { createPlot, isPlottable } from '../math/graph/plots';
@@ -53,7 +54,7 @@ export function measureFormulaBlock(fields, measureText, maxWidth = Infinity) {
 
 /**
  * Returns `block` with a new `latex` or `showsGraph`. It keeps its scale and position as far as `pageBounds`, if
- * any, allow. A new source clears `studyResult`.
+ * any, allow. A new source clears `studyResult` and `explanation`.
  */
 export function updateFormulaBlock(block, fields, { measureText, pageBounds }) {
   const updatedBlock = { ...block, ...fields };
@@ -63,6 +64,7 @@ export function updateFormulaBlock(block, fields, { measureText, pageBounds }) {
     ...updatedBlock,
     bounds: resizeToLayout(block.bounds, { previousLayout, layout, pageBounds }),
     studyResult: updatedBlock.latex === block.latex ? block.studyResult : null,
+    explanation: getExplanation(updatedBlock),
   };
 }
 
@@ -127,7 +129,7 @@ function getDrawCommands(block, { colors, measureText }) {
 
 function getDetailBlocks(block) {
   const entries = block.studyResult ? getStudyRows(getFunctionStudy(block)) : [];
-  return [{ kind: 'list', entries }];
+  return [{ kind: 'list', entries }, ...getExplanationBlocks(getExplanation(block), entries)];
 }
 
 export const formulaBlockType = defineItemType({
@@ -141,6 +143,8 @@ export const formulaBlockType = defineItemType({
     bounds: boundsSchema,
     /** Read it through `getFunctionStudy`, which checks that it is current. */
     studyResult: z.looseObject({}).nullable().default(null),
+    /** Read it through `getExplanation`. */
+    explanation: explanationSchema.nullable().default(null),
   },
   getPlainText: (block) => block.latex,
   getTextBlocks: (block) => [{ kind: 'math', text: block.latex }],

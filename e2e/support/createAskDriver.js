@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { recordCloudRequests, signInAs } from './cloud';
+
+/** Signs `app` in as a new `planId` user, opens the calculus sample with the lasso active, and drives Ask. */
+export async function createAskDriver(app, planId) {
+  const { page } = app;
+  await signInAs(app, planId);
+  await app.runDevCommand('Add Calculus, week 6');
+  await app.openNotebook('Calculus, week 6');
+  await app.tapButton('Select');
+  const questionField = page.getByRole('textbox', { name: /question$/ });
+
+  /** Draws a lasso through `[dx, dy]` offsets from the sticky note's top left corner, in fractions of its size. */
+  async function drawLasso(offsets) {
+    const sticky = page.getByRole('img', { name: /^Sticky note/ });
+    await app.dragFinger(await Promise.all(offsets.map(([dx, dy]) => app.getPointIn(sticky, dx, dy))));
+  }
+
+  async function submitQuestion(question) {
+    await questionField.fill(question);
+    await app.tapButton('Ask');
+  }
+
+  return {
+    requests: recordCloudRequests(page),
+    questionField,
+    drawLasso,
+    submitQuestion,
+    circleHandwriting: () =>
+      drawLasso([
+        [-1.45, 0],
+        [-0.1, 0],
+        [-0.1, 0.7],
+        [-1.45, 0.7],
+      ]),
+    giveConsent: () => app.tapButton('Send · 1 credit'),
+
+    /** Taps the button `name`, and waits until only `overlayCount` sheets and dialogs remain. */
+    async closeOverlay(name, overlayCount = 0) {
+      await app.tapButton(name);
+      await expect(page.locator('[role=dialog]')).toHaveCount(overlayCount);
+    },
+
+    async openFunctionStudy() {
+      await app.tapOver(page.getByRole('img', { name: /^Formula: f\(x\)/ }));
+      await app.tapButton('Study');
+    },
+
+    /** Resolves to the credits left according to the server. */
+    fetchCreditsLeft: () =>
+      page.evaluate(async () => {
+        const { account } = window.nibfolioDev.services;
+        await account.refreshEntitlement();
+        return account.getEntitlement().creditsLeft;
+      }),
+  };
+}

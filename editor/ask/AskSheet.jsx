@@ -1,0 +1,46 @@
+import { Composer } from './Composer';
+import { DeviceStatus } from './DeviceStatus';
+import { SubjectCard } from './SubjectCard';
+import { QuestionBubble, Turn } from './Turn';
+import { useConversation } from './useConversation';
+import { CloudStatus } from '../../components/cloud/CloudStatus';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Sheet } from '../../components/Sheet';
+import { useOverlays } from '../../context/OverlaysContext';
+
+/** A conversation about `subject`. Closes with `{pageNumber, label}` if the user taps a link to a PDF page. */
+export function AskSheet({ subject, initialTurns, onChangeTurns, onClose }) {
+  const { showOverlay } = useOverlays();
+  const conversation = useConversation({ subject, initialTurns, onChangeTurns });
+  const { turns, question, isAnswering, updateDraft } = conversation;
+
+  async function requestClose(linkedPage) {
+    const isConfirmed =
+      question === '' ||
+      (await showOverlay(ConfirmDialog, {
+        title: 'Discard your question?',
+        message: 'It hasn’t been answered yet.',
+        cancelLabel: 'Keep it',
+        confirmLabel: 'Discard',
+        isDestructive: true,
+      }));
+    if (isConfirmed) onClose(linkedPage);
+  }
+
+  return (
+    <Sheet
+      title="Ask"
+      isContentDraggable={false}
+      onRequestClose={question === '' ? undefined : () => requestClose()}
+    >
+      <SubjectCard subject={subject} isCompact={turns.length > 0} />
+      {turns.map((turn, index) => (
+        <Turn key={index} turn={turn} material={subject.material} onOpenPage={requestClose} />
+      ))}
+      {isAnswering && <QuestionBubble question={question} />}
+      <CloudStatus action={conversation.cloudAction} />
+      <DeviceStatus action={conversation.deviceAction} onUseCloud={() => updateDraft({ origin: 'ask' })} />
+      {!isAnswering && <Composer conversation={conversation} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { getModelMock, signInAs } from './cloudDriver';
+import { renderNewNotebook } from './editorDriver';
+import { buildItem } from './itemBuilders';
+import { advanceTime, pressButton } from './renderApp';
+import { getCorners } from '../model/geometry/bounds';
+import { DURATIONS_MS } from '../theme/metrics';
+
+/** Presses a button that closes a sheet or dialog, and waits until that is gone. */
+export async function pressClosingButton(name) {
+  await pressButton(name);
+  await advanceTime(DURATIONS_MS.long);
+}
+
+export function giveConsent() {
+  return pressClosingButton('Send · 1 credit');
+}
+
+export async function typeQuestion(text) {
+  fireEvent.changeText(await screen.findByLabelText(/^(Your|Follow-up) question$/), text);
+}
+
+/** Types `question` in the open Ask sheet and presses Ask. */
+export async function submitQuestion(question = 'Why?') {
+  await typeQuestion(question);
+  await pressButton('Ask');
+}
+
+export async function askCloud(question) {
+  await submitQuestion(question);
+  await giveConsent();
+}
+
+export function getLastPayload(app, feature) {
+  return getModelMock(app, feature).mock.lastCall[0];
+}
+
+/** Returns how many pixels of the payload `image` satisfy `isMatch([r, g, b])`. */
+export function countPixels({ base64 }, isMatch) {
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
+  const info = {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  };
+  const pixels = image.readPixels(0, 0, info);
+  image.dispose();
+  let matchCount = 0;
+  for (let offset = 0; offset < pixels.length; offset += 4)
+    matchCount += Number(isMatch([pixels[offset], pixels[offset + 1], pixels[offset + 2]]));
+  return matchCount;
+}
+
+/** Opens a new canvas as a `planId` user with the lasso active. `items` is a list of `[type, fields]`. */
+export async function renderCanvas({ planId = 'plus', creditsLeft, items = [['sticky']] } = {}) {
+  const app = await renderNewNotebook('canvas');
+  await signInAs(app, planId, { creditsLeft });
+  const upserts = items.map(([type, fields]) => buildItem(type, app.editor.getSurface(), fields));
+  await act(async () => app.services.store.applyChange({ upserts }));
+  await pressButton('Select');
+  return { ...app, circleBounds: (bounds) => app.dragPointer(getCorners(bounds).map(({ x, y }) => [x, y])) };
+}
+
+/** Like `renderCanvas`, then circles `lassoBounds` and presses Ask. */
+export async function renderAskSheet({ lassoBounds = { x: 20, y: 20, w: 220, h: 200 }, ...options } = {}) {
+  const app = await renderCanvas(options);
+  await app.circleBounds(lassoBounds);
+  await pressButton('Ask');
+  return app;
+}
