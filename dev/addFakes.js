@@ -1,5 +1,6 @@
 import { createFakeCloudAdapters } from './fakes/createFakeCloudAdapters';
 import { createFakeDrive } from './fakes/createFakeDrive';
+import { withAssistantFault } from './fakes/withAssistantFault';
 import { withFullDiskFault } from './fakes/withFullDiskFault';
 import { withRecognitionFault } from './fakes/withRecognitionFault';
 
@@ -10,6 +11,7 @@ export function addFakes(adapters) {
     ...createFakeCloudAdapters(adapters),
     drive: createFakeDrive(),
     fileStore: withFullDiskFault(adapters.fileStore),
+    onDeviceAssistant: withAssistantFault(adapters.onDeviceAssistant),
     textRecognizer: withRecognitionFault(adapters.textRecognizer),
   };
 }

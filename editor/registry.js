@@ -1,4 +1,6 @@
 // Everything that plugs into the editor of every notebook kind.
+import { askAction, lastAnswerAction } from './ask/askActions';
+import { convertInkAction } from './ask/convertInkAction';
 import { exportAction } from './exportAction';
 import { formulaBehavior, insertFormulaAction } from './formulas/formulaActions';
 import { pickImageAction, takePhotoAction } from './images/imageActions';
@@ -57,6 +59,8 @@ export const INSERT_ACTIONS = [
 
 /** Actions on a selection, after those of the selected item's behavior. */
 export const SELECTION_ACTIONS = [
+  askAction,
+  convertInkAction,
   recolorAction,
   recolorStickiesAction,
   duplicateAction,
@@ -65,11 +69,11 @@ export const SELECTION_ACTIONS = [
   deleteAction,
 ];
 
-/** Actions offered where the lasso taps empty space. */
-export const EMPTY_SELECTION_ACTIONS = [pasteHereAction, pasteAction];
+/** Actions offered where the lasso taps empty space, or circles only part of an item. */
+export const EMPTY_SELECTION_ACTIONS = [askAction, pasteHereAction, pasteAction];
 
 /** Actions of the header's menu. */
-export const NOTEBOOK_ACTIONS = [exportAction];
+export const NOTEBOOK_ACTIONS = [lastAnswerAction, exportAction];
 
 /**
  * By item type, how the editor responds to an item:

@@ -14,6 +14,7 @@ import { imagePicker } from './imagePicker';
 import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
 import { network } from './network';
+import { onDeviceAssistant } from './onDeviceAssistant';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -42,6 +43,7 @@ export function createPlatformAdapters() {
     keyValueStore: AsyncStorage,
     linking,
     network,
+    onDeviceAssistant,
     printer,
     secureStore,
     sharing,

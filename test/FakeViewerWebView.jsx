@@ -32,6 +32,7 @@ function createFakePage(postMessage) {
     showDocument: ({ position }) => goToPage(position.pdfPage),
     goToPosition: ({ pdfPage }) => goToPage(pdfPage),
     readPageText: (pdfPage) => `Text of page ${pdfPage}`,
+    renderPageImage: jest.fn(() => ({ base64: 'AAAA', width: 200, height: 100 })),
     readOutline: () => description.outline ?? [],
     revealPassage: jest.fn(({ pdfPage }) => goToPage(pdfPage)),
     clearSelection: jest.fn(),

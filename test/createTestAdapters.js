@@ -70,6 +70,10 @@ export function createTestAdapters(overrides) {
     keyValueStore: createMemoryKeyValueStore(),
     linking: createTestLinking(),
     network: createTestNetwork(),
+    onDeviceAssistant: {
+      isAvailable: jest.fn(() => true),
+      generateAnswer: jest.fn(async () => 'Device answer.'),
+    },
     printer: createTestPrinter(),
     secureStore: createMemoryKeyValueStore(),
     sharing: { shareFile: jest.fn() },

@@ -9,6 +9,7 @@ import { documentPicker } from './documentPicker';
 import { imageManipulator } from './imageManipulator';
 import { incomingFiles } from './incomingFiles';
 import { linking } from './linking';
+import { onDeviceAssistant } from './onDeviceAssistant';
 import { printer } from './printer';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
@@ -33,6 +34,7 @@ export function createPreviewAdapters() {
     keyValueStore: AsyncStorage,
     linking,
     network,
+    onDeviceAssistant,
     printer,
     secureStore: AsyncStorage,
     sharing,

@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { confirmExternalLink } from './confirmExternalLink';
 import { formatNotePage } from './formatNotePage';
+import { confirmExternalLink } from '../../components/externalLinks';
 import { MenuSheet } from '../../components/MenuSheet';
 import { getPassage } from '../../model/pdf/passages';
 import { createPdfReader } from '../../services/pdf/createPdfReader';

@@ -1,4 +1,5 @@
 // The actions on a selection in the PDF. Each is an `EditorAction` whose argument is a `PassageContext`.
+import { askAboutPassageAction } from '../../editor/ask/pdfAskActions';
 import { layOutChip } from '../../model/items/passageLink';
 import { createId } from '../../utils/createId';
 
@@ -73,5 +74,6 @@ export const linkToNoteAction = {
 export const PASSAGE_ACTIONS = [
   linkToNoteAction,
   { label: 'Highlight', run: addHighlight },
+  askAboutPassageAction,
   { label: 'Copy', isAvailable: ({ selection }) => selection.passage.text !== '', run: copyPassage },
 ];

@@ -29,6 +29,10 @@ export function createReaderCommands({ state, sendCommand }) {
     sendCommand(method, params);
   }
 
+  async function renderPageImage(options) {
+    return state.getState().connection.call('renderPageImage', options);
+  }
+
   return {
     recordJumpOrigin,
     clearJumpOrigins: () => state.setState({ jumpOrigins: [] }),
@@ -41,6 +45,8 @@ export function createReaderCommands({ state, sendCommand }) {
     setMarks: (records) => sendCommand('setMarks', records.map(toMark)),
     retryRecognition: () => sendCommand('retryRecognition'),
     readOutline: async (path) => state.getState().connection.call('readOutline', path),
+    readPageText: async (pdfPage) => state.getState().connection.call('readPageText', pdfPage),
+    renderPageImage,
 
     goBack() {
       const { jumpOrigins } = state.getState();
@@ -77,9 +83,8 @@ export function createReaderCommands({ state, sendCommand }) {
 
     /** Resolves to `{bytes, width, height}` of a PNG of the first page's part of `passage`. */
     async renderPassageImage({ pdfPage, quads }) {
-      const { connection } = state.getState();
       const options = { pdfPage, bounds: getQuadsBounds(quads), ...AREA_IMAGE };
-      const { base64, width, height } = await connection.call('renderPageImage', options);
+      const { base64, width, height } = await renderPageImage(options);
       return { bytes: toByteArray(base64), width, height };
     },
   };

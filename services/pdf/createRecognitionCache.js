@@ -1,7 +1,6 @@
-import { toByteArray } from 'base64-js';
-
 import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
+import { recognizeImage } from '../scan/recognizeImage';
 import { MEDIA_DIRECTORY } from '../storage/openMediaFiles';
 
 const CACHE_DIRECTORY = 'pdf-text';
@@ -13,16 +12,6 @@ function getCachePath(fileName, pdfPage) {
 /** Recognizes the pages of scanned PDFs on the device, and caches `{text, words, scale}` for each. */
 export function createRecognitionCache({ cacheStore, textRecognizer }) {
   const emitter = createEmitter();
-
-  async function recognizeImage(base64) {
-    const imagePath = `${CACHE_DIRECTORY}/${createId()}.jpg`;
-    try {
-      await cacheStore.write(imagePath, toByteArray(base64));
-      return await textRecognizer.recognizeText(await cacheStore.getUri(imagePath));
-    } finally {
-      await cacheStore.remove(imagePath);
-    }
-  }
 
   return {
     /** Calls the listener with `{fileName, pdfPage, text}` for each newly recognized page. */
@@ -44,7 +33,10 @@ export function createRecognitionCache({ cacheStore, textRecognizer }) {
 
     /** Recognizes the JPEG `base64` of a page rendered at `scale`, and resolves to the number of words. */
     async recognizePage(fileName, { pdfPage, base64, scale }) {
-      const { text, words } = await recognizeImage(base64);
+      const { text, words } = await recognizeImage(
+        { cacheStore, textRecognizer },
+        { mimeType: 'image/jpeg', base64 },
+      );
       const incompletePath = `${CACHE_DIRECTORY}/${createId()}.json`;
       await cacheStore.write(incompletePath, JSON.stringify({ text, words, scale }));
       await cacheStore.remove(getCachePath(fileName, pdfPage));

@@ -9,6 +9,7 @@ import { useLayout } from '../../../components/hooks/useLayout';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useRecord } from '../../../context/ServicesContext';
+import { askAboutPages } from '../../../editor/ask/pdfAskActions';
 import { EditorHeader } from '../../../editor/components/EditorHeader';
 import { UndoButtons } from '../../../editor/components/UndoButtons';
 import { SPACING } from '../../../theme/metrics';
@@ -17,19 +18,25 @@ const PANE_OPTIONS = [
   { value: 'pdf', label: 'PDF' },
   { value: 'page', label: 'Page' },
 ];
-/** The PDF actions that are buttons in a narrow header; the others move to the menu. */
-const NARROW_BUTTON_COUNT = 2;
+/** How many PDF actions are buttons in the header; the others move to the menu. */
+const BUTTON_COUNTS = { narrow: 2, wide: 4 };
 const MIN_WIDE_WIDTH = 800;
 
-function listPdfActions({ study, overlays, isReady }) {
+function listPdfActions({ study, editor, isReady }) {
   const { reader } = study;
-  const showSheet = (Sheet) => () => overlays.showOverlay(Sheet, { study });
+  const showSheet = (Sheet) => () => editor.overlays.showOverlay(Sheet, { study });
   const toggleFind = () => (reader.state.getState().find ? reader.closeFind() : reader.findText(''));
   return [
     { label: 'Find in PDF', icon: 'magnify', disabled: !isReady, onPress: toggleFind },
     { label: 'Contents', icon: 'format-list-bulleted', disabled: !isReady, onPress: showSheet(OutlineSheet) },
     { label: 'Links and highlights', icon: 'link-variant', onPress: showSheet(MarkListSheet) },
     { label: 'PDFs in this notebook', icon: 'file-multiple-outline', onPress: showSheet(PdfListSheet) },
+    {
+      label: 'Ask about pages',
+      icon: 'message-question-outline',
+      disabled: !isReady,
+      onPress: () => askAboutPages({ study, editor }),
+    },
   ];
 }
 
@@ -63,9 +70,8 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
   const pdfDoc = useRecord(session, pdfId);
 
   const showsPage = isTablet || pane === 'page';
-  const pdfActions =
-    isTablet || pane === 'pdf' ? listPdfActions({ study, overlays: editor.overlays, isReady }) : [];
-  const buttonCount = width >= MIN_WIDE_WIDTH ? pdfActions.length : NARROW_BUTTON_COUNT;
+  const pdfActions = isTablet || pane === 'pdf' ? listPdfActions({ study, editor, isReady }) : [];
+  const buttonCount = width >= MIN_WIDE_WIDTH ? BUTTON_COUNTS.wide : BUTTON_COUNTS.narrow;
 
   return (
     <EditorHeader
