@@ -2,7 +2,7 @@
 import { expect, test } from '@playwright/test';
 
 import { checkManifestEntry } from './support/pdf/checkManifestEntry';
-import { generateRotatedPdf, generateScriptedPdf } from './support/pdf/generatePdfs';
+import { generateJapanesePdf, generateRotatedPdf, generateScriptedPdf } from './support/pdf/generatePdfs';
 import { openViewer } from './support/pdf/openViewer';
 
 test('a passage is highlighted over its words at every rotation and zoom, with an offset CropBox', async ({
@@ -23,4 +23,10 @@ test('a PDF with scripts opens without running them or making a request', async 
 
   expect(alerts).toEqual([]);
   expect(faults).toEqual([]);
+});
+
+test('text in a predefined CJK encoding is read with the inlined CMaps', async ({ page }) => {
+  await openViewer(page, await generateJapanesePdf());
+
+  await expect(page.getByText('日本語')).toBeVisible();
 });

@@ -18,7 +18,7 @@ async function readResource(path) {
 }
 
 class CMapReaderFactory {
-  fetch = async ({ name }) => ({ cMapData: readResource(`cmaps/${name}.bcmap`), isCompressed: true });
+  fetch = async ({ name }) => ({ cMapData: await readResource(`cmaps/${name}.bcmap`), isCompressed: true });
 }
 
 class StandardFontDataFactory {

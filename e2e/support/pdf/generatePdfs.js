@@ -60,3 +60,17 @@ export async function generateScannedPdf(page, lines) {
   pdf.addPage([200, 80]).drawImage(await pdf.embedPng(imageUri), { width: 200, height: 80 });
   return pdf.save();
 }
+
+/** A PDF that shows "日本語" in Shift JIS, with a font that has neither an embedded file nor a descriptor. */
+export async function generateJapanesePdf() {
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const { node } = pdf.addPage([200, 100]);
+  const CIDSystemInfo = { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Japan1'), Supplement: 2 };
+  const fontFields = { Type: 'Font', BaseFont: 'HeiseiMin-W3' };
+  const DescendantFonts = [{ ...fontFields, Subtype: 'CIDFontType2', CIDSystemInfo }];
+  const font = context.obj({ ...fontFields, Subtype: 'Type0', Encoding: '90ms-RKSJ-H', DescendantFonts });
+  node.setFontDictionary(PDFName.of('Mincho'), context.register(font));
+  node.addContentStream(context.register(context.stream('BT /Mincho 20 Tf 20 50 Td <93FA967B8CEA> Tj ET')));
+  return pdf.save();
+}
