@@ -25,7 +25,6 @@ function NotebookExportSheet({ notebook, contents, onClose }) {
       <ExportOptionFields contents={contents} options={options} onChange={setOptions} />
       {surfaces.length > 1 && (
         <>
-          <PageStrip surfaces={surfaces} pageNumbers={range.pageNumbers} onToggle={range.togglePage} />
           <TextField
             label={notebook.kind === 'design' ? 'Frames to export' : 'Note pages to export'}
             placeholder={`All ${surfaces.length}, or a range such as 1–2`}
@@ -36,6 +35,7 @@ function NotebookExportSheet({ notebook, contents, onClose }) {
             returnKeyType="done"
             autoCorrect={false}
           />
+          <PageStrip surfaces={surfaces} pageNumbers={range.pageNumbers} onToggle={range.togglePage} />
         </>
       )}
       <ExportButton

@@ -52,13 +52,16 @@ export function PageStrip({ surfaces, pageNumbers, onToggle }) {
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={styles.strip}
       contentContainerStyle={styles.pages}
     />
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  pages: { gap: SPACING.md },
+  // The strip runs to the sheet's edges, where a cut thumbnail shows that it scrolls.
+  strip: { marginHorizontal: -SPACING.xl },
+  pages: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
   page: { alignItems: 'center', gap: SPACING.xs },
   thumbnail: {
     overflow: 'hidden',

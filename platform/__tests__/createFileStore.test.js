@@ -81,3 +81,13 @@ test('an imported PDF is found by its relative name after the storage root moves
 
   expect(await openStore('after').readText('media/book.pdf')).toBe('%PDF-1.7');
 });
+
+test('a file whose name has URI delimiters is stored under that name, and its URI escapes them', async () => {
+  const store = openStore('names');
+  const fileName = 'Q&A [draft] #1, 50% x^2.md';
+
+  await store.write(`exports/${fileName}`, 'text');
+
+  expect(await store.list('exports')).toEqual([fileName]);
+  expect(await store.getUri(`exports/${fileName}`)).not.toMatch(/[[\]^# ]/);
+});

@@ -4,6 +4,9 @@ import { buildRectanglePath } from '../../model/geometry/pathData';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
+/** Only a progress dialog is on screen, so a slice may take a whole frame. */
+const SLICE_MS = 16;
+
 function getMissingImageCommands({ x, y, w, h }) {
   const fontSize = Math.min(14, w / 12, h / 2);
   return [
@@ -28,7 +31,7 @@ function getMissingImageCommands({ x, y, w, h }) {
  * iterable. `loadImageUri(fileName)` resolves to a data URI, or to null if the file is not on this device.
  */
 export function createSvgRenderer({ fontProvider, loadImageUri }) {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer(SLICE_MS);
   let clipCount = 0;
 
   async function renderImage({ fileName, bounds }) {

@@ -2,7 +2,11 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 import { createRun, recordTap, recordVisit } from '../../../model/usability/runs';
 import { buildFlow } from '../../../test/buildFlow';
+import { createTestAdapters } from '../../../test/createTestAdapters';
 import { openTestExporter } from '../../../test/openTestExporter';
+import { openConflictingReplicas } from '../../../test/openTestReplicas';
+import { createTestRenderer } from '../../../test/pixels';
+import { openExporter } from '../openExporter';
 
 const FLOW = { Home: ['List'], Detail: ['back', 'List'], List: ['Detail', 'back'] };
 
@@ -127,4 +131,14 @@ test('leaves no file when canceled', async () => {
   });
 
   expect(adapters.cacheStore.files.size).toBe(0);
+});
+
+test('draws a conflict copy of a stroke with its label', async () => {
+  const replicas = await openConflictingReplicas();
+  const adapters = createTestAdapters();
+  const exporter = await openExporter(adapters, { ...replicas, renderer: await createTestRenderer() });
+
+  await exporter.exportNotebook(replicas.notebook);
+
+  expect(adapters.printer.printToPdf.mock.calls[0][0].html).toContain('>(conflict)</text>');
 });
