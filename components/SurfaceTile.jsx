@@ -10,7 +10,7 @@ import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 const OUTLINE_WIDTH = 2;
 export const TILE_LABEL_HEIGHT = 24;
 
-/** The thumbnail of a frame or page above its `name`, in a cell of `width` × `height`. */
+/** The thumbnail of a frame or page above its `name`, in a cell of `width` × `height`. `children` lie over it. */
 export function SurfaceTile({
   surface,
   name = surface.name,
@@ -18,6 +18,7 @@ export function SurfaceTile({
   height,
   isActive,
   isStart,
+  children,
   ...touchableProps
 }) {
   const styles = useStyles();
@@ -34,6 +35,7 @@ export function SurfaceTile({
           maxWidth={width - 12}
           maxHeight={height - TILE_LABEL_HEIGHT - 4 * OUTLINE_WIDTH}
         />
+        {children}
       </View>
       <View style={styles.label}>
         {isStart && <Icon name="flag" size={13} color="accentText" />}

@@ -67,6 +67,8 @@ export function createItemOperations({ state, session, view }) {
 
     getSelectedItems: () => state.getState().selection?.items ?? [],
     clearSelection: () => state.setState({ selection: null }),
+    showCallout: (calloutItemId) => state.setState({ calloutItemId, selection: null, toolPopover: null }),
+    hideCallout: () => state.setState({ calloutItemId: null }),
 
     /** Brings the selection up to date after the items `itemIds` changed. */
     refreshSelection({ itemIds }) {

@@ -28,6 +28,7 @@ const TAP_SLOP = 6;
 /** Routes the input controller's events to the active tool, a tapped item or a pending point request. */
 export function createToolDispatcher(editor) {
   let active = null;
+  const hasCallout = () => editor.state.getState().calloutItemId !== null;
 
   function startGesture(sample) {
     const { pointRequest } = editor.state.getState();
@@ -64,8 +65,16 @@ export function createToolDispatcher(editor) {
   }
 
   function handleStart(sample) {
+    const hadCallout = hasCallout();
+    editor.hideCallout();
     editor.dismissToolPopover();
-    active = { gesture: startGesture(sample), startSample: sample, lastSample: sample, isTap: true };
+    active = {
+      gesture: startGesture(sample),
+      startSample: sample,
+      lastSample: sample,
+      isTap: true,
+      hadCallout,
+    };
   }
 
   function handleMove(sample) {
@@ -77,11 +86,14 @@ export function createToolDispatcher(editor) {
   function handleEnd(sample) {
     if (!active) return;
     trackMovement(sample);
-    const { isTap } = active;
+    const { isTap, hadCallout } = active;
     const handleItemTap = isTap && findItemTapHandler(sample);
     if (handleItemTap) {
       cancelGesture();
       handleItemTap();
+    } else if (isTap && hadCallout) {
+      // The tap that closes a callout leaves no dot.
+      cancelGesture();
     } else {
       finishGesture((gesture) => gesture.onEnd(sample, isTap));
     }
@@ -92,6 +104,7 @@ export function createToolDispatcher(editor) {
       handleStart(sample);
       handleEnd(sample);
     } else {
+      editor.hideCallout();
       findItemTapHandler(sample)?.();
     }
   }

@@ -46,7 +46,11 @@ export function createToolState({ state, tools, settings }) {
           state.setState({ pointRequest: null });
           resolve(point);
         }
-        state.setState({ pointRequest: { message, resolve: resolveRequest }, selection: null });
+        state.setState({
+          pointRequest: { message, resolve: resolveRequest },
+          selection: null,
+          calloutItemId: null,
+        });
       });
     },
   };

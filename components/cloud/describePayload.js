@@ -1,9 +1,8 @@
 import { byteLength } from 'base64-js';
 import prettyBytes from 'pretty-bytes';
 
+import { LANGUAGES } from '../../model/code/languages';
 import { formatCount } from '../../utils/formatting';
-
-const LANGUAGE_NAMES = { python: 'Python', javascript: 'JavaScript' };
 
 function describeImages(title, images) {
   const byteCount = images.reduce((sum, { base64 }) => sum + byteLength(base64), 0);
@@ -49,9 +48,10 @@ function describeSurface({
   const missLines = misses.map(
     ({ task, points }) => `${formatCount(points.length, 'missed tap')} during “${task}”`,
   );
-  const questionLines = earlierQuestions.map(({ question, reply }) =>
-    reply ? `${question}\nYou: ${reply}` : question,
-  );
+  const questionLines = earlierQuestions.flatMap(({ question, reply, status }) => [
+    status === 'open' ? question : `${question} (${status})`,
+    ...(reply ? [`You: ${reply}`] : []),
+  ]);
   return [
     describeImages(name, [image]),
     { icon: 'text', title: 'Text', text },
@@ -105,7 +105,7 @@ const GROUP_BUILDERS = {
   ],
   runCode: ({ language, source, stdin }) => [
     [
-      { icon: 'code-tags', title: `Your ${LANGUAGE_NAMES[language]} code`, text: source, isCode: true },
+      { icon: 'code-tags', title: `Your ${LANGUAGES[language].name} code`, text: source, isCode: true },
       { icon: 'keyboard-outline', title: 'Its input', text: stdin, isCode: true },
     ],
   ],

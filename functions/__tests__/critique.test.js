@@ -21,6 +21,8 @@ test.each([
   ['bodyText', 'bad-reply'],
   ['statement', 'bad-reply'],
   ['noValidAnchor', 'bad-reply'],
+  ['incomplete', 'bad-reply'],
+  ['refusal', 'model-refused'],
   ['noNotes', 'no-result'],
 ])('a reply with fault %s is rejected with %s and charges nothing', async (fault, code) => {
   const user = await createInProcessUser('pro');
@@ -51,6 +53,17 @@ test('the model receives the earlier questions', async () => {
   const { reply } = await user.callFeature('critique', { payload });
 
   expect(reply.notes.map(({ text }) => text)).not.toContain(question);
+});
+
+test('drops a note that repeats an earlier question', async () => {
+  const user = await createInProcessUser('pro');
+  const [{ text: question }, ...expectedNotes] = await requestNotes('repeatedNote');
+  const payload = buildPayloads().critique;
+  payload.surfaces[0].earlierQuestions = [{ question, status: 'dismissed' }];
+
+  const { reply } = await user.callFeature('critique', { payload, standIn: { fault: 'repeatedNote' } });
+
+  expect(reply.notes).toEqual(expectedNotes);
 });
 
 test('an empty scope is refused', async () => {

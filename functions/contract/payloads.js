@@ -15,7 +15,10 @@ const LIMITS = {
   historyCount: 20,
   surfaceCount: 30,
   listCount: 200,
+  missCount: 2000,
 };
+
+const NOTE_STATUSES = ['open', 'checked', 'dismissed'];
 
 const buildListSchema = (schema, maxCount = LIMITS.listCount) => z.array(schema).max(maxCount).default([]);
 const buildRequiredTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
@@ -62,9 +65,15 @@ const surfaceSchema = z.strictObject({
   passages: buildListSchema(z.strictObject({ label: nameSchema, text: textSchema })),
   links: buildListSchema(z.strictObject({ bounds: boundsSchema, targetName: nameSchema })),
   flowChecks: buildListSchema(remarkSchema),
-  misses: buildListSchema(z.strictObject({ task: remarkSchema, points: buildListSchema(pointSchema, 2000) })),
+  misses: buildListSchema(
+    z.strictObject({ task: remarkSchema, points: buildListSchema(pointSchema, LIMITS.missCount) }),
+  ),
   earlierQuestions: buildListSchema(
-    z.strictObject({ question: remarkSchema, reply: remarkSchema.default('') }),
+    z.strictObject({
+      question: remarkSchema,
+      reply: remarkSchema.default(''),
+      status: z.enum(NOTE_STATUSES).default('open'),
+    }),
   ),
 });
 
@@ -121,4 +130,4 @@ function parsePayload(feature, input) {
   return { payload };
 }
 
-module.exports = { LIMITS, parsePayload };
+module.exports = { LIMITS, NOTE_STATUSES, parsePayload };

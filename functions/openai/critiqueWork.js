@@ -8,8 +8,9 @@ const { CRITIQUE_PROMPTS } = require('../prompts/critique');
 const { ServerError } = require('../ServerError');
 
 // Strict objects reject strokes, body text and any other extra field, which `z.object` would strip.
+// The model writes fields in this order, so it knows its question before it chooses the position.
 const outputSchema = z.strictObject({
-  notes: z.array(z.strictObject({ surfaceId: z.string(), x: z.number(), y: z.number(), text: z.string() })),
+  notes: z.array(z.strictObject({ text: z.string(), surfaceId: z.string(), x: z.number(), y: z.number() })),
 });
 
 function describeSurface({ bounds, image, links, misses, ...fields }) {
@@ -34,8 +35,13 @@ function toNote({ surfaceId, x, y, text }, surfaces) {
   const { bounds } = surface;
   return {
     anchor: { parentId: surfaceId, x: bounds.x + x * bounds.w, y: bounds.y + y * bounds.h },
-    text: text.trim(),
+    text: text.replace(/\s+/g, ' ').trim(),
   };
+}
+
+function isRepeated({ surfaceId, text }, surfaces) {
+  const surface = surfaces.find(({ id }) => id === surfaceId);
+  return surface?.earlierQuestions.some(({ question }) => question === text.trim());
 }
 
 async function critiqueWork({ scope, surfaces }, context) {
@@ -47,11 +53,12 @@ async function critiqueWork({ scope, surfaces }, context) {
     { name: 'critique', schema: outputSchema, instructions: CRITIQUE_PROMPTS[scope], content },
     context,
   );
-  if (output.notes.length === 0) throw new ServerError('no-result', 'the critique has no notes');
   const statementIndex = output.notes.findIndex(({ text }) => !isQuestion(text));
   if (statementIndex !== -1) throw new ServerError('bad-reply', `notes[${statementIndex}] is not a question`);
+  const newNotes = output.notes.filter((note) => !isRepeated(note, surfaces));
+  if (newNotes.length === 0) throw new ServerError('no-result', 'the critique has no new notes');
 
-  const notes = output.notes
+  const notes = newNotes
     .map((note) => toNote(note, surfaces))
     .filter((note) => note && note.text.length <= MAX_NOTE_LENGTH && isAnchoredIn(surfaces, note.anchor));
   return { notes: notes.slice(0, MAX_NOTE_COUNT) };

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
-import { LIMITS } from '../../functions/contract/payloads';
+import { LIMITS, NOTE_STATUSES } from '../../functions/contract/payloads';
 import { MAX_NOTE_LENGTH } from '../../functions/contract/replies';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformPoint } from '../geometry/transform';
@@ -72,7 +72,7 @@ export const mentorNoteType = defineItemType({
     /** Counts up through the notebook, and is shown on the pin. */
     number: z.int().positive(),
     /** A dismissed note stays stored, so that the mentor does not ask it again. */
-    status: z.enum(['open', 'checked', 'dismissed']),
+    status: z.enum(NOTE_STATUSES),
     reply: z.string().max(MAX_REPLY_LENGTH),
   },
   isSelectable: false,

@@ -8,6 +8,7 @@ import { EditorView } from '../../editor/components/EditorView';
 import { UndoButtons } from '../../editor/components/UndoButtons';
 import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
+import { MentorButton } from '../../editor/mentor/MentorButton';
 import { PAGE_TOOLS } from '../../editor/registry';
 
 export function CanvasNotebookScreen({ notebook, session, target }) {
@@ -31,6 +32,7 @@ export function CanvasNotebookScreen({ notebook, session, target }) {
       >
         {isTablet && <IconButton icon="fit-to-screen-outline" label="Fit to content" onPress={fitToScreen} />}
         <UndoButtons session={session} />
+        <MentorButton editor={editor} />
       </EditorHeader>
       <EditorView editor={editor} />
       <EmptyCanvasHint editor={editor} />

@@ -16,6 +16,7 @@ import { EditorView } from '../../editor/components/EditorView';
 import { UndoButtons } from '../../editor/components/UndoButtons';
 import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
+import { MentorButton } from '../../editor/mentor/MentorButton';
 import { PlayButton } from '../../editor/prototype/PlayButton';
 import { promptUsabilityTest } from '../../editor/prototype/promptUsabilityTest';
 import { useFrameActions } from '../../editor/prototype/useFrameActions';
@@ -73,12 +74,14 @@ export function DesignNotebookScreen({ notebook, session, target }) {
         menuActions={menuActions}
       >
         <UndoButtons session={session} />
+        {isStripVertical && frame && <MentorButton editor={editor} />}
         <PlayButton session={session} />
       </EditorHeader>
       {frame ? (
         <View style={[styles.body, isStripVertical && styles.row]}>
           {isStripShown && (
             <FrameStrip
+              session={session}
               frames={frames}
               activeIndex={activeIndex}
               isVertical={isStripVertical}
@@ -94,7 +97,10 @@ export function DesignNotebookScreen({ notebook, session, target }) {
               />
             </FrameStrip>
           )}
-          <EditorView editor={editor} />
+          <View style={styles.body}>
+            <EditorView editor={editor} />
+            {!isStripVertical && <MentorButton isFloating editor={editor} style={styles.mentorButton} />}
+          </View>
           {!isStripShown && (
             <IconButton
               icon="chevron-double-down"
@@ -121,5 +127,6 @@ export function DesignNotebookScreen({ notebook, session, target }) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   row: { flexDirection: 'row' },
-  expandButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, boxShadow: SHADOWS.card },
+  mentorButton: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
+  expandButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, boxShadow: SHADOWS.card },
 });

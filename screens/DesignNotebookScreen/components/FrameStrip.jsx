@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../../components/hooks/useLayout';
 import { SurfaceTile } from '../../../components/SurfaceTile';
+import { describeOpenCount, OpenCountBadge } from '../../../editor/mentor/OpenCountBadge';
+import { usePinnedNotes } from '../../../editor/mentor/useMentorNotes';
 import { findStartFrame } from '../../../model/prototype/frames';
 import { SPACING } from '../../../theme/metrics';
 import { useStripScroll } from '../hooks/useStripScroll';
@@ -12,16 +14,18 @@ const PHONE_TILE_SIZE = { width: 66, height: 96 };
 const TABLET_TILE_SIZE = { width: 116, height: 164 };
 
 /** The notebook's frames, then `children`. A tap opens a frame; a second tap or a long press shows its menu. */
-export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu, children }) {
+export function FrameStrip({ session, frames, activeIndex, isVertical, onOpen, onShowMenu, children }) {
   const [listLength, setListLength] = useState(0);
   const listRef = useStripScroll({ frames, activeIndex, listLength });
   const insets = useSafeAreaInsets();
   const tileSize = useLayout().isTablet ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
   const tileLength = isVertical ? tileSize.height : tileSize.width;
   const startFrame = findStartFrame(frames);
+  const pinnedNotes = usePinnedNotes(session);
 
   function renderFrame({ item: frame, index }) {
     const isActive = index === activeIndex;
+    const openCount = pinnedNotes.filter(({ parentId }) => parentId === frame.id).length;
     return (
       <SurfaceTile
         {...tileSize}
@@ -30,7 +34,10 @@ export function FrameStrip({ frames, activeIndex, isVertical, onOpen, onShowMenu
         isStart={frame === startFrame}
         onPress={() => (isActive ? onShowMenu(frame) : onOpen(frame.id))}
         onLongPress={() => onShowMenu(frame)}
-      />
+        accessibilityHint={describeOpenCount(openCount)}
+      >
+        <OpenCountBadge count={openCount} />
+      </SurfaceTile>
     );
   }
 

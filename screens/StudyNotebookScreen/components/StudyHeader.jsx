@@ -12,6 +12,7 @@ import { useRecord } from '../../../context/ServicesContext';
 import { askAboutPages } from '../../../editor/ask/pdfAskActions';
 import { EditorHeader } from '../../../editor/components/EditorHeader';
 import { UndoButtons } from '../../../editor/components/UndoButtons';
+import { MentorButton } from '../../../editor/mentor/MentorButton';
 import { SPACING } from '../../../theme/metrics';
 
 const PANE_OPTIONS = [
@@ -86,6 +87,7 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
       ))}
       {isTablet && <PageStepper notePages={notePages} style={styles.stepper} />}
       {showsPage && <UndoButtons session={session} />}
+      {isTablet && notePages.page && <MentorButton editor={editor} />}
     </EditorHeader>
   );
 }

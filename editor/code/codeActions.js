@@ -1,0 +1,90 @@
+import { CodeSheet } from './CodeSheet';
+import { layOutCodeBlock } from '../../model/code/layOutCodeBlock';
+import { constrainBounds } from '../../model/geometry/bounds';
+import { centerSize, fitSize } from '../../model/geometry/sizes';
+import { updateCodeBlock } from '../../model/items/codeBlock';
+import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { createId } from '../../utils/createId';
+
+/** The share of the page or view that a new block may span. */
+const MAX_SHARE = 0.92;
+
+/**
+ * Shows the sheet for `block`, and saves all that happens in it as one undo step. A block that is left without
+ * source is deleted. `applyFields(block, fields)` returns the block to save.
+ */
+async function showCodeSheet(editor, block, { applyFields, startsRun }) {
+  const { session, services } = editor;
+  const mergeKey = createId();
+  let savedBlock = block;
+
+  function saveFields(fields) {
+    if (Object.keys(fields).every((name) => fields[name] === savedBlock[name])) return;
+    // If another device has deleted the block, typing restores it.
+    savedBlock = applyFields(session.getRecord(block.id) ?? savedBlock, fields);
+    session.commitChange({ upserts: [savedBlock], mergeKey });
+  }
+
+  await editor.overlays.showOverlay(CodeSheet, { block, startsRun, onSave: saveFields });
+  services.settings.setState({ codeLanguage: savedBlock.language });
+  const storedBlock = session.getRecord(block.id);
+  if (storedBlock?.source.trim() === '') session.commitChange({ deletions: [storedBlock], mergeKey });
+  else if (storedBlock) editor.selectItems([block.id]);
+}
+
+function insertCode(editor) {
+  const { renderer, settings } = editor.services;
+  const pageBounds = getSurfaceBounds(editor.getSurface());
+  const container = pageBounds ?? editor.view.getVisibleBounds();
+  const center = editor.getInsertionBounds({ w: 0, h: 0 });
+
+  /** A new block grows from the center of the view. */
+  function applyFields(block, fields) {
+    const layout = layOutCodeBlock(fields, renderer.measureText);
+    const size = fitSize(layout, {
+      w: Math.min(layout.w, MAX_SHARE * container.w),
+      h: MAX_SHARE * container.h,
+    });
+    return { ...block, ...fields, bounds: constrainBounds(centerSize(size, center), container) };
+  }
+
+  const block = editor.buildItem({
+    type: 'codeBlock',
+    language: settings.getState().codeLanguage,
+    source: '',
+    stdin: '',
+    lastRun: null,
+  });
+  return showCodeSheet(editor, block, { applyFields });
+}
+
+function editCode(editor, block, { startsRun } = {}) {
+  const { measureText } = editor.services.renderer;
+  const pageBounds = getSurfaceBounds(editor.getSurface());
+  const applyFields = (storedBlock, fields) =>
+    updateCodeBlock(storedBlock, fields, { measureText, pageBounds });
+  return showCodeSheet(editor, block, { applyFields, startsRun });
+}
+
+export const insertCodeAction = {
+  label: 'Code',
+  icon: 'code-tags',
+  isAvailable: (editor) => editor.getSurface()?.type === 'page',
+  run: insertCode,
+};
+
+export const codeBehavior = {
+  onOpen: editCode,
+  actions: [
+    {
+      label: 'Run',
+      icon: 'play-outline',
+      run: (editor) => editCode(editor, editor.getSelectedItems()[0], { startsRun: true }),
+    },
+    {
+      label: 'Edit',
+      icon: 'pencil-outline',
+      run: (editor) => editCode(editor, editor.getSelectedItems()[0]),
+    },
+  ],
+};
