@@ -26,6 +26,8 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     selection: null,
     isDraggingSelection: false,
     pointRequest: null,
+    /** The mentor note whose callout is showing. */
+    calloutItemId: null,
     /** Set by `startTextEditing` while a sticky or text box is being typed in. */
     textEditing: null,
     /** The `{subject, turns}` of the Ask sheet's last answer. */
@@ -104,7 +106,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     if (surface.isUnbounded) canvasViewports.setState({ [surface.id]: view.getViewport() });
     layers.stopScene();
     scene.dispose();
-    state.setState({ scene: null, selection: null });
+    state.setState({ scene: null, selection: null, calloutItemId: null });
   }
 
   return editor;

@@ -1,10 +1,13 @@
 // Everything that plugs into the editor of every notebook kind.
 import { askAction, lastAnswerAction } from './ask/askActions';
 import { convertInkAction } from './ask/convertInkAction';
+import { codeBehavior, insertCodeAction } from './code/codeActions';
 import { exportAction } from './exportAction';
 import { formulaBehavior, insertFormulaAction } from './formulas/formulaActions';
 import { pickImageAction, takePhotoAction } from './images/imageActions';
 import { imageBehavior } from './images/imageBehavior';
+import { MentorPinsOverlay } from './mentor/MentorPinsOverlay';
+import { mentorNoteBehavior } from './mentor/noteActions';
 import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
 import { ScanStatusOverlay } from './scan/ScanStatusOverlay';
 import {
@@ -50,6 +53,7 @@ export const PAGE_TOOLS = [
 export const INSERT_ACTIONS = [
   insertStickyAction,
   insertFormulaAction,
+  insertCodeAction,
   scanAction,
   paperSketchAction,
   pickImageAction,
@@ -79,15 +83,18 @@ export const NOTEBOOK_ACTIONS = [lastAnswerAction, exportAction];
  * By item type, how the editor responds to an item:
  * `onTap(editor, item, point)` for a tap with a drawing tool, which then draws nothing;
  * `onOpen(editor, item)` for a tap on the item when it is already selected;
+ * `onReveal(editor, item)` after the editor has scrolled to the item as its `target`;
  * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
  */
 export const ITEM_BEHAVIORS = {
   sticky: textItemBehavior,
   textBox: textItemBehavior,
   formulaBlock: formulaBehavior,
+  codeBlock: codeBehavior,
+  mentorNote: mentorNoteBehavior,
   imageItem: imageBehavior,
   scan: scanBehavior,
 };
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
-export const SURFACE_OVERLAYS = [ScanStatusOverlay, TextEditingOverlay];
+export const SURFACE_OVERLAYS = [ScanStatusOverlay, MentorPinsOverlay, TextEditingOverlay];

@@ -1,6 +1,8 @@
 import { openPersistentState } from './storage/openPersistentState';
 
 const DEFAULT_SETTINGS = {
+  /** The language of the next new code block. */
+  codeLanguage: 'python',
   drawWithFinger: true,
   hasUsedStylus: false,
   hideMentorNotes: false,

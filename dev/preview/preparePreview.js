@@ -1,10 +1,11 @@
 import { TextInput } from 'react-native';
 
 import { loadScript } from './loadScript';
+import { LIGHT_COLORS } from '../../theme/colors';
 
 // The last rule matches the phone, where a closing overlay's children cannot take touches either.
 const PAGE_STYLE = `
-  input, textarea { outline: none }
+  input, textarea { outline: none; caret-color: ${LIGHT_COLORS.accent} }
   body { user-select: none }
   #root, [role='dialog'] > div { overflow: clip !important }
   [role='dialog'][aria-hidden='true'] * { pointer-events: none !important }`;

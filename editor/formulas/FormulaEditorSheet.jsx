@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findNextArgumentIndex, FUNCTION_KEYS, GREEK_KEYS, STRUCTURE_KEYS } from './formulaKeys';
 import { FormulaPreview } from './FormulaPreview';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { confirmDiscard } from '../../components/confirmDiscard';
 import { useSnippetInput } from '../../components/hooks/useSnippetInput';
 import { KeyRow } from '../../components/KeyRow';
 import { Sheet } from '../../components/Sheet';
@@ -55,19 +55,16 @@ export function FormulaEditorSheet({
   onClose,
   children,
 }) {
-  const { showOverlay } = useOverlays();
+  const overlays = useOverlays();
   const input = useSnippetInput(initialLatex);
   const latex = input.text.trim();
 
   async function requestClose() {
     const isConfirmed =
       latex === savedLatex.trim() ||
-      (await showOverlay(ConfirmDialog, {
+      (await confirmDiscard(overlays, {
         title: latex === initialLatex ? 'Discard this formula?' : 'Discard what you typed?',
         message: savedLatex ? 'The formula goes back to how it was.' : 'This formula isn’t on the page yet.',
-        cancelLabel: 'Keep editing',
-        confirmLabel: 'Discard',
-        isDestructive: true,
       }));
     if (isConfirmed) onClose();
   }
