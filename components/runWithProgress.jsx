@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -12,6 +13,8 @@ function ProgressDialog({ title, state, onClose }) {
   const { fraction, isCanceled, isFinished } = useStore(state);
   const cancelTask = () => state.setState({ isCanceled: true });
 
+  // Locking the screen would suspend the app, and the task with it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     if (isFinished) onClose();
   }, [isFinished, onClose]);

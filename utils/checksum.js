@@ -13,13 +13,24 @@ export function computeTextChecksum(text) {
   return formatChecksum(CRC32.str(text));
 }
 
+/** Returns a CRC-32 that takes its input in blocks. */
+export function createChecksum() {
+  let checksum = 0;
+  return {
+    addBytes(bytes) {
+      checksum = CRC32.buf(bytes, checksum);
+    },
+    getValue: () => formatChecksum(checksum),
+  };
+}
+
 /** Resolves to the CRC-32 of `bytes` as 8 hexadecimal digits, yielding to the event loop on large input. */
 export async function computeChecksum(bytes) {
   const yieldIfDue = createTimeSlicer();
-  let checksum = 0;
+  const checksum = createChecksum();
   for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
-    checksum = CRC32.buf(bytes.subarray(offset, offset + SLICE_BYTE_COUNT), checksum);
+    checksum.addBytes(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
     await yieldIfDue();
   }
-  return formatChecksum(checksum);
+  return checksum.getValue();
 }

@@ -12,7 +12,7 @@ function remapIds(value, copyIds) {
  * Returns copies of `records` under new ids. An id of one of `records` follows its copy wherever it occurs,
  * so no record type needs code here. Media files are immutable, and the copies share them.
  */
-export function copyRecords(records) {
-  const copyIds = new Map(records.map((record) => [record.id, createId()]));
+export function copyRecords(records, createCopyId = () => createId()) {
+  const copyIds = new Map(records.map((record) => [record.id, createCopyId(record.id)]));
   return records.map((record) => remapIds(getContent(record), copyIds));
 }

@@ -1,5 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { PRIVACY_SECTIONS } from './privacySections';
 import { AppText } from '../../components/AppText';
@@ -7,7 +6,8 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { MAX_READABLE_WIDTH, SPACING } from '../../theme/metrics';
+import { StackScrollView } from '../../components/StackScrollView';
+import { SPACING } from '../../theme/metrics';
 
 function renderStatement({ icon, title, text }) {
   return (
@@ -22,29 +22,21 @@ function renderStatement({ icon, title, text }) {
 }
 
 export function PrivacyScreen() {
-  const insets = useSafeAreaInsets();
   return (
     <Screen>
       <StackHeader title="Privacy" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      <StackScrollView>
         {PRIVACY_SECTIONS.map(({ title, statements }) => (
           <ListGroup key={title} title={title}>
             {statements.map(renderStatement)}
           </ListGroup>
         ))}
-      </ScrollView>
+      </StackScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: MAX_READABLE_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
   statement: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   text: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { PendingGroup } from './components/PendingGroup';
 import { StatusCard } from './components/StatusCard';
@@ -12,11 +11,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { StackScrollView } from '../../components/StackScrollView';
 import { describeConflictCount } from '../../components/sync/describeSyncStatus';
 import { useSyncActions } from '../../components/sync/useSyncActions';
 import { useSyncState } from '../../components/sync/useSyncState';
 import { useOverlays } from '../../context/OverlaysContext';
-import { MAX_READABLE_WIDTH, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { formatRelativeDate } from '../../utils/formatting';
 
 export function SyncScreen({ navigation }) {
@@ -24,7 +24,6 @@ export function SyncScreen({ navigation }) {
   const { syncEnabled, syncLocation, lastSyncAt, conflictCount } = state;
   const { chooseLocation } = useSyncActions();
   const { showOverlay } = useOverlays();
-  const insets = useSafeAreaInsets();
   const now = useNow();
 
   async function changeLocation() {
@@ -40,7 +39,7 @@ export function SyncScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title="Sync" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      <StackScrollView>
         <StatusCard status={state.status} progress={state.progress} />
         {conflictCount > 0 && (
           <Banner
@@ -73,18 +72,11 @@ export function SyncScreen({ navigation }) {
         <AppText variant="caption" color="secondaryText" style={styles.footnote}>
           Sync needs no account and never passes through our server. Turning it off keeps all your notebooks.
         </AppText>
-      </ScrollView>
+      </StackScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: MAX_READABLE_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
   footnote: { marginHorizontal: SPACING.xs },
 });

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { KindButtons } from './KindButtons';
 import { SketchIllustration } from './SketchIllustration';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 
 export function FirstNotebookState({ onCreate }) {
+  const navigation = useNavigation();
   return (
     <EmptyState
       illustration={<SketchIllustration />}
@@ -10,6 +14,7 @@ export function FirstNotebookState({ onCreate }) {
       message="It stays on this device. No account needed."
     >
       <KindButtons onChoose={onCreate} />
+      <Button variant="text" label="Restore from a backup" onPress={() => navigation.navigate('Backups')} />
     </EmptyState>
   );
 }
