@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MainTabs } from './MainTabs';
 import { NotebookRoute } from './NotebookRoute';
+import { BackupsScreen } from '../screens/BackupsScreen';
 import { ConflictsScreen } from '../screens/ConflictsScreen';
 import { FlowMapScreen } from '../screens/FlowMapScreen';
 import { PlayScreen } from '../screens/PlayScreen';
@@ -31,6 +32,7 @@ export function RootStack() {
       />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+      <Stack.Screen name="Backups" component={BackupsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );

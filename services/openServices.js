@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { openBackups } from './backup/openBackups';
 import { createCloud } from './cloud/createCloud';
 import { openAccount } from './cloud/openAccount';
 import { openExporter } from './export/openExporter';
@@ -49,10 +50,13 @@ export async function openServices(adapters) {
     trash,
     thumbnails,
   });
+  // An interrupted restore is finished before a purge could take its media for unreferenced.
+  const backups = await openBackups(adapters, { store, library, media, settings });
   startTrashExpiry({ trash, settings });
 
   return {
     account,
+    backups,
     cloud: createCloud({ account, firebase: adapters.firebase }),
     store,
     settings,

@@ -3,8 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboutGroup } from './components/AboutGroup';
 import { AccountGroup } from './components/AccountGroup';
+import { BackUpRow } from './components/BackUpRow';
+import { DriveBackupsRow } from './components/DriveBackupsRow';
 import { ExportLibraryRow } from './components/ExportLibraryRow';
 import { PlanCard } from './components/PlanCard';
+import { RestoreRow } from './components/RestoreRow';
 import { StorageRow } from './components/StorageRow';
 import { SyncDetailsRow } from './components/SyncDetailsRow';
 import { SyncSwitchRow } from './components/SyncSwitchRow';
@@ -31,6 +34,9 @@ export function SettingsScreen() {
           <ListGroup title="Your notebooks">
             <SyncSwitchRow />
             {syncLocation && <SyncDetailsRow />}
+            <BackUpRow />
+            <RestoreRow />
+            <DriveBackupsRow />
             <ExportLibraryRow />
           </ListGroup>
           <ListGroup title="This device">
