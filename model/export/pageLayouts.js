@@ -82,10 +82,10 @@ function createTiledLayouts(items, contentBounds, { size, getRecord }) {
   const firstArea = { x: contentBounds.x, y: contentBounds.y, w: w / scale, h: h / scale };
   const tilesByKey = new Map();
   for (const item of items) {
-    const tiles = listTiles(getPaintBounds(item, getRecord), firstArea);
-    for (const tile of tiles.filter(
-      ({ area }) => tiles.length <= 2 || mayDrawInArea(item, area, getRecord),
-    )) {
+    const bounds = getPaintBounds(item, getRecord);
+    const exceedsTile = bounds.w > firstArea.w || bounds.h > firstArea.h;
+    for (const tile of listTiles(bounds, firstArea)) {
+      if (exceedsTile && !mayDrawInArea(item, tile.area, getRecord)) continue;
       const key = `${tile.row} ${tile.column}`;
       if (!tilesByKey.has(key)) tilesByKey.set(key, { ...tile, items: [] });
       tilesByKey.get(key).items.push(item);

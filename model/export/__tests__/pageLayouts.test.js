@@ -69,3 +69,15 @@ test('skips the tiles that a diagonal stroke passes far from', () => {
 test('refuses a canvas that needs too many tiles', () => {
   expect(() => planLayouts([buildSticky(0, 0, 1e7, 1e7)], 'a4')).toThrow('exceeds 500');
 });
+
+test('draws an item without a hit area on all four tiles that it overlaps', () => {
+  const sticky = buildSticky(0, 0, 900, 900);
+  const [{ area }] = planLayouts([sticky], 'a4');
+  const note = buildItem('mentorNote', surface, {
+    anchor: { x: area.x + area.w - 10, y: area.y + area.h + 10 },
+  });
+
+  const layouts = planLayouts([sticky, note], 'a4');
+
+  expect(layouts.filter(({ items }) => items.includes(note))).toHaveLength(4);
+});
