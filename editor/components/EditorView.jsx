@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { OpenErrorState } from '../../components/OpenErrorState';
 import { CAPSULE_CLEARANCE, SPACING } from '../../theme/metrics';
+import { PlayerOverlay } from '../recording/PlayerOverlay';
 import { SURFACE_OVERLAYS } from '../registry';
 import { EditorCanvas } from './EditorCanvas';
 import { ItemAccessibilityLayer } from './ItemAccessibilityLayer';
@@ -64,6 +65,7 @@ export function EditorView({ editor }) {
         </View>
       </GestureDetector>
       {area && <SurfaceOverlays editor={editor} area={area} />}
+      <PlayerOverlay editor={editor} />
       {size && <Toolbar editor={editor} availableWidth={size.w} />}
     </View>
   );

@@ -7,6 +7,7 @@ import { MAX_LEVEL, WAVEFORM_BAR_COUNT } from '../recording/waveform';
 import { boundsSchema, idSchema, mediaFileSchema, timestampSchema } from '../records/fieldSchemas';
 
 export const MAX_RECORDING_TITLE_LENGTH = 120;
+export const MAX_RECORDING_SEC = 4 * 60 * 60;
 
 const timeSecSchema = z.number().nonnegative();
 

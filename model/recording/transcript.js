@@ -3,7 +3,7 @@
 const MAX_SEGMENT_LENGTH = 160;
 const MIN_SEGMENT_LENGTH = 24;
 /** A word with its trailing space or, in a script without spaces, a clause of at most 40 characters. */
-const TOKEN_PATTERN = /[^\s。！？，、]{1,40}[\s。！？，、]*/gu;
+const TOKEN_PATTERN = /\S[^\s。！？，、]{0,39}[\s。！？，、]*/gu;
 const SENTENCE_END_PATTERN = /[.!?…。！？؟।]["”’)]*\s*$/u;
 
 function splitSentences(text) {
@@ -35,8 +35,16 @@ export function getTranscriptFields(segments) {
   return { segments, transcript: segments.map((segment) => segment.text).join(' ') };
 }
 
+export const EMPTY_TRANSCRIPT_FIELDS = {
+  ...getTranscriptFields([]),
+  transcriptStatus: 'none',
+  transcriptJobId: null,
+  transcriptErrorCode: null,
+  transcribedChunkCount: 0,
+};
+
 /** A player may report a position up to one audio frame before the one that it was sent to. */
-const SEEK_TOLERANCE_SEC = 0.1;
+export const SEEK_TOLERANCE_SEC = 0.1;
 
 /** Returns the index of the last segment that has started at `positionSec`, or -1. */
 export function findSegmentIndex(segments, positionSec) {

@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
 
-import { getAdjustableProps } from './getAdjustableProps';
 import { PillButton } from './PillButton';
 import { AppText } from '../../../components/AppText';
 import { Capsule } from '../../../components/Capsule';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { IconButton } from '../../../components/IconButton';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { useOverlays } from '../../../context/OverlaysContext';

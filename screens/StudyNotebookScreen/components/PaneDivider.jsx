@@ -3,7 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getAdjustableProps } from './getAdjustableProps';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { clampNumber } from '../../../model/geometry/bounds';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/metrics';
