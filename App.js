@@ -13,6 +13,7 @@ import { StorageBanner } from './components/StorageBanner';
 import { AdaptersContext } from './context/AdaptersContext';
 import { OverlaysProvider } from './context/OverlaysContext';
 import { ThemeProvider } from './context/ThemeContext';
+import { RecorderHost } from './editor/recording/RecorderHost';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootStack } from './navigation/RootStack';
 
@@ -30,7 +31,9 @@ export function App({ adapters, children }) {
                   <OverlaysProvider>
                     <NavigationRoot>
                       <OverlayHost>
-                        <RootStack />
+                        <RecorderHost>
+                          <RootStack />
+                        </RecorderHost>
                         <StorageBanner />
                         <EntitlementRefresher />
                         <BackgroundPdfViewers />

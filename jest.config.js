@@ -28,6 +28,8 @@ module.exports = {
     ...iosPreset.moduleNameMapper,
     // Metro uses this package's source; its CommonJS build does not load.
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+    // Its only CommonJS export is for the 'node' condition, which this preset lacks.
+    '^mediabunny$': require.resolve('mediabunny'),
   },
   transform: { ...iosPreset.transform, '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [

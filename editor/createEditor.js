@@ -35,6 +35,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     openError: null,
   }));
   const layers = createLayers({ session, renderer });
+  const liveStatesById = new Map();
   const view = createViewportController(layers.setViewport);
 
   const editor = {
@@ -58,6 +59,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     ...createToolState({ state, tools, settings }),
     ...createItemOperations({ state, session, view }),
     getDrawContext: () => state.getState().drawContext,
+    setLiveState,
     openSurface,
     repaintSurface,
     closeSurface,
@@ -73,8 +75,17 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     dispatcher.handleToolEvent(type, sample);
   }
 
+  /** Redraws an item with unsaved state, such as a playback position, which it reads with `getLiveState(id)`. */
+  function setLiveState(itemId, liveState) {
+    liveStatesById.set(itemId, liveState);
+    editor.getScene()?.invalidateItems([itemId]);
+  }
+
   function paintSurface(surface, scene, colors) {
-    const drawContext = renderer.createDrawContext(session, colors);
+    const drawContext = {
+      ...renderer.createDrawContext(session, colors),
+      getLiveState: (itemId) => liveStatesById.get(itemId),
+    };
     layers.showBackground(surface, colors);
     layers.startScene({ surface, scene, drawContext });
     return { surface, scene, drawContext };

@@ -36,10 +36,15 @@ export function createToolDispatcher(editor) {
     return editor.getTool().startGesture(editor, sample);
   }
 
+  function isTapTarget(item, point) {
+    const { onTap, takesTap } = editor.itemBehaviors[item.type] ?? {};
+    return takesTap ? takesTap(editor, item, point) : Boolean(onTap) && !editor.getTool().capturesItemTaps;
+  }
+
   /** Returns the function that handles a tap at `point` for the item there, if that item takes taps. */
   function findItemTapHandler(point) {
-    if (editor.state.getState().pointRequest || editor.getTool().capturesItemTaps) return undefined;
-    const item = editor.findItemsAtPoint(point).find(({ type }) => editor.itemBehaviors[type]?.onTap);
+    if (editor.state.getState().pointRequest) return undefined;
+    const item = editor.findItemsAtPoint(point).find((candidate) => isTapTarget(candidate, point));
     return item && (() => editor.itemBehaviors[item.type].onTap(editor, item, point));
   }
 

@@ -8,6 +8,7 @@ import { pickImageAction, takePhotoAction } from './images/imageActions';
 import { imageBehavior } from './images/imageBehavior';
 import { MentorPinsOverlay } from './mentor/MentorPinsOverlay';
 import { mentorNoteBehavior } from './mentor/noteActions';
+import { recordAction, recordingBehavior, timedInkBehavior } from './recording/recordingActions';
 import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
 import { ScanStatusOverlay } from './scan/ScanStatusOverlay';
 import {
@@ -54,6 +55,7 @@ export const INSERT_ACTIONS = [
   insertStickyAction,
   insertFormulaAction,
   insertCodeAction,
+  recordAction,
   scanAction,
   paperSketchAction,
   pickImageAction,
@@ -82,8 +84,9 @@ export const NOTEBOOK_ACTIONS = [lastAnswerAction, exportAction];
 /**
  * By item type, how the editor responds to an item:
  * `onTap(editor, item, point)` for a tap with a drawing tool, which then draws nothing;
+ * `takesTap(editor, item, point)`, to decide with any tool which taps go to `onTap`;
  * `onOpen(editor, item)` for a tap on the item when it is already selected;
- * `onReveal(editor, item)` after the editor has scrolled to the item as its `target`;
+ * `onReveal(editor, item, target)` after the editor has scrolled to the item as its `target`;
  * `actions`, shown when it is the only selected item (see `editor.getSelectedItems`).
  */
 export const ITEM_BEHAVIORS = {
@@ -94,6 +97,8 @@ export const ITEM_BEHAVIORS = {
   mentorNote: mentorNoteBehavior,
   imageItem: imageBehavior,
   scan: scanBehavior,
+  recording: recordingBehavior,
+  stroke: timedInkBehavior,
 };
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */

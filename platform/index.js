@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 
 import { assets } from './assets';
+import { audioPlayer } from './audio/audioPlayer';
+import { createAudioRecorder } from './audio/createAudioRecorder';
+import { createTranscriber } from './audio/createTranscriber';
 import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { createCloudAdapters } from './cloud/createCloudAdapters';
@@ -26,10 +29,13 @@ import { WebView } from './WebView';
  * `fileStore` holds the user's data; `cacheStore` holds files that the system may delete at any time.
  */
 export function createPlatformAdapters() {
+  const cacheStore = createFileStore(new Directory(Paths.cache, 'nibfolio'));
   return {
     ...createCloudAdapters(),
     assets,
-    cacheStore: createFileStore(new Directory(Paths.cache, 'nibfolio')),
+    audioPlayer,
+    audioRecorder: createAudioRecorder(),
+    cacheStore,
     camera,
     clipboard,
     clock: { now: Date.now },
@@ -48,6 +54,7 @@ export function createPlatformAdapters() {
     secureStore,
     sharing,
     textRecognizer,
+    transcriber: createTranscriber(cacheStore),
     WebView,
   };
 }

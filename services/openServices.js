@@ -11,6 +11,7 @@ import { startTrashExpiry } from './library/startTrashExpiry';
 import { createSessionPool } from './notebook/createSessionPool';
 import { openSettings } from './openSettings';
 import { openPdfService } from './pdf/openPdfService';
+import { openRecordingServices } from './recording/openRecordingServices';
 import { createImageCache } from './rendering/createImageCache';
 import { createSkiaRenderer } from './rendering/createSkiaRenderer';
 import { createThumbnailCache } from './rendering/createThumbnailCache';
@@ -53,11 +54,12 @@ export async function openServices(adapters) {
   // An interrupted restore is finished before a purge could take its media for unreferenced.
   const backups = await openBackups(adapters, { store, library, media, settings });
   startTrashExpiry({ trash, settings });
+  const cloud = createCloud({ account, firebase: adapters.firebase });
 
   return {
     account,
     backups,
-    cloud: createCloud({ account, firebase: adapters.firebase }),
+    cloud,
     store,
     settings,
     media,
@@ -73,5 +75,6 @@ export async function openServices(adapters) {
     itemClipboard,
     thumbnails,
     pdf: await openPdfService(adapters),
+    ...(await openRecordingServices(adapters, { store, library, media, account, cloud })),
   };
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { createTestAudioAdapters } from './audioAdapters';
 import { createMemoryFileStore } from './createMemoryFileStore';
 import { createTestCloudAdapters } from './createTestCloudAdapters';
 import { createTestDrive } from './createTestDrive';
@@ -81,5 +82,5 @@ export function createTestAdapters(overrides) {
     WebView: FakeViewerWebView,
     ...overrides,
   };
-  return { ...createTestCloudAdapters(adapters), ...adapters };
+  return { ...createTestAudioAdapters(adapters), ...createTestCloudAdapters(adapters), ...adapters };
 }

@@ -4,6 +4,8 @@ import { clipboard } from '../../platform/clipboard';
 import { network } from '../../platform/network';
 import { addFakes } from '../addFakes';
 import { assets } from './assets';
+import { audioPlayer } from './audioPlayer';
+import { createAudioRecorder } from './createAudioRecorder';
 import { createIndexedDbFileStore } from './createIndexedDbFileStore';
 import { documentPicker } from './documentPicker';
 import { imageManipulator } from './imageManipulator';
@@ -13,6 +15,7 @@ import { onDeviceAssistant } from './onDeviceAssistant';
 import { printer } from './printer';
 import { sharing } from './sharing';
 import { textRecognizer } from './textRecognizer';
+import { transcriber } from './transcriber';
 import { WebView } from './WebView';
 import { camera } from '../../platform/camera';
 import { imagePicker } from '../../platform/imagePicker';
@@ -21,6 +24,8 @@ import { imagePicker } from '../../platform/imagePicker';
 export function createPreviewAdapters() {
   return addFakes({
     assets,
+    audioPlayer,
+    audioRecorder: createAudioRecorder(),
     cacheStore: createIndexedDbFileStore('nibfolio-cache'),
     camera,
     clipboard,
@@ -39,6 +44,7 @@ export function createPreviewAdapters() {
     secureStore: AsyncStorage,
     sharing,
     textRecognizer,
+    transcriber,
     WebView,
   });
 }

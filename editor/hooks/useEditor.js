@@ -56,7 +56,7 @@ export function useEditor({ session, surface, tools, itemBehaviors, target }) {
     revealedTargetRef.current = target;
     editor.view.revealBounds(getItemBounds(item, session.getRecord));
     if (getRecordType(item.type).isSelectable) editor.selectItems([item.id]);
-    editor.itemBehaviors[item.type]?.onReveal?.(editor, item);
+    editor.itemBehaviors[item.type]?.onReveal?.(editor, item, target);
   }, [editor, session, target, isTargetOpen]);
 
   return editor;

@@ -25,6 +25,7 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
  * @property {object} colors One palette of `theme/colors.js`.
  * @property {(id: string) => object | undefined} getRecord Finds another record of the notebook.
  * @property {(textCommand: object) => {width: number, height: number}} measureText
+ * @property {(id: string) => object | undefined} [getLiveState] In the editor; see `editor.setLiveState`.
  * @property {number} [pixelSize] Surface units per output pixel, set where detail may be dropped.
  */
 
