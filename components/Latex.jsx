@@ -42,23 +42,30 @@ export const Latex = memo(function Latex({
     );
 
   const scaledSize = fontSize * Math.min(fontScale, maxFontSizeMultiplier);
-  const baselineStyle = { transform: [{ translateY: layout.depth * scaledSize + OVERHANG }] };
+  const width = Math.ceil(layout.width * scaledSize) + 2 * OVERHANG;
+  // Text aligns the bottom of a nested view with its baseline, so the part below the baseline overflows the view.
+  const inTextStyle = { width, height: (layout.height - layout.depth) * scaledSize + OVERHANG };
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      style={isInText ? baselineStyle : getAxisCenteringStyle(layout, scaledSize)}
+      style={isInText ? inTextStyle : getAxisCenteringStyle(layout, scaledSize)}
     >
-      <SvgDrawing
-        width={Math.ceil(layout.width * scaledSize) + 2 * OVERHANG}
-        height={Math.ceil(layout.height * scaledSize) + 2 * OVERHANG}
-        commands={[
-          layout.getCommand({ x: OVERHANG, y: OVERHANG, fontSize: scaledSize, color: colors[color] }),
-        ]}
-      />
+      <View style={isInText && styles.overflowing}>
+        <SvgDrawing
+          width={width}
+          height={Math.ceil(layout.height * scaledSize) + 2 * OVERHANG}
+          commands={[
+            layout.getCommand({ x: OVERHANG, y: OVERHANG, fontSize: scaledSize, color: colors[color] }),
+          ]}
+        />
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({ rawText: { fontFamily: FONT_FAMILIES.monospace } });
+const styles = StyleSheet.create({
+  rawText: { fontFamily: FONT_FAMILIES.monospace },
+  overflowing: { position: 'absolute' },
+});

@@ -12,7 +12,20 @@ $$f'(x) = 3x^2 - 3 = 3(x - 1)(x + 1)$$
 - At $x = -1$ the slope changes from positive to negative, so there is a local maximum.
 - At $x = 1$ it changes from negative to positive, so there is a local minimum.`;
 
-const FOLLOW_UP_ANSWER = `Use the second derivative, $f''(x) = 6x$. It is negative at $x = -1$ and positive at $x = 1$, which confirms both results.`;
+const FOLLOW_UP_ANSWER = `Use the second derivative, $f''(x) = 6x$. It is negative at $x = -1$ and positive at $x = 1$, which confirms both results.
+
+### In short
+
+| Point | $f''(x)$ | Kind |
+| --- | --- | --- |
+| $(-1, 2)$ | $-6$ | Maximum |
+| $(1, -2)$ | $6$ | Minimum |
+
+You can check $\\frac{dy}{dx}$ with \`sympy\`:
+
+\`\`\`python
+solve(diff(x**3 - 3*x, x), x)
+\`\`\``;
 
 const SEARCH_CLAIMS = [
   {

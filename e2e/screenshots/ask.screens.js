@@ -21,6 +21,10 @@ test('ask: a circled region', async ({ app, page, saveScreenshot }) => {
   await ask.giveConsent();
   await page.getByTestId('ask-turn').waitFor();
   await saveScreenshot('ask-answer');
+  await ask.submitQuestion('How can I check?');
+  await ask.giveConsent();
+  await app.getButton('Copy answer').nth(1).scrollIntoViewIfNeeded();
+  await saveScreenshot('ask-follow-up');
 });
 
 test('ask: waiting and failures', async ({ app, page, saveScreenshot }) => {

@@ -4,7 +4,7 @@ import { ImagePreview } from '../../components/cloud/ImagePreview';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormulaEditorSheet } from '../formulas/FormulaEditorSheet';
 
-const IMAGE_HEIGHT = 56;
+const IMAGE_HEIGHT = 68;
 const PLACEMENT_OPTIONS = [
   { value: 'beside', label: 'Beside the ink' },
   { value: 'replace', label: 'Replace the ink' },

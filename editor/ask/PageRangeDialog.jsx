@@ -36,7 +36,10 @@ export function PageRangeDialog({ pageLabels, currentPage, onClose }) {
     pageCount > LIMITS.pageCount && `That is ${pageCount} pages. Choose up to ${LIMITS.pageCount}.`;
 
   return (
-    <Dialog title="Ask about pages" message={`Choose one page, or a range of up to ${LIMITS.pageCount}.`}>
+    <Dialog
+      title="Ask about pages"
+      message={`Choose one page, or a range of up to ${LIMITS.pageCount} (${LIMITS.imageCount} if they are scans).`}
+    >
       <View style={styles.fields}>
         <PageField
           label="From page"

@@ -3,6 +3,7 @@ import { fromByteArray } from 'base64-js';
 
 import { startConversation } from './conversation';
 import { PageRangeDialog } from './PageRangeDialog';
+import { joinWrappedLines } from '../../model/scan/joinWrappedLines';
 
 /** A page with no more text than this is a scan or a figure, and is sent as a picture. */
 const MAX_PICTURE_PAGE_TEXT_LENGTH = 40;
@@ -42,7 +43,7 @@ async function loadRangeSubject(study, { firstPage, lastPage }, { onProgress, is
     const pageNumber = firstPage + index;
     const text = await reader.readPageText(pageNumber);
     if (text.length > MAX_PICTURE_PAGE_TEXT_LENGTH) {
-      pages.push({ pageNumber, label, text });
+      pages.push({ pageNumber, label, text: joinWrappedLines(text) });
     } else {
       const { base64 } = await reader.renderPageImage({ pdfPage: pageNumber, ...PAGE_IMAGE });
       images.push({ pageNumber, label, mimeType: PAGE_IMAGE.mimeType, base64 });

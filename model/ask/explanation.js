@@ -19,7 +19,7 @@ export function getRowSteps(explanation, rowId) {
 /** Returns the steps for each of `studyRows` as `TextBlock`s. */
 export function getExplanationBlocks(explanation, studyRows) {
   return studyRows.flatMap(({ id, label }) => {
-    const entries = getRowSteps(explanation, id).map((text) => ({ text }));
+    const entries = getRowSteps(explanation, id).map((text) => ({ text, hasInlineMath: true }));
     if (entries.length === 0) return [];
     return [
       { kind: 'label', text: `${label}: steps written by AI` },

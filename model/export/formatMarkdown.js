@@ -39,9 +39,22 @@ function formatMath({ text }) {
   return MARKUP_IN_LATEX_PATTERN.test(latex) ? formatCode({ text: latex, language: 'math' }) : `$$${latex}$$`;
 }
 
-function formatEntryValue({ text, latex, url }) {
+function formatInlineMath(latex, fallbackText) {
+  return latex && !MARKUP_IN_LATEX_PATTERN.test(latex) ? `$${latex.trim()}$` : escapeInline(fallbackText);
+}
+
+/** Escapes `text` except for its `$…$` spans, which are the odd-indexed parts. */
+function formatTextWithMath(text) {
+  const parts = collapseWhitespace(text).split(/\$([^$]+)\$/);
+  const escapeMarkup = (part) => part.replace(INLINE_MARKUP_PATTERN, '\\$&');
+  return parts
+    .map((part, index) => (index % 2 === 1 ? formatInlineMath(part, part) : escapeMarkup(part)))
+    .join('');
+}
+
+function formatEntryValue({ text, latex, url, hasInlineMath }) {
   if (isWebUrl(url)) return `[${escapeInline(text)}](<${url}>)`;
-  return latex && !MARKUP_IN_LATEX_PATTERN.test(latex) ? `$${latex.trim()}$` : escapeInline(text);
+  return hasInlineMath ? formatTextWithMath(text) : formatInlineMath(latex, text);
 }
 
 function formatEntry(entry) {

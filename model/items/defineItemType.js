@@ -32,14 +32,16 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
 /**
  * Text blocks are structured text for export. They hold raw text, which each format escapes. A `label`
  * introduces the blocks after it, and a `note` is a remark in the app's words. A list entry with `latex`
- * is written as maths in Markdown, and one with an http(s) `url` is a link.
+ * is written as maths in Markdown, and one with an http(s) `url` is a link. With `hasInlineMath`, its
+ * `text` holds LaTeX between $ signs.
  *
  * @typedef {{kind: 'paragraph' | 'label' | 'note', text: string}
  * | {kind: 'heading', text: string, level: 1 | 2}
  * | {kind: 'quote', text: string, source: string}
  * | {kind: 'code', text: string, language?: string}
  * | {kind: 'math', text: string}
- * | {kind: 'list', entries: {text: string, label?: string, latex?: string, url?: string}[]}
+ * | {kind: 'list', entries: {text: string, label?: string, latex?: string, url?: string,
+ *   hasInlineMath?: boolean}[]}
  * } TextBlock
  *
  * Where a tap on an item leads in an exported PDF. `passage` has the `passageFields` of `pdfTypes.js`.

@@ -1,6 +1,6 @@
 import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
 
-import { expandBounds, getPointsBounds } from '../../model/geometry/bounds';
+import { constrainBounds, expandBounds, getCorners, getPointsBounds } from '../../model/geometry/bounds';
 import { buildPolylinePath } from '../../model/geometry/pathData';
 import { getItemsBounds, sortItems } from '../../model/items/items';
 import { getMediaFileNames } from '../../model/records/recordTypes';
@@ -14,6 +14,16 @@ const MAX_SIDE_PIXELS = 1600;
 const MAX_SCALE = 4;
 const JPEG_QUALITY = 88;
 
+/** Returns the bounds of `items`, cut to those of `polygon`, so that a loose loop does not shrink its content. */
+function getContentBounds({ items, polygon }, getRecord) {
+  const itemsBounds = getItemsBounds(items, getRecord);
+  const container = polygon ? getPointsBounds(polygon) : itemsBounds;
+  const corners = getCorners(itemsBounds).map((corner) =>
+    constrainBounds({ ...corner, w: 0, h: 0 }, container),
+  );
+  return expandBounds(getPointsBounds(corners), MARGIN);
+}
+
 function clipToPolygon(canvas, polygon) {
   const path = Skia.Path.MakeFromCmds(buildPolylinePath(polygon));
   canvas.clipPath(path, ClipOp.Intersect, true);
@@ -25,10 +35,7 @@ function clipToPolygon(canvas, polygon) {
  * white. Photographs make it a JPEG, which uploads much faster.
  */
 export async function renderRegionImage({ renderer, session }, { surface, items, polygon }) {
-  const bounds = expandBounds(
-    polygon ? getPointsBounds(polygon) : getItemsBounds(items, session.getRecord),
-    MARGIN,
-  );
+  const bounds = getContentBounds({ items, polygon }, session.getRecord);
   const scale = Math.min(MAX_SCALE, MAX_SIDE_PIXELS / Math.max(bounds.w, bounds.h));
   const { canvas, finish } = beginBitmap(bounds, scale);
 

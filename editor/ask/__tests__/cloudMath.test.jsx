@@ -170,13 +170,16 @@ describe('the explained function study', () => {
     expect(app.getBlock()).toMatchObject({ latex: 'x^3', explanation: null });
   });
 
-  test('exports the steps', async () => {
+  test('exports the steps to Markdown with their math', async () => {
     const app = await renderStudySheet();
+    getModelMock(app, 'explainStudy').mockImplementationOnce(async ({ rows }) => ({
+      rows: rows.map(({ id }) => ({ id, steps: ['Solve $x_1^2 = 1$ <b>'] })),
+    }));
 
     await explainSteps();
 
     expect(formatMarkdown(formulaBlockType.getDetailBlocks(app.getBlock()))).toContain(
-      '**Roots: steps written by AI**\n\n- Sample step for Roots.',
+      '**Roots: steps written by AI**\n\n- Solve $x_1^2 = 1$ \\<b\\>',
     );
   });
 });
