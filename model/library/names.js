@@ -10,12 +10,3 @@ export function getNameKey(name) {
   // Upper case is the one in which "ß" equals "SS" and "ς" equals "σ".
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase();
 }
-
-/** Like `getNameKey`, and also ignores Latin, Greek and Cyrillic accents and typographic quotes. */
-export function getSearchKey(text) {
-  return getNameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"');
-}

@@ -1,7 +1,7 @@
 import { compareStrings } from '../../utils/collections';
 import { createId } from '../../utils/createId';
-import { getSearchKey } from '../library/names';
 import { getNextOrder } from '../records/ordering';
+import { getSearchKey } from '../search/getSearchKey';
 
 export const DEVICE_PRESETS = {
   phone: { width: 390, height: 844, cornerRadius: 32 },

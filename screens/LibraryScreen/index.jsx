@@ -59,7 +59,7 @@ export function LibraryScreen() {
           {header}
           <SearchField
             label="Search the library"
-            placeholder="Search titles, tags and folders"
+            placeholder="Search notes, PDFs and transcripts"
             value={filter.searchText}
             onChangeText={filter.setSearchText}
             style={styles.searchField}

@@ -1,9 +1,14 @@
 import { openNotebookSession } from './openNotebookSession';
+import { createEmitter } from '../../utils/createEmitter';
 
 /** Shares one session, and so one undo history, among the screens that show the same notebook. */
 export function createSessionPool(store) {
   const entries = new Map();
+  const emitter = createEmitter();
   return {
+    /** Calls the listener with the ids of the open notebooks whenever one opens or closes. */
+    subscribe: emitter.subscribe,
+
     /** Returns every record that an undo or redo in an open session could bring back. */
     async listHistoryRecords() {
       const results = await Promise.allSettled([...entries.values()].map((entry) => entry.opening));
@@ -14,6 +19,7 @@ export function createSessionPool(store) {
     acquireSession(notebookId) {
       if (!entries.has(notebookId)) {
         entries.set(notebookId, { referenceCount: 0, opening: openNotebookSession(store, notebookId) });
+        emitter.emit([...entries.keys()]);
       }
       const entry = entries.get(notebookId);
       entry.referenceCount += 1;
@@ -25,6 +31,7 @@ export function createSessionPool(store) {
           if (entry.referenceCount > 0) return;
           entries.delete(notebookId);
           result.value?.close();
+          emitter.emit([...entries.keys()]);
         },
       };
     },

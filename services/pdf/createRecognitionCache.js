@@ -25,6 +25,12 @@ export function createRecognitionCache({ cacheStore, textRecognizer }) {
       return names.map((name) => `${MEDIA_DIRECTORY}/${name}`);
     },
 
+    /** Resolves to the numbers of the pages of `fileName` that have a cached recognition. */
+    async listRecognizedPages(fileName) {
+      const names = await cacheStore.list(`${CACHE_DIRECTORY}/${fileName}`);
+      return names.map((name) => Number.parseInt(name, 10));
+    },
+
     /** Resolves to the cached recognition of a page, or null. */
     async readRecognition(fileName, pdfPage) {
       const path = getCachePath(fileName, pdfPage);

@@ -51,7 +51,12 @@ export function beginBitmap(bounds, scale) {
 /** Returns the PNG bytes of what the async `drawContent(canvas)` draws within `bounds`. */
 export async function renderPng(bounds, scale, drawContent) {
   const bitmap = beginBitmap(bounds, scale);
-  await drawContent(bitmap.canvas);
+  try {
+    await drawContent(bitmap.canvas);
+  } catch (error) {
+    bitmap.finish().dispose();
+    throw error;
+  }
   const image = bitmap.finish();
   const bytes = image.encodeToBytes(ImageFormat.PNG);
   image.dispose();

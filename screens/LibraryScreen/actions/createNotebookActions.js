@@ -11,7 +11,7 @@ function listIds(notebooks) {
   return notebooks.map((notebook) => notebook.id);
 }
 
-function describeNotebooks(notebooks) {
+export function describeNotebooks(notebooks) {
   return notebooks.length === 1 ? `“${notebooks[0].title}”` : formatCount(notebooks.length, 'notebook');
 }
 
@@ -20,8 +20,8 @@ export function createNotebookActions(context) {
   const { services, overlays, navigation, folderActions, tagActions, startSelection, endSelection } = context;
   const { library } = services;
 
-  function openNotebook(notebook) {
-    navigation.navigate('Notebook', { notebookId: notebook.id });
+  function openNotebook(notebook, target) {
+    navigation.navigate('Notebook', { notebookId: notebook.id, target });
   }
 
   /** The notebook takes the folder and tag of `filter`, whose other parts are cleared so that it is listed. */
@@ -69,6 +69,11 @@ export function createNotebookActions(context) {
     );
   }
 
+  function toggleIndexed({ id, title, indexed }) {
+    library.updateRecord(id, { indexed: !indexed });
+    overlays.showToast(`“${title}” ${indexed ? 'left out of' : 'allowed in'} system search`);
+  }
+
   function showNotebookMenu(notebook) {
     overlays.showOverlay(MenuSheet, {
       title: notebook.title,
@@ -85,6 +90,11 @@ export function createNotebookActions(context) {
           label: 'Export',
           icon: 'export-variant',
           onPress: () => showNotebookExportSheet({ overlays, store: services.store, notebook }),
+        },
+        {
+          label: notebook.indexed ? 'Leave out of system search' : 'Allow in system search',
+          icon: notebook.indexed ? 'magnify-minus-outline' : 'magnify-plus-outline',
+          onPress: () => toggleIndexed(notebook),
         },
         { label: 'Select', icon: 'check-circle-outline', onPress: () => startSelection([notebook]) },
         {

@@ -8,6 +8,7 @@ import { EmptyListState } from './EmptyListState';
 import { FolderTiles } from './FolderTiles';
 import { ListControls } from './ListControls';
 import { NotebookCard } from './NotebookCard';
+import { SearchResults } from './SearchResults';
 import { TagChips } from './TagChips';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { useNow } from '../../../components/hooks/useNow';
@@ -26,6 +27,8 @@ export function LibraryList({ view, filter, results, selection, actions }) {
   const listRef = useRef(null);
   const listWidth = width - insets.left - insets.right - (isTablet ? SIDEBAR_WIDTH : 0);
   const columnCount = Math.max(2, Math.round(listWidth / TARGET_CELL_WIDTH));
+  const { contentMatches } = results;
+  const mayHaveContentMatches = contentMatches.groups.length > 0 || contentMatches.pendingCount > 0;
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -90,9 +93,14 @@ export function LibraryList({ view, filter, results, selection, actions }) {
         </>
       }
       ListEmptyComponent={
-        <View style={styles.emptyState}>
-          <EmptyListState view={view} filter={filter} results={results} actions={actions} />
-        </View>
+        mayHaveContentMatches ? null : (
+          <View style={styles.emptyState}>
+            <EmptyListState view={view} filter={filter} results={results} actions={actions} />
+          </View>
+        )
+      }
+      ListFooterComponent={
+        filter.query === '' ? null : <SearchResults matches={contentMatches} actions={actions} />
       }
     />
   );
