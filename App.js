@@ -15,6 +15,7 @@ import { OverlaysProvider } from './context/OverlaysContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { RecorderHost } from './editor/recording/RecorderHost';
 import { NavigationRoot } from './navigation/NavigationRoot';
+import { NotebookLinkHandler } from './navigation/NotebookLinkHandler';
 import { RootStack } from './navigation/RootStack';
 
 /** `adapters` is described in `platform/index.js`. `children` render inside every provider. */
@@ -38,6 +39,7 @@ export function App({ adapters, children }) {
                         <EntitlementRefresher />
                         <BackgroundPdfViewers />
                         <IncomingPdfHandler />
+                        <NotebookLinkHandler />
                         {children}
                       </OverlayHost>
                     </NavigationRoot>

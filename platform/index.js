@@ -21,6 +21,7 @@ import { onDeviceAssistant } from './onDeviceAssistant';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
+import { createSystemSearch } from './systemSearch';
 import { textRecognizer } from './textRecognizer';
 import { WebView } from './WebView';
 
@@ -53,6 +54,7 @@ export function createPlatformAdapters() {
     printer,
     secureStore,
     sharing,
+    systemSearch: createSystemSearch(),
     textRecognizer,
     transcriber: createTranscriber(cacheStore),
     WebView,

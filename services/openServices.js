@@ -17,6 +17,8 @@ import { createSkiaRenderer } from './rendering/createSkiaRenderer';
 import { createThumbnailCache } from './rendering/createThumbnailCache';
 import { loadSkiaFonts } from './rendering/loadSkiaFonts';
 import { openRecognitionQueue } from './scan/openRecognitionQueue';
+import { openSearch } from './search/openSearch';
+import { startSystemSearch } from './search/startSystemSearch';
 import { loadDeviceId } from './storage/loadDeviceId';
 import { openMediaFiles } from './storage/openMediaFiles';
 import { openPersistentState } from './storage/openPersistentState';
@@ -40,6 +42,9 @@ export async function openServices(adapters) {
   const itemClipboard = createStore(() => ({ items: [], bounds: null }));
   const trash = createTrash({ store, library, media, sessions, itemClipboard, settings, clock });
   const thumbnails = createThumbnailCache({ store, cacheStore, renderer, library });
+  const pdf = await openPdfService(adapters);
+  const search = await openSearch(adapters, { store, library, sessions, renderer, pdf });
+  const editTimes = await openEditTimes({ store, keyValueStore });
   // Sync opens before anything that can edit a record, so that it sees every edit.
   const sync = await openSync(adapters, {
     store,
@@ -69,12 +74,14 @@ export async function openServices(adapters) {
     sync,
     trash,
     exporter: await openExporter(adapters, { store, library, renderer }),
-    editTimes: await openEditTimes({ store, keyValueStore }),
+    editTimes,
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),
     itemClipboard,
     thumbnails,
-    pdf: await openPdfService(adapters),
+    pdf,
+    search,
+    systemSearchStatus: startSystemSearch(adapters, { library, settings, sessions, editTimes }),
     ...(await openRecordingServices(adapters, { store, library, media, account, cloud })),
   };
 }

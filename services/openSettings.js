@@ -8,6 +8,7 @@ const DEFAULT_SETTINGS = {
   hideMentorNotes: false,
   isFrameStripCollapsed: false,
   librarySortOrder: 'edited',
+  spotlight: false,
   syncEnabled: false,
   /** The `DriveLocation` that sync uses. */
   syncLocation: null,

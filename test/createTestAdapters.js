@@ -7,6 +7,7 @@ import { createTestDrive } from './createTestDrive';
 import { createTestPrinter } from './createTestPrinter';
 import { FakeViewerWebView } from './FakeViewerWebView';
 import { createTestImageAdapters } from './imageAdapters';
+import { createMemorySystemSearch } from '../dev/preview/createMemorySystemSearch';
 import { createEmitter } from '../utils/createEmitter';
 
 const FONT_PATH = require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
@@ -78,6 +79,7 @@ export function createTestAdapters(overrides) {
     printer: createTestPrinter(),
     secureStore: createMemoryKeyValueStore(),
     sharing: { shareFile: jest.fn() },
+    systemSearch: createMemorySystemSearch(),
     textRecognizer: { recognizeText: jest.fn(async () => ({ text: '', words: [] })) },
     WebView: FakeViewerWebView,
     ...overrides,

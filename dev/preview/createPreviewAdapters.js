@@ -7,6 +7,7 @@ import { assets } from './assets';
 import { audioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './createAudioRecorder';
 import { createIndexedDbFileStore } from './createIndexedDbFileStore';
+import { createMemorySystemSearch } from './createMemorySystemSearch';
 import { documentPicker } from './documentPicker';
 import { imageManipulator } from './imageManipulator';
 import { incomingFiles } from './incomingFiles';
@@ -43,6 +44,7 @@ export function createPreviewAdapters() {
     printer,
     secureStore: AsyncStorage,
     sharing,
+    systemSearch: createMemorySystemSearch(),
     textRecognizer,
     transcriber,
     WebView,

@@ -6,14 +6,15 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { getItemBounds } from '../../model/items/items';
+import { getItemsBounds } from '../../model/items/items';
 import { getRecordType } from '../../model/records/recordTypes';
 import { createEditor } from '../createEditor';
+import { findTargetItems } from '../findTargetItems';
 import { ITEM_BEHAVIORS } from '../registry';
 
 /**
  * Returns the editor of `session`, showing `surface`. `tools` and `itemBehaviors` are read once.
- * Each new `target` (`{surfaceId, itemId}`) is scrolled to and selected when its surface is open.
+ * Each new `target` (see `findTargetItems`) is scrolled to and selected when its surface is open.
  */
 export function useEditor({ session, surface, tools, itemBehaviors, target }) {
   const dependencies = {
@@ -51,11 +52,13 @@ export function useEditor({ session, surface, tools, itemBehaviors, target }) {
   );
   const revealedTargetRef = useRef(null);
   useEffect(() => {
-    const item = isTargetOpen && editor.getScene()?.getItem(target.itemId);
-    if (!item || revealedTargetRef.current === target) return;
+    if (!isTargetOpen || !editor.getScene() || revealedTargetRef.current === target) return;
+    const items = findTargetItems(session, target);
+    if (items.length === 0) return;
     revealedTargetRef.current = target;
-    editor.view.revealBounds(getItemBounds(item, session.getRecord));
-    if (getRecordType(item.type).isSelectable) editor.selectItems([item.id]);
+    const [item] = items;
+    editor.view.revealBounds(getItemsBounds(items, session.getRecord));
+    if (getRecordType(item.type).isSelectable) editor.selectItems(items.map(({ id }) => id));
     editor.itemBehaviors[item.type]?.onReveal?.(editor, item, target);
   }, [editor, session, target, isTargetOpen]);
 

@@ -11,6 +11,7 @@ import { RestoreRow } from './components/RestoreRow';
 import { StorageRow } from './components/StorageRow';
 import { SyncDetailsRow } from './components/SyncDetailsRow';
 import { SyncSwitchRow } from './components/SyncSwitchRow';
+import { SystemSearchRow } from './components/SystemSearchRow';
 import { LargeHeader } from '../../components/LargeHeader';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -40,6 +41,7 @@ export function SettingsScreen() {
             <ExportLibraryRow />
           </ListGroup>
           <ListGroup title="This device">
+            <SystemSearchRow />
             <SwitchRow
               icon="gesture-tap"
               title="Draw with finger"
