@@ -9,8 +9,7 @@ import { Sheet } from './Sheet';
  */
 export function MenuSheet({ title, subtitle, actions, onClose }) {
   function runAction(action) {
-    onClose();
-    action.onPress();
+    if (onClose()) action.onPress();
   }
 
   return (

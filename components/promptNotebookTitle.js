@@ -9,5 +9,5 @@ export async function promptNotebookTitle({ overlays, library, notebook }) {
     initialValue: notebook.title,
     lengthLimit: MAX_TITLE_LENGTH,
   });
-  if (title && title !== notebook.title) library.updateRecord(notebook.id, { title });
+  if (title && title !== notebook.title) library.saveDraft(notebook, { title });
 }

@@ -25,7 +25,7 @@ function createOverlays() {
 
     /**
      * Shows `Component`, which renders a `Sheet` or `Dialog`, with `props` and `onClose(result)`.
-     * Resolves to that result, or to undefined if the user dismisses it.
+     * Resolves to that result, or to undefined if the user dismisses it. `onClose` returns false on a repeated call.
      */
     showOverlay(Component, props) {
       lastKey += 1;
@@ -33,18 +33,32 @@ function createOverlays() {
       let isOpen = true;
       return new Promise((resolve) => {
         function closeOverlay(result) {
-          if (!isOpen) return;
+          if (!isOpen) return false;
           isOpen = false;
           Keyboard.dismiss();
           updateEntries((entries) =>
             entries.map((entry) => (entry.key === key ? { ...entry, isClosing: true } : entry)),
           );
           resolve(result);
+          return true;
         }
         updateEntries((entries) => [
           ...entries,
           { key, Component, props, close: closeOverlay, isClosing: false },
         ]);
+      });
+    },
+
+    /** Resolves once no sheet, dialog or toast with an action is showing. */
+    waitUntilIdle() {
+      return new Promise((resolve) => {
+        const unsubscribe = state.subscribe(resolveIfIdle);
+        function resolveIfIdle({ entries, toast }) {
+          if (entries.length > 0 || toast?.action) return;
+          unsubscribe();
+          resolve();
+        }
+        resolveIfIdle(state.getState());
       });
     },
 

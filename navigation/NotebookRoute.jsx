@@ -1,4 +1,5 @@
 import { NotebookLoader } from '../editor/components/NotebookLoader';
+import { PageGate } from '../editor/components/PageGate';
 import { CanvasNotebookScreen } from '../screens/CanvasNotebookScreen';
 import { DesignNotebookScreen } from '../screens/DesignNotebookScreen';
 import { StudyNotebookScreen } from '../screens/StudyNotebookScreen';
@@ -16,7 +17,11 @@ export function NotebookRoute({ route }) {
     <NotebookLoader key={notebookId} notebookId={notebookId}>
       {({ notebook, session }) => {
         const KindScreen = SCREENS_BY_KIND[notebook.kind];
-        return <KindScreen notebook={notebook} session={session} target={target} />;
+        return (
+          <PageGate notebook={notebook} session={session}>
+            <KindScreen notebook={notebook} session={session} target={target} />
+          </PageGate>
+        );
       }}
     </NotebookLoader>
   );

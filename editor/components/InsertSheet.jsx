@@ -16,8 +16,7 @@ export function InsertSheet({ actions, onClose }) {
   const columnCount = Math.min(actions.length, isTablet ? 4 : 3);
 
   function runAction(action) {
-    onClose();
-    action.onPress();
+    if (onClose()) action.onPress();
   }
 
   return (

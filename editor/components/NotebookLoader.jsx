@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { PageGate } from './PageGate';
 import { EmptyState } from '../../components/EmptyState';
 import { OpenErrorState } from '../../components/OpenErrorState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { useOverlays } from '../../context/OverlaysContext';
 import { useRecord, useServices } from '../../context/ServicesContext';
 
 /** Opens a notebook's shared session and renders `children({notebook, session})`, or why it cannot. */
 export function NotebookLoader({ notebookId, children }) {
   const { library, sessions } = useServices();
+  const { waitUntilIdle } = useOverlays();
   const notebook = useRecord(library, notebookId);
   const [result, setResult] = useState({});
   const [attemptCount, setAttemptCount] = useState(1);
@@ -21,17 +22,12 @@ export function NotebookLoader({ notebookId, children }) {
       (error) => setResult({ error }),
     );
     return () => {
-      release();
+      // A sheet or an undo toast can outlive the screen, and still edits through the session.
+      waitUntilIdle().then(release);
     };
-  }, [sessions, notebookId, attemptCount]);
+  }, [sessions, notebookId, attemptCount, waitUntilIdle]);
 
-  if (notebook && result.session) {
-    return (
-      <PageGate notebook={notebook} session={result.session}>
-        {children({ notebook, session: result.session })}
-      </PageGate>
-    );
-  }
+  if (notebook && result.session) return children({ notebook, session: result.session });
   return (
     <Screen background="editorBackground">
       <StackHeader title={notebook?.title} />

@@ -47,7 +47,7 @@ export function useFrameActions({ session, activeFrame, openFrame }) {
       initialValue: frame.name,
       lengthLimit: MAX_FRAME_NAME_LENGTH,
     });
-    if (name) session.updateRecord(frame.id, { name });
+    if (name) session.saveDraft(frame, { name });
   }
 
   async function deleteFrame(frame) {

@@ -90,13 +90,14 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
   const styles = useStyles();
   // If another device deletes the scan meanwhile, saving a correction brings it back.
   const scan = useRecord(session, initialScan.id) ?? initialScan;
-  const [draftText, setDraftText] = useState(null);
-  const isEditing = draftText !== null;
-  const stopEditing = () => setDraftText(null);
+  const [draft, setDraft] = useState(null);
+  const isEditing = draft !== null;
+  const isChanged = isEditing && draft.text !== draft.baseScan.recognizedText;
+  const stopEditing = () => setDraft(null);
 
   async function discardDraft(onDiscard) {
     const isConfirmed =
-      draftText === scan.recognizedText ||
+      !isChanged ||
       (await showOverlay(ConfirmDialog, {
         title: 'Discard your changes?',
         message: 'The text goes back to how it was.',
@@ -108,8 +109,7 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
   }
 
   function saveDraft() {
-    if (draftText !== scan.recognizedText)
-      session.commitChange({ upserts: [{ ...scan, recognizedText: draftText, status: 'done' }] });
+    if (isChanged) session.saveDraft(draft.baseScan, { recognizedText: draft.text, status: 'done' });
     stopEditing();
   }
 
@@ -125,8 +125,8 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
             autoFocus
             multiline
             label="Text of this scan"
-            value={draftText}
-            onChangeText={setDraftText}
+            value={draft.text}
+            onChangeText={(text) => setDraft({ ...draft, text })}
             style={styles.input}
           />
           <ButtonRow>
@@ -135,7 +135,7 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
           </ButtonRow>
         </>
       ) : (
-        <ScanText scan={scan} onEdit={() => setDraftText(scan.recognizedText)} />
+        <ScanText scan={scan} onEdit={() => setDraft({ baseScan: scan, text: scan.recognizedText })} />
       )}
     </Sheet>
   );

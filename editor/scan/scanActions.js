@@ -1,7 +1,7 @@
 import { ScanTextSheet } from './ScanTextSheet';
 import { getCenter } from '../../model/geometry/bounds';
 
-function openScanner(editor) {
+export function openScanner(editor) {
   editor.navigation.navigate('Scanner', {
     notebookId: editor.session.notebookId,
     surfaceId: editor.getSurface().id,

@@ -19,16 +19,17 @@ export function startTextEditing(editor, item) {
   const mergeKey = createId();
   /** The id of `item`, then those of the items that continue its text. */
   const itemIds = [item.id];
-  let savedText = item.text;
+  let isSaving = false;
 
   function saveItems(parts) {
     while (itemIds.length < parts.length) itemIds.push(createId());
-    savedText = parts[0]?.text;
+    isSaving = true;
     session.commitChange({
       upserts: parts.map((part, index) => ({ ...part, id: itemIds[index] })),
       deletions: itemIds.slice(parts.length).map(session.getRecord).filter(Boolean),
       mergeKey,
     });
+    isSaving = false;
   }
 
   function hideSavedItems() {
@@ -64,8 +65,7 @@ export function startTextEditing(editor, item) {
 
   // An undo or a synced edit makes the draft stale, and the next key press would overwrite it.
   const unsubscribe = session.subscribe((updates) => {
-    const update = updates.find(({ previous }) => previous?.id === item.id);
-    if (update && update.current?.text !== savedText) closeEditing();
+    if (!isSaving && updates.some(({ previous }) => itemIds.includes(previous?.id))) closeEditing();
   });
 
   state.setState({

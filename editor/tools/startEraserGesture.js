@@ -86,7 +86,11 @@ export function startEraserGesture(editor, startSample) {
     onEnd(sample) {
       eraseTo(sample);
       preview.dispose();
-      editor.session.commitChange(buildChange(erasures.values(), editor.getSurface()));
+      // The fragments of an item that an undo or sync changed during the gesture would overwrite that change.
+      const currentErasures = [...erasures.values()].filter(
+        ({ item }) => editor.session.getRecord(item.id) === item,
+      );
+      editor.session.commitChange(buildChange(currentErasures, editor.getSurface()));
     },
     onCancel: preview.dispose,
   };

@@ -1,5 +1,5 @@
 import { createItem, sortItems, transformItem } from './items';
-import { getRecordType, getSurfaceId } from '../records/recordTypes';
+import { getRecordType, getReferenceIds, getSurfaceId } from '../records/recordTypes';
 
 function isAllowedOnSurface(item, surface) {
   const definition = getRecordType(item.type);
@@ -10,7 +10,7 @@ function isAllowedOnSurface(item, surface) {
 /**
  * Returns copies of `items` for `surface`, moved by `transform` and ordered from `firstOrder`.
  * References among `items` follow the copies. An item is dropped if `surface` cannot hold it, or if
- * it refers to an item of another surface or to a record that the destination's `getRecord` lacks.
+ * it refers to a dropped item, an item of another surface or a record that the destination's `getRecord` lacks.
  */
 export function copyItems(items, { surface, transform, firstOrder, getRecord }) {
   const copiesBySourceId = new Map(
@@ -28,10 +28,12 @@ export function copyItems(items, { surface, transform, firstOrder, getRecord }) 
     return isOnOtherSurface ? undefined : record?.id;
   }
 
-  return [...copiesBySourceId.values()].flatMap((copy) => {
+  const copies = [...copiesBySourceId.values()].flatMap((copy) => {
     const references = getRecordType(copy.type)
       .referenceFields.filter((field) => copy[field])
       .map((field) => [field, resolveReference(copy[field])]);
     return references.every(([, id]) => id) ? [{ ...copy, ...Object.fromEntries(references) }] : [];
   });
+  const copyIds = new Set(copies.map(({ id }) => id));
+  return copies.filter((copy) => getReferenceIds(copy).every((id) => copyIds.has(id) || getRecord(id)));
 }

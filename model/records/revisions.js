@@ -52,10 +52,15 @@ function repeatRevision(revision, superseded, siblings, author) {
   };
 }
 
-/** Returns the revision that stores `record` as an edit of the version among `siblings` that has its id. */
-export function createRevision(record, siblings, author) {
+/**
+ * Returns the revision that stores `record` as an edit of the version among `siblings` that has its id or,
+ * with `baseVector`, of the earlier revision that has that vector.
+ */
+export function createRevision(record, siblings, author, baseVector) {
   const id = siblings[0]?.id ?? record.id;
   const content = id === record.id ? getContent(record) : { ...getContent(record), id, copyId: record.id };
+  if (baseVector) return createEdit(content, [{ versionVector: baseVector }], siblings, author);
+
   const editedVersion = listVersions(siblings).find((version) => version.id === record.id);
   const revision = createEdit(content, editedVersion?.siblings ?? [], siblings, author);
   // Reordering a frame repeats its old name, which must not compete with a rename on another device.
@@ -82,9 +87,10 @@ function createDeletion(records, siblings, author) {
 }
 
 /** Returns the new revisions for a change to the versions of the one record that has `siblings`. */
-export function createChangeRevisions({ upserts, deletions }, siblings, author) {
+export function createChangeRevisions({ upserts, deletions, baseVector }, siblings, author) {
   let merged = siblings;
-  for (const record of upserts) merged = mergeSibling(merged, createRevision(record, merged, author));
+  for (const record of upserts)
+    merged = mergeSibling(merged, createRevision(record, merged, author, baseVector));
   if (deletions.length > 0) merged = mergeSibling(merged, createDeletion(deletions, merged, author));
   return merged.filter((revision) => !siblings.includes(revision));
 }

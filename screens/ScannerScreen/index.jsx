@@ -1,17 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
 
 import { CameraStep } from './components/CameraStep';
 import { CropStep } from './components/CropStep';
 import { ReviewStep } from './components/ReviewStep';
 import { useScanner } from './hooks/useScanner';
 import { useHardwareBack } from '../../components/hooks/useHardwareBack';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../context/ServicesContext';
 import { DarkAppearance } from '../../context/ThemeContext';
 import { NotebookLoader } from '../../editor/components/NotebookLoader';
 
 const STEPS_BY_NAME = { camera: CameraStep, crop: CropStep, review: ReviewStep };
 
-function Scanner({ session, surfaceId, center }) {
-  const scanner = useScanner({ session, surfaceId, center });
+function Scanner(props) {
+  const scanner = useScanner(props);
   const Step = STEPS_BY_NAME[scanner.step.name];
   useHardwareBack(scanner.goBack);
   return <Step scanner={scanner} />;
@@ -23,11 +26,24 @@ function Scanner({ session, surfaceId, center }) {
  */
 export function ScannerScreen({ route }) {
   const { notebookId, surfaceId, center } = route.params;
+  const { scanDrafts } = useServices();
+  const [initialPages, setInitialPages] = useState(null);
+
+  useEffect(() => {
+    scanDrafts.loadPages(notebookId).then(setInitialPages);
+  }, [scanDrafts, notebookId]);
+
   return (
     <DarkAppearance>
       <StatusBar style="light" />
       <NotebookLoader notebookId={notebookId}>
-        {({ session }) => <Scanner session={session} surfaceId={surfaceId} center={center} />}
+        {({ session }) =>
+          initialPages ? (
+            <Scanner session={session} surfaceId={surfaceId} center={center} initialPages={initialPages} />
+          ) : (
+            <Screen background="editorBackground" />
+          )
+        }
       </NotebookLoader>
     </DarkAppearance>
   );

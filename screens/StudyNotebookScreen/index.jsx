@@ -5,6 +5,7 @@ import { StudyPanes } from './components/StudyPanes';
 import { useNotePages } from './hooks/useNotePages';
 import { useStudy } from './hooks/useStudy';
 import { Screen } from '../../components/Screen';
+import { NoPagesState } from '../../editor/components/NoPagesState';
 import { useEditor } from '../../editor/hooks/useEditor';
 import { PAGE_TOOLS } from '../../editor/registry';
 
@@ -41,7 +42,13 @@ export function StudyNotebookScreen({ notebook, session, target }) {
       <StudyPanes
         study={study}
         pdfPane={<PdfPane study={study} editor={editor} />}
-        notePane={<NotePane editor={editor} notePages={notePages} />}
+        notePane={
+          notePages.page ? (
+            <NotePane editor={editor} notePages={notePages} />
+          ) : (
+            <NoPagesState session={session} />
+          )
+        }
       />
     </Screen>
   );

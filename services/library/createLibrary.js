@@ -2,6 +2,7 @@ import { createFolderOperations } from './createFolderOperations';
 import { createNotebookOperations } from './createNotebookOperations';
 import { createTagOperations } from './createTagOperations';
 import { createLibraryView } from '../../model/library/createLibraryView';
+import { createDraftChange } from '../../model/records/createDraftChange';
 import { createEmitter } from '../../utils/createEmitter';
 import { createTypeIndex } from '../storage/createTypeIndex';
 
@@ -47,6 +48,13 @@ export function createLibrary({ store, clock }) {
     /** Returns the result of `createLibraryView`, which keeps its identity until the library changes. */
     getView,
     updateRecord: (id, fields) => updateRecords([id], fields),
+
+    /** Saves the `fields` of a form that was filled from `baseRecord`, if that still exists. */
+    saveDraft(baseRecord, fields) {
+      const presentRecord = getRecord(baseRecord.id);
+      if (presentRecord) store.applyChange(createDraftChange({ baseRecord, presentRecord, fields }));
+    },
+
     ...createNotebookOperations(context),
     ...createFolderOperations(context),
     ...createTagOperations(context),

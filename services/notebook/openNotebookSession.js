@@ -1,5 +1,6 @@
 import { createUndoHistory } from './createUndoHistory';
-import { getReferenceIds, getSurfaceId } from '../../model/records/recordTypes';
+import { createDraftChange } from '../../model/records/createDraftChange';
+import { getRecordType, getReferenceIds, getSurfaceId } from '../../model/records/recordTypes';
 import { createEmitter } from '../../utils/createEmitter';
 import { createTypeIndex } from '../storage/createTypeIndex';
 import { getInkKey, getItemsKey } from '../storage/partitionKeys';
@@ -12,7 +13,7 @@ export async function openNotebookSession(store, notebookId) {
   const itemsPartition = await store.acquirePartition(getItemsKey(notebookId));
   const inkPartitions = new Map();
   const typeIndex = createTypeIndex(itemsPartition, isVisible);
-  const history = createUndoHistory({ applyChange: store.applyChange, getRecord });
+  const history = createUndoHistory({ applyChange, getRecord });
   const emitter = createEmitter();
   let isClosed = false;
 
@@ -72,8 +73,19 @@ export async function openNotebookSession(store, notebookId) {
     return [...deletions, ...includeDependents(dependents, knownIds)];
   }
 
-  function commitChange({ upserts = [], deletions = [], mergeKey }) {
-    return history.commitChange({ upserts, deletions: includeDependents(deletions) }, mergeKey);
+  /** Undoing the addition of a surface must not hide what sync, a job or a later step has put on it. */
+  function applyChange(change) {
+    const deletedIds = new Set(change.deletions.map(({ id }) => id));
+    const hasRemainingItems = ({ id, type }) =>
+      getRecordType(type).isContainer && getItems(id).some((item) => !deletedIds.has(item.id));
+    return store.applyChange({
+      ...change,
+      deletions: change.deletions.filter((record) => !hasRemainingItems(record)),
+    });
+  }
+
+  function commitChange({ deletions = [], mergeKey, ...change }) {
+    return history.commitChange({ ...change, deletions: includeDependents(deletions) }, mergeKey);
   }
 
   return {
@@ -114,6 +126,12 @@ export async function openNotebookSession(store, notebookId) {
     updateRecord(id, fields) {
       const record = getRecord(id);
       if (record) commitChange({ upserts: [{ ...record, ...fields }] });
+    },
+
+    /** Saves the `fields` of a form that was filled from `baseRecord`. See `createDraftChange`. */
+    saveDraft(baseRecord, fields, { applyFields, mergeKey } = {}) {
+      const presentRecord = getRecord(baseRecord.id);
+      commitChange({ ...createDraftChange({ baseRecord, presentRecord, fields, applyFields }), mergeKey });
     },
 
     close() {

@@ -10,32 +10,23 @@ const MAX_SCAN_SIDE = 2400;
 const MAX_SKETCH_SIZE = { w: 2048, h: 2048 };
 
 /**
- * @typedef {{path: string, uri: string, size: {w: number, h: number}}} StagedImage
+ * @typedef {{path: string, uri: string, size: {w: number, h: number}}} DraftImage
  *
  * @typedef {object} ScanPage
  * @property {string} id
- * @property {StagedImage} photo
+ * @property {DraftImage} photo
  * @property {object[] | null} detectedCorners
  * @property {object[]} corners In pixels of `photo`, clockwise from its top left.
  * @property {number} quarterTurnCount Clockwise, from 0 to 3.
  * @property {boolean} isWhitened
- * @property {StagedImage} [output] The corrected page, set by `renderPage`.
+ * @property {DraftImage} [output] The corrected page, set by `renderPage`.
  */
 
 /**
- * Holds the images of one visit to the scanner as staging files, so that memory does not grow with the
+ * Creates and renders scanned pages. Their images are files, so that memory does not grow with the
  * page count. With `frameSize`, every page gets its proportions instead of the paper's.
  */
-export function createScanDraft({ fileStore, media, frameSize }) {
-  const stagingPaths = [];
-
-  async function stageImage({ bytes, extension, size }) {
-    const path = media.createStagingPath(extension);
-    stagingPaths.push(path);
-    await fileStore.write(path, bytes);
-    return { path, size, uri: await fileStore.getUri(path) };
-  }
-
+export function createScanDraft({ fileStore, scanDrafts, notebookId, frameSize }) {
   function getFallbackCorners(photoSize) {
     const photoBounds = { x: 0, y: 0, ...photoSize };
     return getCorners(frameSize ? getContainedBounds(frameSize, photoBounds) : photoBounds);
@@ -47,7 +38,7 @@ export function createScanDraft({ fileStore, media, frameSize }) {
       const detectedCorners = findPageCorners(image.bytes);
       return {
         id: createId(),
-        photo: await stageImage(image),
+        photo: await scanDrafts.saveImage(notebookId, image),
         detectedCorners,
         corners: detectedCorners ?? getFallbackCorners(image.size),
         quarterTurnCount: 0,
@@ -63,10 +54,7 @@ export function createScanDraft({ fileStore, media, frameSize }) {
         ? limitSize(fitSize(frameSize, MAX_SKETCH_SIZE), MAX_SCAN_SIDE)
         : limitSize(estimatePageSize(corners, photo.size), MAX_SCAN_SIDE);
       const bytes = renderCorrectedPage(await fileStore.readBytes(photo.path), { corners, size, isWhitened });
-      return { ...page, output: await stageImage({ bytes, extension: 'jpg', size }) };
+      return { ...page, output: await scanDrafts.saveImage(notebookId, { bytes, extension: 'jpg', size }) };
     },
-
-    /** Removes every staging file that has not become a media file. */
-    dispose: () => Promise.all(stagingPaths.splice(0).map((path) => fileStore.remove(path))),
   };
 }

@@ -7,16 +7,21 @@ import { layoutScans, layoutSketches } from '../../model/scan/layoutScans';
  * scans near `center` if `surface` is a page, and frame-filling images if it is a frame.
  */
 export async function saveScanPages({
-  services: { media, recognitionQueue },
+  services: { media, recognitionQueue, scanDrafts, store },
+  fileStore,
   session,
   surface,
   center,
   pages,
 }) {
   const existingItems = await session.loadItems(surface.id);
-  const images = await Promise.all(
-    pages.map(async ({ output }) => ({ imageUri: await media.commitFile(output.path), size: output.size })),
-  );
+  const images = [];
+  for (const { output } of pages) {
+    images.push({
+      imageUri: await media.saveBytes(await fileStore.readBytes(output.path), 'jpg'),
+      size: output.size,
+    });
+  }
   const layoutImages = surface.type === 'frame' ? layoutSketches : layoutScans;
   const layout = layoutImages({
     images,
@@ -32,5 +37,7 @@ export async function saveScanPages({
   const newSurfaces = layout.map((entry) => entry.surface).filter(({ id }) => !session.getRecord(id));
   recognitionQueue.claimScans(items.filter((item) => item.type === 'scan'));
   session.commitChange({ upserts: [...newSurfaces, ...items] });
+  // The draft stays whole until the new records are on disk.
+  store.enqueueWrite(() => scanDrafts.removeDraft(session.notebookId));
   return items;
 }

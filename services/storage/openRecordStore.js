@@ -19,7 +19,8 @@ import { groupBy } from '../../utils/collections';
 import { createEmitter } from '../../utils/createEmitter';
 
 /**
- * @typedef {{upserts?: object[], deletions?: object[]}} Change Both lists hold whole records.
+ * @typedef {{upserts?: object[], deletions?: object[], baseVector?: object}} Change Both lists hold whole
+ *   records. With `baseVector`, the one upsert supersedes only the revisions that this vector covers.
  *
  * @typedef {object} StoreEvent
  * @property {'local' | 'remote'} origin 'local' if this device created the revisions.

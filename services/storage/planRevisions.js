@@ -9,7 +9,7 @@ function hasVersion({ partition, sourceId, record }) {
 }
 
 /** Validates `change` and returns its revisions. The last operation on an id counts, and deletions come last. */
-export function planRevisions({ upserts = [], deletions = [] }, getPartitionOf, author) {
+export function planRevisions({ upserts = [], deletions = [], baseVector }, getPartitionOf, author) {
   function createOperation(record, isDeletion) {
     const content = isDeletion ? record : parseRecord(record);
     const partition = getPartitionOf(content);
@@ -27,6 +27,7 @@ export function planRevisions({ upserts = [], deletions = [] }, getPartitionOf, 
     const recordChange = {
       upserts: group.filter(({ isDeletion }) => !isDeletion).map(({ record }) => record),
       deletions: group.filter(({ isDeletion }) => isDeletion).map(({ record }) => record),
+      baseVector,
     };
     return createChangeRevisions(recordChange, group[0].partition.getSiblings(sourceId), author);
   });

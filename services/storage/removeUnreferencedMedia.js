@@ -5,7 +5,7 @@ import { createTimeSlicer } from '../../utils/createTimeSlicer';
 /** While sync is on, an edit from an offline device can make a deleted record live again. */
 export const SYNC_MEDIA_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
 
-/** Passes the revisions of each items partition to `onRevisions`. Returns false if one is damaged. */
+/** Passes the revisions of each items partition to `onRevisions`. Returns false if an existing notebook's is damaged. */
 async function scanItemRevisions(store, onRevisions) {
   const yieldIfDue = createTimeSlicer();
   for (const notebookId of await store.listNotebookIds()) {
@@ -13,7 +13,7 @@ async function scanItemRevisions(store, onRevisions) {
       onRevisions(partition.listRevisions());
       return partition.isDamaged;
     });
-    if (isDamaged) return false;
+    if (isDamaged && store.libraryPartition.records.has(notebookId)) return false;
     await yieldIfDue();
   }
   return !store.libraryPartition.isDamaged;

@@ -1,4 +1,6 @@
 import { buildFrame, buildStroke } from '../../../test/builders';
+import { buildItem } from '../../../test/itemBuilders';
+import { createId } from '../../../utils/createId';
 import { createTranslation } from '../../geometry/transform';
 import { createHotspot } from '../../prototype/hotspots';
 import { createPage } from '../../records/surfaceTypes';
@@ -33,4 +35,19 @@ test('drops a hotspot whose target is in another notebook', () => {
 
 test('drops a hotspot pasted on a page', () => {
   expect(copyTabBar(createPage(source))).toMatchObject([{ type: 'stroke' }]);
+});
+
+test('drops a connector whose end is dropped', () => {
+  const page = createPage(source);
+  const ends = [buildItem('sticky', page), buildItem('passageLink', page, { pdfId: createId() })];
+  const connector = buildItem('connector', page, { fromId: ends[0].id, toId: ends[1].id });
+
+  const copies = copyItems([...ends, connector], {
+    surface: createPage(buildFrame()),
+    transform: createTranslation(0, 0),
+    firstOrder: 0,
+    getRecord: () => undefined,
+  });
+
+  expect(copies).toMatchObject([{ type: 'sticky' }]);
 });

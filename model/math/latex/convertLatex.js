@@ -2,6 +2,8 @@ import { AppError } from '../../../utils/AppError';
 
 export const MAX_LATEX_LENGTH = 2000;
 export const MAX_NESTING_DEPTH = 24;
+/** MathJax's time grows with the square of the number of vertical bars in a row. */
+const MAX_BAR_COUNT = 200;
 
 /** Macro definitions can expand exponentially, and they and labels persist into later formulas. */
 const FORBIDDEN_COMMAND_PATTERN =
@@ -22,6 +24,9 @@ function assertConvertible(latex) {
   if (latex.length > 3 * MAX_LATEX_LENGTH) throw new AppError('tooLong', `latex.length is ${latex.length}`);
   if (getNestingDepth(latex) > MAX_NESTING_DEPTH)
     throw new AppError('tooDeep', `latex nests more than ${MAX_NESTING_DEPTH} levels`);
+  const barCount = latex.match(/[|‖∣∥]/g)?.length;
+  if (barCount > MAX_BAR_COUNT)
+    throw new AppError('tooComplex', `barCount (${barCount}) exceeds ${MAX_BAR_COUNT}`);
   const [command] = latex.match(FORBIDDEN_COMMAND_PATTERN) ?? [];
   if (command)
     throw new AppError('invalidLatex', `latex uses ${command}`, {

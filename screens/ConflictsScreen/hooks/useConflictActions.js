@@ -12,6 +12,8 @@ export function useConflictActions(conflict) {
   const { showOverlay, showToast, showUndoToast } = useOverlays();
 
   function reportFailure(error) {
+    // After a second tap or a new version, the list updates by itself.
+    if (error.code === 'conflict-changed') return;
     console.warn(`cannot resolve conflict ${conflict.id}`, error);
     showToast('That didn’t work. Nothing was changed.');
   }

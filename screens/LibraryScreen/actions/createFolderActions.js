@@ -25,7 +25,7 @@ export function createFolderActions({ services: { library }, overlays }) {
       title: 'Rename folder',
       initialValue: folder.name,
     });
-    if (name && name !== folder.name) library.updateRecord(folder.id, { name });
+    if (name && name !== folder.name) library.saveDraft(folder, { name });
   }
 
   function chooseDestination(sheetProps) {

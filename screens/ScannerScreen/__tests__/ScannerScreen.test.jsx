@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderNewNotebook } from '../../../test/editorDriver';
+import { attachEditor, renderNewNotebook } from '../../../test/editorDriver';
 import { buildSourceImage } from '../../../test/imageAdapters';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import { PHOTO_SIZE, renderPagePhoto } from '../../../test/renderPagePhoto';
 import { isolateWorklet } from '../../../test/worklets';
 
@@ -162,4 +162,28 @@ test('a page that cannot be written shows an error and can be accepted again', a
   await pressButtons('OK', 'Done', 'Save 1 page');
 
   expect(getItems('scan')).toHaveLength(1);
+});
+
+test('accepted pages can be saved after a restart', async () => {
+  const { adapters } = await openScanner();
+  await pressButtons('Take picture', 'Next page', 'Take picture', 'Done');
+
+  screen.unmount();
+  await renderApp({ adapters });
+  await pressButton(/^Untitled canvas/);
+  const { getItems } = await attachEditor();
+  await pressButtons('Review 2 unsaved scans', 'Save 2 pages');
+
+  expect(getItems('scan')).toHaveLength(2);
+  expect(await adapters.fileStore.list('scans')).toEqual([]);
+});
+
+test('Save can be repeated after one of its files failed', async () => {
+  const { adapters, getItems } = await openScanner();
+  await pressButtons('Take picture', 'Next page', 'Take picture', 'Done');
+  jest.spyOn(adapters.fileStore, 'rename').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressButtons('Save 2 pages', 'OK', 'Save 2 pages');
+
+  expect(getItems('scan')).toHaveLength(2);
 });

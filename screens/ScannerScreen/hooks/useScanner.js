@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useExclusiveTask } from './useExclusiveTask';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -18,9 +18,11 @@ import { saveScanPages } from '../../../services/scan/saveScanPages';
  * `{name: 'camera', pageId?}` (with the page being retaken), `{name: 'crop', page}` and
  * `{name: 'review', pageId}`.
  */
-export function useScanner({ session, surfaceId, center }) {
+export function useScanner({ session, surfaceId, center, initialPages }) {
+  const { notebookId } = session;
   const { fileStore, imageManipulator, imagePicker } = useAdapters();
   const services = useServices();
+  const { scanDrafts } = services;
   const overlays = useOverlays();
   const navigation = useNavigation();
   const [surface] = useState(() => session.getRecord(surfaceId));
@@ -28,22 +30,28 @@ export function useScanner({ session, surfaceId, center }) {
   const [draft] = useState(() =>
     createScanDraft({
       fileStore,
-      media: services.media,
+      scanDrafts,
+      notebookId,
       frameSize: isSketch ? getSurfaceBounds(surface) : null,
     }),
   );
-  const [pages, setPages] = useState([]);
-  const [step, setStep] = useState({ name: 'camera' });
+  const [pages, setShownPages] = useState(initialPages);
+  const [step, setStep] = useState(
+    pages.length > 0 ? { name: 'review', pageId: pages[0].id } : { name: 'camera' },
+  );
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isBusy, runTask } = useExclusiveTask();
   const noun = isSketch ? 'screen' : 'page';
 
-  useEffect(
-    () => () => {
-      draft.dispose();
-    },
-    [draft],
-  );
+  function setPages(nextPages) {
+    scanDrafts.savePages(notebookId, nextPages);
+    setShownPages(nextPages);
+  }
+
+  async function discardScan() {
+    navigation.goBack();
+    await scanDrafts.removeDraft(notebookId);
+  }
 
   const showCamera = (pageId) => setStep({ name: 'camera', pageId });
   const showCrop = (page) => setStep({ name: 'crop', page });
@@ -91,11 +99,11 @@ export function useScanner({ session, surfaceId, center }) {
   }
 
   async function savePages() {
-    const items = await saveScanPages({ services, session, surface, center, pages });
+    const items = await saveScanPages({ services, fileStore, session, surface, center, pages });
     // An item that fills its surface is not selected, so that the user can draw on it at once.
     const fillsSurface = isSketch || (items.length > 1 && !surface.isUnbounded);
     const target = { surfaceId: getSurfaceId(items[0]), itemId: fillsSurface ? undefined : items[0].id };
-    navigation.popTo('Notebook', { notebookId: session.notebookId, target });
+    navigation.popTo('Notebook', { notebookId, target });
     if (items.length === 1) return;
     const arrangement = surface.isUnbounded ? 'side by side' : `one per ${surface.type}`;
     overlays.showToast(`Added ${items.length} ${isSketch ? 'sketches' : 'scans'}, ${arrangement}`);
@@ -107,11 +115,11 @@ export function useScanner({ session, surfaceId, center }) {
       if (pages.some(({ id }) => id === step.page.id)) showReview(step.page.id);
       else showCamera();
     } else if (pages.length === 0) {
-      navigation.goBack();
+      await discardScan();
     } else if (step.name === 'camera') {
       showReview(step.pageId);
     } else if (await confirmDiscard('Discard this scan?', 'Nothing has been added to your notebook yet.')) {
-      navigation.goBack();
+      await discardScan();
     }
   }
 

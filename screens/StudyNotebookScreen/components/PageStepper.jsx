@@ -14,6 +14,7 @@ export function PageStepper({ notePages, style }) {
   const styles = useStyles();
   const previousPage = pages[activeIndex - 1];
   const nextPage = pages[activeIndex + 1];
+  if (pages.length === 0) return null;
 
   return (
     <View style={[styles.row, style]}>

@@ -27,7 +27,8 @@ export function useNotePages(study) {
     activeIndex,
     openSurface,
   } = useActiveSurface({ session, type: 'page', target });
-  const pageId = page.id;
+  // Sync can leave the notebook without a page.
+  const pageId = page?.id;
 
   useEffect(() => pdf.updateStudyView(session.notebookId, { pageId }), [pdf, session, pageId]);
 
@@ -35,7 +36,7 @@ export function useNotePages(study) {
     return createPage({
       notebookId: session.notebookId,
       pages: session.getRecords('page'),
-      paper: page.paper,
+      paper: page?.paper,
     });
   }
 
@@ -91,6 +92,6 @@ export function useNotePages(study) {
     openPage: openSurface,
     addPage,
     showOverview,
-    menuActions: listMenuActions(),
+    menuActions: page ? listMenuActions() : [],
   };
 }

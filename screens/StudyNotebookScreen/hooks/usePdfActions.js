@@ -52,7 +52,7 @@ export function usePdfActions({ session, showPdf }) {
         initialValue: pdfDoc.name,
         lengthLimit: MAX_TITLE_LENGTH,
       });
-      if (name) session.updateRecord(pdfDoc.id, { name });
+      if (name) session.saveDraft(pdfDoc, { name });
     },
 
     async removePdf(pdfDoc) {

@@ -145,3 +145,13 @@ describe('expiry in a running app', () => {
     expect(library.getRecords('notebook')).toHaveLength(1);
   });
 });
+
+test('a damaged file of a purged notebook does not keep media on the device', async () => {
+  const { store, fileStore, notebook, fileUri, trashAndPurge } = await openStudyNotebook();
+  await store.flush();
+  await fileStore.write(`notebooks/${notebook.id}/items/99.journal`, 'damaged\n');
+
+  await trashAndPurge();
+
+  expect(await fileStore.getSize(fileUri)).toBeNull();
+});

@@ -222,3 +222,35 @@ test('a link to a frame that was deleted elsewhere is hidden', async () => {
 
   expect(await phone.withSession(notebook.id, (session) => session.getRecords('hotspot'))).toEqual([]);
 });
+
+test('keeping the same version twice leaves that version', async () => {
+  const { phone } = await createStrokeConflict();
+  const [conflict] = await phone.readConflicts();
+  const { keepVersion } = createConflictResolver(phone);
+
+  await Promise.allSettled([keepVersion(conflict, 1), keepVersion(conflict, 1)]);
+
+  expect(await readColors(phone)).toEqual(['red']);
+});
+
+test('keeping a version leaves an edit that arrived after the list was shown', async () => {
+  const { phone, tablet, stroke } = await createStrokeConflict();
+  const [conflict] = await phone.readConflicts();
+  await tablet.saveRecords({ ...stroke, color: 'green' });
+  await syncDevices(tablet, phone);
+
+  const decision = createConflictResolver(phone).keepVersion(conflict, 1);
+
+  await expect(decision).rejects.toMatchObject({ code: 'conflict-changed' });
+  expect(await readColors(phone)).toEqual(['green', 'red (conflict)']);
+});
+
+test('drawing in an open notebook after its move to the Trash arrived takes it out again', async () => {
+  const { phone, tablet, notebook, surface } = await openSyncedDevices();
+  phone.library.moveToTrash(notebook.id);
+  await syncDevices(phone, tablet);
+
+  await tablet.saveRecords(buildStroke(surface));
+
+  expect(tablet.library.getRecord(notebook.id)).toMatchObject({ title: 'Notes (conflict)', deletedAt: null });
+});

@@ -6,6 +6,12 @@ function isMoveToTrash({ previous, current }) {
   return previous?.type === 'notebook' && !previous.deletedAt && Boolean(current?.deletedAt);
 }
 
+function listEditedNotebookIds(revisions) {
+  return revisions
+    .filter((revision) => !revision.isTombstone && !revision.restoredFrom)
+    .map((revision) => revision.notebookId);
+}
+
 /**
  * Takes a notebook out of the Trash, as "(conflict)", if it was edited on one device and trashed on another.
  * Otherwise the Trash would expire work that its user never saw. Trashing leaves the contents' version
@@ -13,6 +19,21 @@ function isMoveToTrash({ previous, current }) {
  */
 export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }) {
   const locallyTrashedIds = await openMarkerSet({ store, fileStore }, 'sync/trashed');
+
+  function restoreNotebooks(ids) {
+    const notebooks = [...new Set(ids)]
+      .map((id) => store.libraryPartition.records.get(id))
+      .filter((notebook) => notebook?.deletedAt);
+    store.applyChange({
+      upserts: notebooks.map((notebook) => appendConflictLabel({ ...notebook, deletedAt: null })),
+    });
+  }
+
+  // A notebook stays open, and editable, when another device's move to the Trash arrives.
+  store.subscribe(({ origin, revisions }) => {
+    if (origin !== 'local' || !ledger.isInitialized()) return;
+    restoreNotebooks(listEditedNotebookIds(revisions).filter((id) => id in ledger.getTrashArrivalTimes()));
+  });
 
   store.subscribeBeforeWrite(({ origin, updates }) => {
     if (!ledger.isInitialized()) return;
@@ -34,20 +55,12 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
 
     /** Call with the `StoreEvent` of each merge. */
     restoreEditedNotebooks({ revisions, updates }) {
-      const remotelyEditedIds = revisions
-        .filter((revision) => !revision.isTombstone && !revision.restoredFrom)
-        .map((revision) => revision.notebookId)
-        .filter(locallyTrashedIds.has);
+      const remotelyEditedIds = listEditedNotebookIds(revisions).filter(locallyTrashedIds.has);
       const locallyEditedIds = updates
         .filter(isMoveToTrash)
         .map(({ current }) => current.id)
         .filter((id) => outbox.listScopes().includes(id));
-      const notebooks = [...new Set([...remotelyEditedIds, ...locallyEditedIds])]
-        .map((id) => store.libraryPartition.records.get(id))
-        .filter((notebook) => notebook?.deletedAt);
-      store.applyChange({
-        upserts: notebooks.map((notebook) => appendConflictLabel({ ...notebook, deletedAt: null })),
-      });
+      restoreNotebooks([...remotelyEditedIds, ...locallyEditedIds]);
     },
   };
 }

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderNewNotebook } from '../../test/editorDriver';
+import { buildItem } from '../../test/itemBuilders';
+import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/remoteEdits';
+import { advanceTime, pressButton } from '../../test/renderApp';
+import { renderStudy } from '../../test/studyDriver';
+
+async function renderSelectedItem(type) {
+  const app = await renderNewNotebook('canvas');
+  const item = buildItem(type, app.editor.getSurface());
+  act(() => {
+    app.session.commitChange({ upserts: [item] });
+    app.editor.selectItems([item.id]);
+  });
+  const editRemotely = (fields) =>
+    act(() => mergeRemoteEdit(app.services.store, app.session.getRecord(item.id), fields));
+  return { ...app, editRemotely };
+}
+
+test.each([
+  { type: 'formulaBlock', field: 'latex', openers: ['Edit'], saveLabel: 'Save' },
+  { type: 'scan', field: 'recognizedText', openers: ['Show text', 'Correct'], saveLabel: 'Save' },
+  { type: 'codeBlock', field: 'source', openers: ['Edit'], saveLabel: 'Done' },
+])(
+  'saving the sheet of a $type keeps a remote edit as a copy',
+  async ({ type, field, openers, saveLabel }) => {
+    const { getItems, editRemotely } = await renderSelectedItem(type);
+    for (const name of openers) await pressButton(name);
+    const input = screen.getByDisplayValue(getItems(type)[0][field]);
+    await editRemotely({ [field]: 'b' });
+
+    fireEvent.changeText(input, 'a');
+    await pressButton(saveLabel);
+
+    expect(getItems(type).map((item) => item[field])).toEqual(['a', 'b']);
+  },
+);
+
+test('saving a title keeps a remote rename as a conflict', async () => {
+  const { services, session } = await renderNewNotebook('canvas');
+  const { store, library, sync } = services;
+  await pressButton('More');
+  await pressButton('Rename notebook');
+  await act(() => mergeRemoteEdit(store, library.getRecord(session.notebookId), { title: 'Remote' }));
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Local');
+  await pressButton('Save');
+
+  const titles = sync.conflicts.state.getState().conflicts.flatMap(({ versions }) => versions.flat());
+  expect(titles).toMatchObject([{ title: 'Local' }, { title: 'Remote (conflict)' }]);
+});
+
+test('a remote move of a sticky ends typing, so that the next key does not move it back', async () => {
+  const { editRemotely } = await renderSelectedItem('sticky');
+  await pressButton('Edit');
+
+  await editRemotely({ bounds: { x: 200, y: 300, w: 168, h: 148 } });
+
+  expect(screen.queryByLabelText('Sticky note text')).toBeNull();
+});
+
+test('the eraser leaves no fragment of a stroke that was undone during the gesture', async () => {
+  const { editor, session, sendTouch, getItems } = await renderSelectedItem('stroke');
+  act(() => {
+    editor.chooseTool('eraser');
+    editor.setToolOptions({ mode: 'split' });
+  });
+  sendTouch('down', [70, 20]);
+  await advanceTime(20);
+
+  act(() => session.undo());
+  sendTouch('up', [70, 20]);
+  await advanceTime(20);
+
+  expect(getItems('stroke')).toEqual([]);
+});
+
+test('the Undo of a toast works after the notebook is closed', async () => {
+  const { services, session } = await renderNewNotebook('design');
+  for (const name of ['More', /Frame options/, 'Delete frame', 'Back']) await pressButton(name);
+  await advanceTime(1000);
+
+  await pressButton('Undo');
+
+  const reopenedSession = await services.sessions.acquireSession(session.notebookId).opening;
+  expect(reopenedSession.getRecords('frame')).toHaveLength(1);
+});
+
+test('a formula is saved although its notebook was closed under the sheet', async () => {
+  const { services, session, editor } = await renderNewNotebook('canvas');
+  await pressButton('Insert');
+  await pressButton('Formula');
+  fireEvent.changeText(screen.getByLabelText('LaTeX'), 'x^2');
+  act(() => editor.navigation.goBack());
+  await advanceTime(1000);
+
+  await pressButton('Add to page');
+
+  const reopenedSession = await services.sessions.acquireSession(session.notebookId).opening;
+  expect(reopenedSession.getRecords('formulaBlock')).toHaveLength(1);
+});
+
+test('two queued taps on a menu entry run it once', async () => {
+  const { getItems } = await renderNewNotebook('canvas');
+  await pressButton('Insert');
+  const entry = screen.getByRole('button', { name: 'Sticky note' });
+
+  await act(async () => [entry, entry].forEach((element) => fireEvent.press(element)));
+
+  expect(getItems('sticky')).toHaveLength(1);
+});
+
+test('Try again opens a notebook whose first read failed', async () => {
+  const { adapters } = await renderNewNotebook('canvas');
+  await pressButton('Back');
+  await advanceTime(5000);
+  const list = jest.spyOn(adapters.fileStore, 'list').mockRejectedValue(new Error('EIO'));
+  await pressButton(/^Untitled canvas/);
+  list.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByTestId('editor')).toBeOnTheScreen();
+});
+
+describe('a study notebook that sync leaves without pages', () => {
+  async function renderStudyWithoutPages() {
+    const app = await renderStudy({ isTablet: true });
+    await act(() => mergeRemoteDeletion(app.services.store, app.session.getRecords('page')[0]));
+    return app;
+  }
+
+  test('still shows its PDF', async () => {
+    await renderStudyWithoutPages();
+
+    expect(screen.getByText('1 of 12')).toBeOnTheScreen();
+  });
+
+  test('offers to add a page', async () => {
+    await renderStudyWithoutPages();
+
+    await pressButton('Add page');
+
+    expect(screen.getByText('Page 1 of 1')).toBeOnTheScreen();
+  });
+});
