@@ -1,5 +1,6 @@
 import { constrainBounds, getCenter } from '../model/geometry/bounds';
 import { createItem, getItemsBounds } from '../model/items/items';
+import { getNextOrder } from '../model/records/ordering';
 import { getSurfaceBounds } from '../model/records/surfaceTypes';
 
 /** In view points. */
@@ -14,7 +15,7 @@ export function createItemOperations({ state, session, view }) {
 
   /** Returns the selection of those of `itemIds` that exist, or null if none does. */
   function buildSelection(itemIds, lassoPolygon = null) {
-    const items = itemIds.map(getScene().getItem).filter(Boolean);
+    const items = itemIds.map((id) => getScene()?.getItem(id)).filter(Boolean);
     return items.length === 0
       ? null
       : { items, bounds: getItemsBounds(items, session.getRecord), lassoPolygon };
@@ -22,7 +23,9 @@ export function createItemOperations({ state, session, view }) {
 
   /** Returns a new topmost item for the open surface from `fields`, which include `type`. Saves nothing. */
   function buildItem(fields) {
-    return createItem(fields, getSurface(), getScene().getNextOrder());
+    // There is no scene if the screen closed while a sheet was open.
+    const order = getScene()?.getNextOrder() ?? getNextOrder(session.getItems(getSurface().id));
+    return createItem(fields, getSurface(), order);
   }
 
   return {

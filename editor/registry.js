@@ -10,6 +10,7 @@ import { MentorPinsOverlay } from './mentor/MentorPinsOverlay';
 import { mentorNoteBehavior } from './mentor/noteActions';
 import { recordAction, recordingBehavior, timedInkBehavior } from './recording/recordingActions';
 import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
+import { ScanDraftOverlay } from './scan/ScanDraftOverlay';
 import { ScanStatusOverlay } from './scan/ScanStatusOverlay';
 import {
   copyAction,
@@ -102,4 +103,4 @@ export const ITEM_BEHAVIORS = {
 };
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
-export const SURFACE_OVERLAYS = [ScanStatusOverlay, MentorPinsOverlay, TextEditingOverlay];
+export const SURFACE_OVERLAYS = [ScanStatusOverlay, ScanDraftOverlay, MentorPinsOverlay, TextEditingOverlay];

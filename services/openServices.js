@@ -17,12 +17,14 @@ import { createSkiaRenderer } from './rendering/createSkiaRenderer';
 import { createThumbnailCache } from './rendering/createThumbnailCache';
 import { loadSkiaFonts } from './rendering/loadSkiaFonts';
 import { openRecognitionQueue } from './scan/openRecognitionQueue';
+import { openScanDrafts } from './scan/openScanDrafts';
 import { openSearch } from './search/openSearch';
 import { startSystemSearch } from './search/startSystemSearch';
 import { loadDeviceId } from './storage/loadDeviceId';
 import { openMediaFiles } from './storage/openMediaFiles';
 import { openPersistentState } from './storage/openPersistentState';
 import { openRecordStore } from './storage/openRecordStore';
+import { startMediaCleanup } from './storage/startMediaCleanup';
 import { openSync } from './sync/openSync';
 
 /** Builds the app's long-lived services on top of `adapters`. Screens reach them with `useServices`. */
@@ -59,6 +61,7 @@ export async function openServices(adapters) {
   // An interrupted restore is finished before a purge could take its media for unreferenced.
   const backups = await openBackups(adapters, { store, library, media, settings });
   startTrashExpiry({ trash, settings });
+  await startMediaCleanup(keyValueStore, { store, media, sessions, itemClipboard, settings, clock });
   const cloud = createCloud({ account, firebase: adapters.firebase });
 
   return {
@@ -76,6 +79,7 @@ export async function openServices(adapters) {
     exporter: await openExporter(adapters, { store, library, renderer }),
     editTimes,
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
+    scanDrafts: await openScanDrafts({ store, fileStore, keyValueStore }),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),
     itemClipboard,
     thumbnails,

@@ -20,9 +20,9 @@ async function showCodeSheet(editor, block, { applyFields, startsRun }) {
 
   function saveFields(fields) {
     if (Object.keys(fields).every((name) => fields[name] === savedBlock[name])) return;
-    // If another device has deleted the block, typing restores it.
-    savedBlock = applyFields(session.getRecord(block.id) ?? savedBlock, fields);
-    session.commitChange({ upserts: [savedBlock], mergeKey });
+    session.saveDraft(savedBlock, fields, { applyFields, mergeKey });
+    // The base of the next save: what the sheet shows, which includes no remote edit since `block`.
+    savedBlock = { ...session.getRecord(block.id), ...fields, versionVector: block.versionVector };
   }
 
   await editor.overlays.showOverlay(CodeSheet, { block, startsRun, onSave: saveFields });
@@ -40,7 +40,7 @@ function insertCode(editor) {
 
   /** A new block grows from the center of the view. */
   function applyFields(block, fields) {
-    const layout = layOutCodeBlock(fields, renderer.measureText);
+    const layout = layOutCodeBlock({ ...block, ...fields }, renderer.measureText);
     const size = fitSize(layout, {
       w: Math.min(layout.w, MAX_SHARE * container.w),
       h: MAX_SHARE * container.h,

@@ -22,8 +22,9 @@ function getLatestBlock({ session }, block) {
 function saveBlock(editor, block, fields) {
   const { measureText } = editor.services.renderer;
   const pageBounds = getSurfaceBounds(editor.getSurface());
-  editor.session.commitChange({
-    upserts: [updateFormulaBlock(getLatestBlock(editor, block), fields, { measureText, pageBounds })],
+  editor.session.saveDraft(block, fields, {
+    applyFields: (record, editedFields) =>
+      updateFormulaBlock(record, editedFields, { measureText, pageBounds }),
   });
 }
 
@@ -86,7 +87,7 @@ async function showFailure(editor, block, title, failure) {
 function showGraph(editor, block) {
   const { plot } = loadStudy(editor, block);
   if (plot.error) return showFailure(editor, block, 'Graph', plot);
-  const onChangeShowsGraph = (showsGraph) => saveBlock(editor, block, { showsGraph });
+  const onChangeShowsGraph = (showsGraph) => saveBlock(editor, getLatestBlock(editor, block), { showsGraph });
   return editor.overlays.showOverlay(GraphSheet, { block, plot, onChangeShowsGraph });
 }
 

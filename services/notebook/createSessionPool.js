@@ -5,6 +5,12 @@ import { createEmitter } from '../../utils/createEmitter';
 export function createSessionPool(store) {
   const entries = new Map();
   const emitter = createEmitter();
+
+  function removeEntry(notebookId) {
+    entries.delete(notebookId);
+    emitter.emit([...entries.keys()]);
+  }
+
   return {
     /** Calls the listener with the ids of the open notebooks whenever one opens or closes. */
     subscribe: emitter.subscribe,
@@ -18,8 +24,11 @@ export function createSessionPool(store) {
     /** Returns `{opening, release}`: a promise of the session, and the function that gives it up. */
     acquireSession(notebookId) {
       if (!entries.has(notebookId)) {
-        entries.set(notebookId, { referenceCount: 0, opening: openNotebookSession(store, notebookId) });
+        const opening = openNotebookSession(store, notebookId);
+        entries.set(notebookId, { referenceCount: 0, opening });
         emitter.emit([...entries.keys()]);
+        // A retry must not receive the same rejection.
+        opening.catch(() => removeEntry(notebookId));
       }
       const entry = entries.get(notebookId);
       entry.referenceCount += 1;
@@ -28,10 +37,9 @@ export function createSessionPool(store) {
         async release() {
           const [result] = await Promise.allSettled([entry.opening]);
           entry.referenceCount -= 1;
-          if (entry.referenceCount > 0) return;
-          entries.delete(notebookId);
-          result.value?.close();
-          emitter.emit([...entries.keys()]);
+          if (entry.referenceCount > 0 || result.status === 'rejected') return;
+          result.value.close();
+          removeEntry(notebookId);
         },
       };
     },
