@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   askCloud,
-  countPixels,
   getLastPayload,
   giveConsent,
   pressClosingButton,
@@ -12,6 +11,7 @@ import {
   typeQuestion,
 } from '../../../test/askDriver';
 import { deferNextCall, failNextCall, getModelMock } from '../../../test/cloudDriver';
+import { countPixels } from '../../../test/countPixels';
 import { pressButton } from '../../../test/renderApp';
 
 const LARGE_SCAN = ['scan', { bounds: { x: 0, y: 0, w: 600, h: 800 }, recognizedText: 'The whole page' }];

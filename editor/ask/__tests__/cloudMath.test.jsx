@@ -4,14 +4,9 @@ import { formatMarkdown } from '../../../model/export/formatMarkdown';
 import { containsPoint, intersectsBounds } from '../../../model/geometry/bounds';
 import { formulaBlockType } from '../../../model/items/formulaBlock';
 import { getItemBounds } from '../../../model/items/items';
-import {
-  countPixels,
-  getLastPayload,
-  giveConsent,
-  pressClosingButton,
-  renderCanvas,
-} from '../../../test/askDriver';
+import { getLastPayload, giveConsent, pressClosingButton, renderCanvas } from '../../../test/askDriver';
 import { deferNextCall, failNextCall, getModelMock } from '../../../test/cloudDriver';
+import { countPixels } from '../../../test/countPixels';
 import { pressButton } from '../../../test/renderApp';
 
 describe('handwriting to LaTeX', () => {
