@@ -5,7 +5,12 @@ import { addBackups, addNotebook, openBackupDevice } from '../../../test/backup/
 import { buildStroke } from '../../../test/builders';
 import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
 import { openSyncDevice } from '../../../test/sync/openSyncDevice';
-import { openSyncedDevices, readColors, syncDevices } from '../../../test/sync/openSyncedDevices';
+import {
+  openNewDevice,
+  openSyncedDevices,
+  readColors,
+  syncDevices,
+} from '../../../test/sync/openSyncedDevices';
 import { withInterruption } from '../../../test/withInterruption';
 import { createId } from '../../../utils/createId';
 
@@ -196,13 +201,35 @@ describe('with sync on', () => {
     expect(await (await addBackups(tablet)).readSnapshot()).toEqual(snapshot);
   });
 
+  test('a notebook that another device trashed leaves the trash on every device', async () => {
+    const { device, tablet, notebook, archives } = await openSyncedBackup();
+    tablet.library.moveToTrash(notebook.id);
+    await syncDevices(tablet, device);
+
+    await device.restoreArchives(archives);
+    await syncDevices(device, tablet);
+
+    expect(tablet.library.getRecord(notebook.id)).toMatchObject({ title: 'Physics', deletedAt: null });
+  });
+
+  test('a notebook stays if it is restored before its deletion has synced', async () => {
+    const { device, notebook, archives } = await openSyncedBackup();
+    await device.purgeNotebook(notebook);
+    await device.runSync();
+    const newDevice = await addBackups(await openNewDevice('new', device.drive.files));
+
+    await newDevice.restoreArchives(archives);
+    await syncDevices(newDevice, device);
+
+    expect(device.listTitles()).toEqual(['Notes', 'Physics (conflict)']);
+    expect(await device.media.listFileNames()).toHaveLength(1);
+  });
+
   test('a new device that restores an old backup does not undo later edits', async () => {
-    const { phone, tablet, stroke } = await openSyncedDevices();
+    const { phone, files, stroke } = await openSyncedDevices();
     const archives = await (await addBackups(phone)).backUpLibrary();
     await phone.saveRecords({ ...stroke, color: 'red' });
-    const newDevice = await addBackups(
-      await tablet.restartDevice({ deviceId: 'new', fileStore: createMemoryFileStore() }),
-    );
+    const newDevice = await addBackups(await openNewDevice('new', files));
 
     await newDevice.restoreArchives(archives);
     await syncDevices(newDevice, phone);
