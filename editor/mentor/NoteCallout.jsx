@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,6 +18,7 @@ import { isOpenNote } from '../../model/mentor/mentorNotes';
 import { RADII, SHADOWS, SPACING } from '../../theme/metrics';
 
 const MAX_WIDTH = 320;
+const TITLES_BY_STATUS = { open: 'Mentor', checked: 'Mentor · Checked', dismissed: 'Mentor · Dismissed' };
 
 /** Steps through the open questions of the whole notebook. */
 function CalloutHeader({ editor, note }) {
@@ -31,7 +33,7 @@ function CalloutHeader({ editor, note }) {
     <View style={styles.header}>
       <Icon name="school" size={18} color="mentorText" />
       <AppText variant="label" color="mentorText" numberOfLines={1} style={styles.title}>
-        {isOpenNote(note) ? 'Mentor' : 'Mentor · Checked'}
+        {TITLES_BY_STATUS[note.status]}
       </AppText>
       {sequence.length > 1 && (
         <>
@@ -61,7 +63,7 @@ export function NoteCallout({ editor, note, index, getTip, area }) {
       ],
     };
   });
-  useHardwareBack(editor.hideCallout);
+  useHardwareBack(editor.hideCallout, useIsFocused());
 
   return (
     <Animated.View

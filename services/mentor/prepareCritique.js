@@ -1,5 +1,4 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { fromByteArray } from 'base64-js';
 
 import { loadCritiqueParts } from './loadCritiqueParts';
 import { LIMITS } from '../../functions/contract/payloads';
@@ -13,9 +12,12 @@ import { withNotebookSession } from '../notebook/openNotebookSession';
 import { drawItems } from '../rendering/drawSurface';
 import { beginBitmap } from '../rendering/skiaCanvas';
 
-/** The longer side of an image, by surface type. Notes have smaller writing than sketched screens. */
-const MAX_PIXEL_SIDES = { frame: 1024, page: 1536 };
-const MAX_SCALE = 2;
+/** In pixels per point. Below 1, ink is drawn as simplified lines, which is faster and suffices for a sketch. */
+const FRAME_SCALE = 0.9;
+const MAX_PAGE_SCALE = 2;
+const MAX_PAGE_PIXEL_SIDE = 1536;
+/** Nobody draws while the sheet is open, so slices can be longer than a frame. */
+const SLICE_MS = 50;
 const JPEG_QUALITY = 80;
 
 function getMarkCommands({ links = [], misses = [] }) {
@@ -25,8 +27,14 @@ function getMarkCommands({ links = [], misses = [] }) {
   ];
 }
 
-async function renderPartImage({ surface, bounds, drawnItems }, markCommands, { renderer, session }) {
-  const scale = Math.min(MAX_SCALE, MAX_PIXEL_SIDES[surface.type] / Math.max(bounds.w, bounds.h));
+function getImageScale({ surface, bounds }) {
+  if (surface.type === 'frame') return FRAME_SCALE;
+  return Math.min(MAX_PAGE_SCALE, MAX_PAGE_PIXEL_SIDE / Math.max(bounds.w, bounds.h));
+}
+
+async function renderPartImage(part, markCommands, { renderer, session, yieldIfDue }) {
+  const { bounds, drawnItems } = part;
+  const scale = getImageScale(part);
   const { canvas, finish } = beginBitmap(bounds, scale);
   canvas.drawColor(Skia.Color(PRINT_COLORS.pageBackground));
   await drawItems(canvas, {
@@ -35,12 +43,13 @@ async function renderPartImage({ surface, bounds, drawnItems }, markCommands, { 
     items: drawnItems,
     colors: PRINT_COLORS,
     pixelSize: 1 / scale,
+    yieldIfDue,
   });
   renderer.drawCommands(canvas, markCommands);
   const image = finish();
-  const bytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+  const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
   image.dispose();
-  return { mimeType: 'image/jpeg', base64: fromByteArray(bytes) };
+  return { mimeType: 'image/jpeg', base64 };
 }
 
 function assertSendable(parts) {
@@ -69,13 +78,17 @@ export function prepareCritique(
 
     const [{ type }] = surfaces;
     const describeFlow = createFlowDescriber(session);
-    const yieldIfDue = createTimeSlicer();
+    const yieldIfDue = createTimeSlicer(SLICE_MS);
     const preparedParts = [];
     for (const part of parts) {
       if (signal?.aborted) throw new AppError('request-cancelled', 'signal was aborted during preparation');
       const { id, name, bounds, surface, describedItems } = part;
       const structure = { ...describeItems(describedItems), ...(type === 'frame' && describeFlow(surface)) };
-      const image = await renderPartImage(part, getMarkCommands(structure), { renderer, session });
+      const image = await renderPartImage(part, getMarkCommands(structure), {
+        renderer,
+        session,
+        yieldIfDue,
+      });
       preparedParts.push({ id, name, bounds, image, ...structure });
       onProgress?.(preparedParts.length / parts.length);
       await yieldIfDue();
