@@ -72,3 +72,13 @@ test('code and the mentor on a canvas', async ({ app, page, saveScreenshot }) =>
   await page.getByRole('button', { name: /Which rule/ }).tap();
   await saveScreenshot('mentor-canvas');
 });
+
+test('mentor on study notes', async ({ app, page, saveScreenshot }) => {
+  await signInAs(app, 'pro');
+  await openSample(app, 'Thermodynamics');
+  if (!app.isTablet) await app.tapButton('Page', 'tab');
+  await app.tapButton('Mentor');
+  await sendToCloud(app, 'Critique notes');
+  await page.getByRole('button', { name: /Which rule/ }).tap();
+  await saveScreenshot('mentor-study');
+});
