@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 import { useOverlays } from '../context/OverlaysContext';
 import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 
-export const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
 /** Sits above the toolbar, or with `isAtTop` clear of an open sheet. */
 export function Toast({ message, action, isAtTop }) {

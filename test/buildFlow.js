@@ -2,7 +2,7 @@ import { buildFrame } from './builders';
 import { BACK_TARGET, createHotspot } from '../model/prototype/hotspots';
 
 /** Returns the bounds that `buildFlow` gives to the hotspot at `index` of its frame. */
-export function getHotspotBounds(index) {
+function getHotspotBounds(index) {
   return { x: 20, y: 200 + index * 60, w: 100, h: 40 };
 }
 

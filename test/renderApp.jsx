@@ -6,7 +6,7 @@ import { App } from '../App';
 import { createTestAdapters } from './createTestAdapters';
 import { useServices } from '../context/ServicesContext';
 
-export const PHONE_WINDOW = { width: 390, height: 844 };
+const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
 
 beforeEach(() => {

@@ -10,6 +10,11 @@ export function groupBy(elements, getKey) {
   return groups;
 }
 
+/** Returns a Map from `id` to the last of `records` with that id. */
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** Compares by code unit, so that the order is the same in every locale. */
 export function compareStrings(first, second) {
   if (first === second) return 0;

@@ -9,7 +9,7 @@ export function getCornerRadius(surface) {
 }
 
 /** Returns the outline of a bounded `surface`, to which its items are clipped. */
-export function buildSurfacePath(surface) {
+function buildSurfacePath(surface) {
   return buildRectanglePath(getSurfaceBounds(surface), getCornerRadius(surface));
 }
 

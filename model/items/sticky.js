@@ -20,7 +20,7 @@ export function getStickyPadding({ bounds }) {
 }
 
 /** Returns the command, without a color, that draws the text of `sticky` at `fontSize`. */
-export function getStickyTextCommand(sticky, fontSize) {
+function getStickyTextCommand(sticky, fontSize) {
   const { x, y, w } = expandBounds(sticky.bounds, -getStickyPadding(sticky));
   return { kind: 'text', text: sticky.text, x, y, width: w, font: 'medium', fontSize };
 }

@@ -1,5 +1,5 @@
 import { compareNames } from './names';
-import { compareStrings, groupBy } from '../../utils/collections';
+import { compareStrings, groupBy, indexById } from '../../utils/collections';
 
 /** Returns whether `folder` lies on a cycle of `parentId` references and has that cycle's lowest id. */
 function isLowestIdInCycle(folder, foldersById) {
@@ -10,10 +10,6 @@ function isLowestIdInCycle(folder, foldersById) {
     ancestor = foldersById.get(ancestor.parentId);
   }
   return ancestor === folder;
-}
-
-function indexById(folders) {
-  return new Map(folders.map((folder) => [folder.id, folder]));
 }
 
 function resolveParents(folders) {

@@ -1,6 +1,7 @@
 import { getTapDistances, indexHotspotsByFrame } from './flowGraph';
 import { findStartFrame } from './frames';
 import { findCoveringHotspots, getTargetName, isBackHotspot } from './hotspots';
+import { indexById } from '../../utils/collections';
 
 /**
  * @typedef {object} FlowProblem
@@ -31,7 +32,7 @@ function findDeadEnds({ frames, hotspots }, startFrame) {
 }
 
 function findOverlaps({ frames, hotspots }) {
-  const framesById = new Map(frames.map((frame) => [frame.id, frame]));
+  const framesById = indexById(frames);
   const getFrameHotspots = indexHotspotsByFrame(hotspots);
   const getName = (hotspot) => getTargetName(hotspot, (id) => framesById.get(id));
 

@@ -1,9 +1,9 @@
 // Positions are in map coordinates, with the origin at the top left of the map.
 import { getTapDistances } from './flowGraph';
 import { findStartFrame } from './frames';
-import { groupBy } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
 
-export const NODE_HEIGHT = 216;
+const NODE_HEIGHT = 216;
 export const NODE_LABEL_HEIGHT = 28;
 export const COLUMN_GAP = 48;
 const ROW_GAP = 84;
@@ -31,7 +31,7 @@ function splitIntoRows(layer, capacity) {
 
 /** Returns rows of frames by their distance in taps from the start frame, then rows of the unreachable ones. */
 function groupIntoRows({ frames, hotspots }) {
-  const framesById = new Map(frames.map((frame) => [frame.id, frame]));
+  const framesById = indexById(frames);
   const distances = getTapDistances(hotspots, findStartFrame(frames).id);
   const reachableFrames = [...distances.keys()].map((id) => framesById.get(id));
   const unreachableFrames = frames.filter((frame) => !distances.has(frame.id));

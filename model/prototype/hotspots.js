@@ -3,7 +3,7 @@ import { createId } from '../../utils/createId';
 import { constrainBounds, containsPoint, getCenter, intersectsBounds } from '../geometry/bounds';
 import { getSurfaceBounds } from '../records/surfaceTypes';
 
-export const MIN_HOTSPOT_SIZE = 24;
+const MIN_HOTSPOT_SIZE = 24;
 /** The `targetFrameId` of a hotspot that returns to whichever frame came before. */
 export const BACK_TARGET = null;
 export const TRANSITIONS = ['instant', 'push', 'slideUp', 'fade'];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fieldSchemas';
 
-export const NOTEBOOK_KINDS = ['design', 'study', 'canvas'];
+const NOTEBOOK_KINDS = ['design', 'study', 'canvas'];
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_FOLDER_NAME_LENGTH = 60;
 export const MAX_TAG_NAME_LENGTH = 30;

@@ -6,7 +6,7 @@ import { getNextOrder } from './ordering';
 import { createId } from '../../utils/createId';
 
 export const MAX_FRAME_NAME_LENGTH = 60;
-export const PAPER_STYLES = ['blank', 'ruled', 'grid', 'dotted'];
+const PAPER_STYLES = ['blank', 'ruled', 'grid', 'dotted'];
 /** A4, in points. */
 const PAGE_SIZE = { width: 595, height: 842 };
 

@@ -1,5 +1,5 @@
 import { getLastFrameId, hasReachedGoal } from './runs';
-import { groupBy } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
 import { getNameKey } from '../library/names';
 
 /**
@@ -32,7 +32,7 @@ function indexFrames(runs, frames) {
   const snapshots = runs
     .flatMap((run) => run.frameSnapshots)
     .map((snapshot) => ({ ...snapshot, isDeleted: true }));
-  return new Map([...snapshots, ...frames].map((frame) => [frame.id, frame]));
+  return indexById([...snapshots, ...frames]);
 }
 
 function summarizeTask(key, runs, framesById) {

@@ -2,17 +2,13 @@ import { parsePayload } from '../../functions/contract/payloads';
 import { FEATURES } from '../../functions/contract/plans';
 import { parseReply } from '../../functions/contract/replies';
 import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createId } from '../../utils/createId';
 
 function validatePayload(feature, input) {
   const { payload, failure } = parsePayload(feature, input);
   if (failure) throw new AppError(...failure);
   return payload;
-}
-
-function assertNotAborted(signal) {
-  if (signal?.aborted)
-    throw new AppError('request-cancelled', 'signal was aborted before the request was sent');
 }
 
 /** The one path by which content leaves the device. docs/cloud.md describes payloads, replies and errors. */
@@ -27,7 +23,7 @@ export function createCloud({ account, firebase }) {
   }
 
   function callUntilAborted(feature, data, signal) {
-    assertNotAborted(signal);
+    assertNotAborted(signal, 'request-cancelled');
     return new Promise((resolve, reject) => {
       const handleAbort = () =>
         reject(new AppError('request-cancelled', `attempt ${data.attemptId} was aborted`));
@@ -78,7 +74,7 @@ export function createCloud({ account, firebase }) {
     await account.assertOnline();
 
     const payload = validatePayload(feature, await getPayload());
-    assertNotAborted(signal);
+    assertNotAborted(signal, 'request-cancelled');
     if (!(await prompts.requestConsent({ feature, payload, cost }))) return null;
     return { reply: await sendRequest({ feature, payload, requestId, signal }), payload };
   }

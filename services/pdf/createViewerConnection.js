@@ -1,16 +1,11 @@
 import { AppError } from '../../utils/AppError';
+import { decodeLatin1 } from '../../utils/bytes';
 import { createId } from '../../utils/createId';
 import { createRpcChannel } from '../../utils/createRpcChannel';
 
-const ENCODING_BLOCK_SIZE = 8192;
-
 /** Uses the engine's own `btoa`, because a loop over the bytes is slow without a JIT. */
 function encodeBase64(bytes) {
-  let binaryText = '';
-  for (let offset = 0; offset < bytes.length; offset += ENCODING_BLOCK_SIZE) {
-    binaryText += String.fromCharCode.apply(null, bytes.subarray(offset, offset + ENCODING_BLOCK_SIZE));
-  }
-  return btoa(binaryText);
+  return btoa(decodeLatin1(bytes));
 }
 
 /**

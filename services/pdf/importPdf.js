@@ -1,6 +1,7 @@
 import { assertByteCount, assertCompletePdf, assertPageCount } from './validatePdfFile';
 import { getNextOrder } from '../../model/records/ordering';
 import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createId } from '../../utils/createId';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
@@ -39,7 +40,7 @@ async function openWithPassword(connection, requestPassword, password) {
 }
 
 function inspectPdf({ services, signal, requestPassword }, stagingPath) {
-  if (signal.aborted) throw createCancellation();
+  assertNotAborted(signal);
   return services.pdf.withBackgroundViewer(stagingPath, (connection) => {
     signal.addEventListener('abort', () => connection.close(createCancellation()));
     return openWithPassword(connection, requestPassword);

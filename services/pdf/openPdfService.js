@@ -4,6 +4,7 @@ import { createPasswordStore } from './createPasswordStore';
 import { createRecognitionCache } from './createRecognitionCache';
 import { createViewerConnection } from './createViewerConnection';
 import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { openPersistentState } from '../storage/openPersistentState';
 
 const SAVE_DELAY_MS = 300;
@@ -81,8 +82,7 @@ export async function openPdfService({ fileStore, cacheStore, keyValueStore, sec
         const { pageLabels } = await connection.openDocument(await passwords.getPassword(fileUri));
         const pages = [];
         for (let pdfPage = firstPage; pdfPage <= lastPage; pdfPage += 1) {
-          if (signal?.aborted)
-            throw new AppError('cancelled', `reading ${fileUri} was aborted at page ${pdfPage}`);
+          assertNotAborted(signal);
           const text = await connection.call('readPageText', pdfPage);
           pages.push({ pdfPage, pageLabel: pageLabels[pdfPage - 1], text });
         }

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/AppError';
+import { decodeLatin1 } from '../../utils/bytes';
 
 /** pdf.js allocates a buffer of the file's full length in its worker. */
 export const MAX_PDF_BYTE_COUNT = 250_000_000;
@@ -28,8 +29,7 @@ export function assertPageCount(pageCount) {
 export async function assertCompletePdf(fileStore, path) {
   const byteCount = await fileStore.getSize(path);
   assertByteCount(byteCount);
-  const readLatin1 = async (offset, length) =>
-    String.fromCharCode.apply(null, await fileStore.readRange(path, offset, length));
+  const readLatin1 = async (offset, length) => decodeLatin1(await fileStore.readRange(path, offset, length));
 
   if (!(await readLatin1(0, HEAD_BYTE_COUNT)).includes('%PDF-')) {
     throw new AppError('pdf-wrong-type', `${path} has no %PDF- header`);

@@ -4,6 +4,7 @@ import { getSurfaceId } from '../../model/records/recordTypes';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
 const THUMBNAIL_MAX_SIDE = 640;
@@ -20,6 +21,11 @@ function listAffectedKeys(record) {
   return [getThumbnailKey({ notebookId }), getThumbnailKey({ notebookId, surfaceId })];
 }
 
+function reportFailure(error) {
+  console.warn('thumbnail task failed', error);
+  return null;
+}
+
 function isActiveSignal(signal) {
   return !signal?.aborted;
 }
@@ -29,15 +35,7 @@ export function createThumbnailCache({ store, cacheStore, renderer, library }) {
   const emitter = createEmitter();
   /** By key, the request `{uri, signals}` for each scheme. An empty entry means that the key's files are removed. */
   const requestsByKey = new Map();
-  let lastTask = Promise.resolve();
-
-  function enqueueTask(task) {
-    lastTask = lastTask.then(task).catch((error) => {
-      console.warn('thumbnail task failed', error);
-      return null;
-    });
-    return lastTask;
-  }
+  const enqueueTask = createSerialQueue();
 
   function renderThumbnail({ notebookId, surfaceId }, colors) {
     return withNotebookSession(store, notebookId, async (session) => {
@@ -68,7 +66,7 @@ export function createThumbnailCache({ store, cacheStore, renderer, library }) {
   function invalidateRecords(records) {
     for (const key of new Set(records.flatMap(listAffectedKeys))) {
       const mayHaveFiles = requestsByKey.get(key)?.size !== 0;
-      if (mayHaveFiles) enqueueTask(() => cacheStore.remove(key));
+      if (mayHaveFiles) enqueueTask(() => cacheStore.remove(key)).catch(reportFailure);
       requestsByKey.set(key, new Map());
       emitter.emit(key);
     }
@@ -96,7 +94,7 @@ export function createThumbnailCache({ store, cacheStore, renderer, library }) {
         if (request.signals.some(isActiveSignal)) return findOrRenderThumbnail(target, scheme);
         request.uri = null;
         return null;
-      });
+      }).catch(reportFailure);
       return request.uri;
     },
   };

@@ -1,21 +1,12 @@
 // A batch is a revision log with short lines, so that a large one is coded without blocking input.
 import { parseRevision } from '../../model/records/parseRevision';
 import { AppError } from '../../utils/AppError';
+import { decodeLatin1 } from '../../utils/bytes';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import { formatLogLine, parseLog } from '../storage/revisionLog';
 
 const LINE_REVISION_COUNT = 50;
-const MAX_ARGUMENT_COUNT = 4096;
 const LINE_FEED = 10;
-
-/** Hermes has no native TextDecoder. */
-function decodeAscii(bytes) {
-  let text = '';
-  for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
-    text += String.fromCharCode.apply(null, bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT));
-  }
-  return text;
-}
 
 export async function encodeBatch(revisions) {
   const yieldIfDue = createTimeSlicer();
@@ -34,7 +25,7 @@ export async function decodeBatch(bytes) {
   let start = 0;
   while (start < bytes.length) {
     const end = bytes.indexOf(LINE_FEED, start) + 1;
-    const [entry] = parseLog(decodeAscii(bytes.subarray(start, end))).entries;
+    const [entry] = parseLog(decodeLatin1(bytes.subarray(start, end))).entries;
     if (!entry) throw new AppError('record-invalid', `the batch has an unreadable line at byte ${start}`);
     entry.forEach((value) => revisions.push(parseRevision(value)));
     start = end;

@@ -1,3 +1,5 @@
+import { createSerialQueue } from '../../utils/createSerialQueue';
+
 export const EDIT_DELAY_MS = 4000;
 export const POLL_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 5000;
@@ -5,7 +7,7 @@ const MAX_RETRY_DELAY_MS = 300_000;
 
 /** Decides when to call `runSync`, which resolves to whether it succeeded. Runs never overlap. */
 export function createSyncScheduler({ runSync, isEnabled }) {
-  let lastRun = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   let queuedRun = null;
   let failureCount = 0;
   let pollTimer;
@@ -27,8 +29,7 @@ export function createSyncScheduler({ runSync, isEnabled }) {
 
   /** Resolves after a run that started no earlier than this call. Requests during a run share the next one. */
   function requestRun() {
-    queuedRun ??= lastRun.then(startRun);
-    lastRun = queuedRun;
+    queuedRun ??= enqueueTask(startRun);
     return queuedRun;
   }
 

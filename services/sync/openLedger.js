@@ -30,13 +30,13 @@ export async function openLedger({ store, fileStore }) {
   let lastSequence = state?.sequenceLimit ?? 0;
   let savedSequenceLimit = lastSequence;
 
-  /** @returns {ScopeEntry} Mutable; `save` persists the changes. */
+  /** @returns {ScopeEntry} Mutable; `saveState` persists the changes. */
   function getEntry(scope) {
     state.entries[scope] ??= { batchNames: [], needsFullBatch: false, fullByteCount: 0, media: {} };
     return state.entries[scope];
   }
 
-  async function save() {
+  async function saveState() {
     const text = JSON.stringify(state);
     if (text === savedText) return;
     // A batch counts as merged only once its revisions are on disk.
@@ -53,7 +53,7 @@ export async function openLedger({ store, fileStore }) {
 
   return {
     getEntry,
-    save,
+    saveState,
     /** Returns whether this device has ever synced. The getters need that. */
     isInitialized: () => state !== null,
     listScopes: () => Object.keys(state?.entries ?? {}),
@@ -87,7 +87,7 @@ export async function openLedger({ store, fileStore }) {
       lastSequence = Math.max(lastSequence, minimum) + 1;
       if (lastSequence > savedSequenceLimit) {
         state.sequenceLimit = lastSequence + RESERVED_SEQUENCE_COUNT;
-        await save();
+        await saveState();
       }
       return lastSequence;
     },

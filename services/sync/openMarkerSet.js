@@ -8,7 +8,7 @@ export async function openMarkerSet({ store, fileStore }, directory) {
   const getPath = (marker) => `${directory}/${marker.replaceAll('/', '~')}`;
 
   /** Adds `marker` if `isPresent`, and removes it otherwise. */
-  function toggle(marker, isPresent) {
+  function setIsPresent(marker, isPresent) {
     if (markers.has(marker) === isPresent) return;
     if (isPresent) markers.add(marker);
     else markers.delete(marker);
@@ -18,9 +18,9 @@ export async function openMarkerSet({ store, fileStore }, directory) {
   }
 
   return {
-    toggle,
-    add: (marker) => toggle(marker, true),
-    delete: (marker) => toggle(marker, false),
+    setIsPresent,
+    add: (marker) => setIsPresent(marker, true),
+    delete: (marker) => setIsPresent(marker, false),
     has: (marker) => markers.has(marker),
     list: () => [...markers],
   };

@@ -29,7 +29,7 @@ async function exchangeMedia(run) {
   if (incompleteBatchCount === 0 && !hasNewerFormat) await removeDeletedMedia(run, plan);
   await downloadMedia(run, plan);
   await uploadMedia(run, plan);
-  await run.ledger.save();
+  await run.ledger.saveState();
 }
 
 async function exchangeChanges(run) {

@@ -95,8 +95,8 @@ export async function pullBatches(run) {
   for (const [index, scope] of scopes.entries()) {
     onProgress({ phase: 'pull', completedCount: index, totalCount: scopes.length });
     await mergeBatches(run, scope, listNewBatches(scope));
-    if ((index + 1) % CHECKPOINT_SCOPE_COUNT === 0) await ledger.save();
+    if ((index + 1) % CHECKPOINT_SCOPE_COUNT === 0) await ledger.saveState();
   }
   ledger.listScopes().forEach((scope) => forgetMissingBatches(ledger.getEntry(scope), listBatches(scope)));
-  await ledger.save();
+  await ledger.saveState();
 }

@@ -78,7 +78,7 @@ export async function pushBatches(run) {
   const sentEdits = [];
 
   async function saveCheckpoint() {
-    await ledger.save();
+    await ledger.saveState();
     sentEdits.splice(0).forEach((edits) => edits.acknowledge());
   }
 

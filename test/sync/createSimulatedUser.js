@@ -1,6 +1,7 @@
 import { getSourceId } from '../../model/records/resolveSiblings';
 import { createPage } from '../../model/records/surfaceTypes';
 import { createConflictResolver } from '../../services/sync/conflicts/createConflictResolver';
+import { indexById } from '../../utils/collections';
 import { createId } from '../../utils/createId';
 import { buildStroke } from '../builders';
 
@@ -28,7 +29,7 @@ export async function readReachableRecords(device) {
     ...partition.records.values(),
     ...[...partition.conflicts.values()].flatMap((resolution) => resolution.records),
   ]);
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const recordsById = indexById(records);
   const isShown = (id) => !id || recordsById.has(id);
   return [...recordsById.values()].filter((record) => isShown(record.notebookId) && isShown(record.parentId));
 }

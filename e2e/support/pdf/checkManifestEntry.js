@@ -51,7 +51,7 @@ async function expectRenderedPage(page, viewer, pdfPage, { hasText }) {
 }
 
 /** Finds `text` on `pdfPage`, selects the match and returns the passage that the viewer reports. */
-export async function selectPhrase(page, { reader, getState, callViewer }, { text, page: pdfPage }) {
+async function selectPhrase(page, { reader, getState, callViewer }, { text, page: pdfPage }) {
   await callViewer('goToPage', pdfPage);
   reader.findText(text);
   const matchParts = getPageElement(page, pdfPage).locator('.highlight.selected');

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useOverlays } from '../../../context/OverlaysContext';
 import { showImageError } from '../../../editor/images/showImageError';
+import { yieldToEventLoop } from '../../../utils/createTimeSlicer';
 
 /** `runTask(task)` runs an async image task unless one is running, and shows its error. */
 export function useExclusiveTask() {
@@ -15,7 +16,7 @@ export function useExclusiveTask() {
     setIsBusy(true);
     try {
       // Skia's work blocks the JavaScript thread, so the busy state must be on screen first.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       await task();
     } catch (error) {
       showImageError(overlays, error);

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { groupConflicts } from './groupConflicts';
 import { openRecoveredContainers } from './openRecoveredContainers';
 import { getRecordType } from '../../../model/records/recordTypes';
+import { createSerialQueue } from '../../../utils/createSerialQueue';
 import { getItemsKey, getPartitionKey, LIBRARY_KEY } from '../../storage/partitionKeys';
 import { openMarkerSet } from '../openMarkerSet';
 import { getScope, LIBRARY_SCOPE } from '../scopes';
@@ -17,7 +18,7 @@ export async function openConflictMonitor({ store, fileStore, ledger }) {
   const state = createStore(() => ({ conflicts: [] }));
   const resolutionsByKey = new Map();
   const staleScopes = new Set(markedKeys.list().map(getScope));
-  let lastRefresh = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   function markScope(scope) {
     staleScopes.add(scope);
@@ -69,8 +70,7 @@ export async function openConflictMonitor({ store, fileStore, ledger }) {
 
   /** Resolves when the conflicts and recovered containers reflect every change so far. */
   function refreshConflicts() {
-    lastRefresh = lastRefresh.then(refreshStaleScopes);
-    return lastRefresh;
+    return enqueueTask(refreshStaleScopes);
   }
 
   store.subscribeBeforeWrite(({ origin, revisions, affectsConflicts }) => {

@@ -14,7 +14,7 @@ export async function openRecoveredContainers({ store, fileStore }) {
 
   function setIsRecovered(marker, isRecovered) {
     const [scope, id] = marker.split('/');
-    markers.toggle(marker, isRecovered);
+    markers.setIsPresent(marker, isRecovered);
     store.setIsRecovered(
       [LIBRARY_SCOPE, id].includes(scope) ? LIBRARY_KEY : getItemsKey(scope),
       id,
