@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getItemsKey } from './partitionKeys';
 import { getMediaFileNames } from '../../model/records/recordTypes';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
 /** While sync is on, an edit from an offline device can make a deleted record live again. */
-export const SYNC_MEDIA_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+export const SYNC_MEDIA_RETENTION_MS = 90 * millisecondsInDay;
 
 /** Passes the revisions of each items partition to `onRevisions`. Returns false if an existing notebook's is damaged. */
 async function scanItemRevisions(store, onRevisions) {

@@ -40,7 +40,7 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
     for (const { previous, current } of updates) {
       const { id, type } = current ?? previous;
       if (type !== 'notebook' || Boolean(previous?.deletedAt) === Boolean(current?.deletedAt)) continue;
-      locallyTrashedIds.toggle(id, origin === 'local' && Boolean(current?.deletedAt));
+      locallyTrashedIds.setIsPresent(id, origin === 'local' && Boolean(current?.deletedAt));
       if (origin === 'remote' && current?.deletedAt) ledger.getTrashArrivalTimes()[id] = clock.now();
       else delete ledger.getTrashArrivalTimes()[id];
     }
