@@ -1,9 +1,7 @@
-import { useEffect, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useOverlays } from '../context/OverlaysContext';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
@@ -12,23 +10,11 @@ import { TEXT_STYLES } from '../theme/typography';
 export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  const overlays = useOverlays();
-  const inputRef = useRef(null);
-
-  // The keyboard would cover a sheet that opens from a search result.
-  useEffect(
-    () =>
-      overlays.state.subscribe(({ entries }, previousState) => {
-        if (entries.length > previousState.entries.length) inputRef.current?.blur();
-      }),
-    [overlays],
-  );
 
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" color="secondaryText" />
       <TextInput
-        ref={inputRef}
         role="searchbox"
         aria-label={label}
         autoCapitalize="none"

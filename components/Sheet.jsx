@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { useCurrentOverlay } from '../context/OverlaysContext';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { DURATIONS_MS, MAX_SHEET_WIDTH, RADII, SPACING } from '../theme/metrics';
+import { useFocusedFieldScroll } from './hooks/useFocusedFieldScroll';
 import { useHardwareBack } from './hooks/useHardwareBack';
 import { useLayout } from './hooks/useLayout';
 import { IconButton } from './IconButton';
@@ -28,6 +29,7 @@ export function Sheet({ title, subtitle, onRequestClose, isContentDraggable = tr
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const sheetRef = useRef(null);
+  const scrollProps = useFocusedFieldScroll();
   const requestClose = onRequestClose ?? (() => close());
 
   useHardwareBack(requestClose, !isClosing);
@@ -66,7 +68,7 @@ export function Sheet({ title, subtitle, onRequestClose, isContentDraggable = tr
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
         <View>
           <View style={styles.header}>
             <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.resolve('build/bundles');
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 
 function runExpo(expoArguments, cwd) {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaywallFooter } from './PaywallFooter';
@@ -49,7 +49,6 @@ export function Paywall({ feature, onClose }) {
     isUpgrade(initialEntitlement, entitlement) && (!feature || includesFeature(entitlement.plan, feature));
 
   useHardwareBack(onClose, !isClosing);
-  useEffect(() => Keyboard.dismiss(), []);
 
   const offer = (
     <>

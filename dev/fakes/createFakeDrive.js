@@ -1,13 +1,12 @@
-import Constants from 'expo-constants';
-
 import { createHttpMediaStore } from './createHttpMediaStore';
 import { faults } from './faults';
 import { withDriveFaults } from './withDriveFaults';
+import { HOST } from '../backendAddresses';
 import { DRIVE_PORT } from '../servers/drivePort';
 
 /** The `drive` adapter on the fake drive's server, which runs on the same computer as Metro. */
 export function createFakeDrive() {
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
+  const host = process.env.EXPO_PUBLIC_DRIVE_HOST ?? HOST;
   const mediaStoresById = new Map();
   let pickedLocation = { id: 'nibfolio', name: 'Nibfolio' };
 

@@ -104,6 +104,17 @@ test('a stylus stroke that the system cancels is kept', async () => {
   expect(getItems('stroke')).toHaveLength(1);
 });
 
+test('a stylus stroke continues when the system cancels a resting palm', async () => {
+  const { sendTouch, getItems } = await renderNewNotebook('canvas');
+
+  sendTouch('down', [300, 500], PALM);
+  sendTouch('down', [50, 100], STYLUS);
+  sendTouch('cancel', [300, 500], PALM);
+  sendTouch('up', [150, 100], STYLUS);
+
+  expect(getItems('stroke').map((stroke) => decodePoints(stroke.points).at(-1)[0])).toEqual([150]);
+});
+
 test('a stylus stroke is kept when the gesture ends without reporting the lift', async () => {
   const { editor, sendTouch, getItems } = await renderNewNotebook('canvas');
   sendTouch('down', [50, 100], STYLUS);

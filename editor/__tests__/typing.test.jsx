@@ -33,6 +33,12 @@ async function openSticky(kind = 'canvas', options) {
 
 beforeEach(() => setKeyboardHeight(0));
 
+test('the canvas takes no touches during typing', async () => {
+  await openTextBox();
+
+  expect(screen.getByTestId('editor-canvas')).toHaveStyle({ pointerEvents: 'none' });
+});
+
 describe('text box', () => {
   test('everything typed in one sitting is one undo step', async () => {
     const { getItems } = await openTextBox();

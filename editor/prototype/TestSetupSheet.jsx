@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { FramePickerSheet } from './FramePickerSheet';
 import { Button } from '../../components/Button';
@@ -31,7 +30,6 @@ export function TestSetupSheet({ session, onClose }) {
   const task = { text, startFrameId: startFrame?.id, goalFrameId: goalFrame?.id ?? null };
 
   async function pickFrame(pickerProps, onPick) {
-    Keyboard.dismiss();
     const frameId = await showOverlay(FramePickerSheet, pickerProps);
     if (frameId !== undefined) onPick(frameId);
   }

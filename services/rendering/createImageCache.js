@@ -3,20 +3,29 @@ import { Skia } from '@shopify/react-native-skia';
 import { createEmitter } from '../../utils/createEmitter';
 
 const MAX_ENCODED_BYTE_COUNT = 96 * 1024 * 1024;
+/** Hermes counts every Skia image at its decoded size, and aborts when its heap reaches 3 GB. */
+export const MAX_IMAGE_COUNT = 48;
 
-/** Holds Skia images of media files, evicting the least recently used. Skia decodes them when drawn. */
+/** Holds the encoded data of image files, evicting the least recently used. Skia decodes them when drawn. */
 export function createImageCache({ fileStore, media }) {
   const entries = new Map();
+  const images = new Map();
   const emitter = createEmitter();
   let totalByteCount = 0;
 
-  function evictImages() {
+  function disposeImage(fileName) {
+    images.get(fileName)?.dispose();
+    images.delete(fileName);
+  }
+
+  function evictEntries() {
     for (const [fileName, entry] of entries) {
       if (totalByteCount <= MAX_ENCODED_BYTE_COUNT) return;
-      if (!entry.image) continue;
+      if (!entry.data) continue;
       entries.delete(fileName);
       totalByteCount -= entry.byteCount;
-      entry.image.dispose();
+      disposeImage(fileName);
+      entry.data.dispose();
     }
   }
 
@@ -27,16 +36,15 @@ export function createImageCache({ fileStore, media }) {
       return;
     }
     const bytes = await fileStore.readBytes(fileName);
-    entry.image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
-    if (!entry.image) return;
+    entry.data = Skia.Data.fromBytes(bytes);
     entry.byteCount = bytes.length;
     totalByteCount += bytes.length;
     emitter.emit(fileName);
-    evictImages();
+    evictEntries();
   }
 
   function getEntry(fileName) {
-    const entry = entries.get(fileName) ?? { image: null, byteCount: 0 };
+    const entry = entries.get(fileName) ?? { data: null, byteCount: 0 };
     entry.loading ??= readImage(fileName, entry).catch((error) =>
       console.warn(`cannot load ${fileName}`, error),
     );
@@ -45,8 +53,18 @@ export function createImageCache({ fileStore, media }) {
     return entry;
   }
 
+  function getImage(fileName) {
+    const { data } = getEntry(fileName);
+    if (!data) return null;
+    if (!images.has(fileName)) {
+      if (images.size >= MAX_IMAGE_COUNT) disposeImage(images.keys().next().value);
+      images.set(fileName, Skia.Image.MakeImageFromEncoded(data));
+    }
+    return images.get(fileName);
+  }
+
   media.subscribe((fileName) => {
-    const wasMissing = entries.get(fileName)?.image === null;
+    const wasMissing = entries.get(fileName)?.data === null;
     if (!wasMissing) return;
     entries.delete(fileName);
     getEntry(fileName);
@@ -55,8 +73,8 @@ export function createImageCache({ fileStore, media }) {
   return {
     /** Calls the listener with the name of each image that finishes loading or is found missing. */
     subscribe: emitter.subscribe,
-    /** Returns the image, or null while it is loading, missing or undecodable. */
-    getImage: (fileName) => getEntry(fileName).image,
+    /** Returns the image, valid until the next call, or null while it is loading, missing or undecodable. */
+    getImage,
     isMissing: (fileName) => getEntry(fileName).isMissing === true,
     loadImage: (fileName) => getEntry(fileName).loading,
   };

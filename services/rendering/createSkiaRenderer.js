@@ -3,7 +3,7 @@ import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { createPaintCache } from './createPaintCache';
 import { drawImageInBounds } from './drawImageInBounds';
 import { layoutParagraph } from './layoutParagraph';
-import { toSkiaRect } from './skiaCanvas';
+import { recordPicture, toSkiaRect } from './skiaCanvas';
 
 const DOWNLOADING_LABEL = { text: 'Downloading…', font: 'semibold', align: 'center', color: '#FFFFFF' };
 
@@ -34,12 +34,12 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
     };
   }
 
+  /** Keeps a picture, because Hermes counts every paragraph as 1 MB and aborts when its heap reaches 3 GB. */
   function compileText(command) {
     const paragraph = layoutParagraph(command, fontProvider);
-    return {
-      draw: (canvas) => paragraph.paint(canvas, command.x, command.y),
-      dispose: () => paragraph.dispose(),
-    };
+    const picture = recordPicture((canvas) => paragraph.paint(canvas, command.x, command.y));
+    paragraph.dispose();
+    return { draw: (canvas) => canvas.drawPicture(picture), dispose: () => picture.dispose() };
   }
 
   function drawDownloadingLabel(canvas, { x, y, w, h }) {

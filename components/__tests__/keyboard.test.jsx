@@ -1,0 +1,46 @@
+import { renderHook } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
+
+import { OverlaysProvider, useOverlays } from '../../context/OverlaysContext';
+import { useFocusedFieldScroll } from '../hooks/useFocusedFieldScroll';
+
+const SCROLL_VIEW_BOTTOM = 500;
+const INITIAL_OFFSET = 100;
+
+/** Lays out a scroll view while a field that ends at `fieldBottom` has the focus. Returns its `scrollTo`. */
+function layOutScrollView({ fieldBottom, containsField = true }) {
+  const field = { getBoundingClientRect: () => ({ bottom: fieldBottom }) };
+  const scrollElement = {
+    scrollTop: INITIAL_OFFSET,
+    contains: () => containsField,
+    getBoundingClientRect: () => ({ bottom: SCROLL_VIEW_BOTTOM }),
+  };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  const { ref, onLayout } = renderHook(useFocusedFieldScroll).result.current;
+  ref.current = { getNativeScrollRef: () => scrollElement, scrollTo: jest.fn() };
+  onLayout();
+  return ref.current.scrollTo;
+}
+
+test('showing an overlay dismisses the keyboard', () => {
+  jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => {});
+  const { showOverlay } = renderHook(useOverlays, { wrapper: OverlaysProvider }).result.current;
+
+  showOverlay(() => null);
+
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a focused field below the shrunken scroll view is scrolled above its edge', () => {
+  const scrollTo = layOutScrollView({ fieldBottom: SCROLL_VIEW_BOTTOM + 200 });
+
+  expect(scrollTo.mock.calls[0][0].y).toBeGreaterThan(INITIAL_OFFSET + 200);
+});
+
+test('a focused field that is in view causes no scroll', () => {
+  expect(layOutScrollView({ fieldBottom: SCROLL_VIEW_BOTTOM - 200 })).not.toHaveBeenCalled();
+});
+
+test('a focused field of another overlay causes no scroll', () => {
+  expect(layOutScrollView({ fieldBottom: 900, containsField: false })).not.toHaveBeenCalled();
+});
