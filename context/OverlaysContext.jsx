@@ -28,6 +28,8 @@ function createOverlays() {
      * Resolves to that result, or to undefined if the user dismisses it. `onClose` returns false on a repeated call.
      */
     showOverlay(Component, props) {
+      // The keyboard of a field underneath would cover a sheet.
+      Keyboard.dismiss();
       lastKey += 1;
       const key = lastKey;
       let isOpen = true;

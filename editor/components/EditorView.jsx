@@ -24,6 +24,18 @@ function getUncoveredArea({ w, h }, bottomInset) {
   };
 }
 
+/** Takes no touches during typing, because Android passes gestures through the transparent backdrop above it. */
+function TouchableCanvas({ editor }) {
+  const isTyping = useStore(editor.state, (state) => state.textEditing !== null);
+  return (
+    <GestureDetector gesture={editor.input.gesture}>
+      <View testID="editor-canvas" collapsable={false} style={[styles.container, isTyping && styles.inert]}>
+        <EditorCanvas editor={editor} />
+      </View>
+    </GestureDetector>
+  );
+}
+
 function SurfaceOverlays({ editor, area }) {
   const surfaceId = useStore(editor.state, (state) => state.scene?.surfaceId);
   const selection = useStore(editor.state, (state) => state.selection);
@@ -59,11 +71,7 @@ export function EditorView({ editor }) {
   if (openError) return <OpenErrorState error={openError} subject="this page" />;
   return (
     <View testID="editor" onLayout={handleLayout} style={styles.container}>
-      <GestureDetector gesture={editor.input.gesture}>
-        <View collapsable={false} style={styles.container}>
-          <EditorCanvas editor={editor} />
-        </View>
-      </GestureDetector>
+      <TouchableCanvas editor={editor} />
       {area && <SurfaceOverlays editor={editor} area={area} />}
       <PlayerOverlay editor={editor} />
       {size && <Toolbar editor={editor} availableWidth={size.w} />}
@@ -71,4 +79,7 @@ export function EditorView({ editor }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  inert: { pointerEvents: 'none' },
+});
