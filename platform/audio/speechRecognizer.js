@@ -10,7 +10,11 @@ const CODES_BY_ERROR = { 'not-allowed': 'speech-denied', 'service-not-allowed': 
 
 /** Resolves to 'installed', 'downloadable' or 'unsupported'. Android lists no locale before version 13. */
 export async function getLanguageState(language) {
-  const { locales, installedLocales } = await recognizer.getSupportedLocales({});
+  const { locales, installedLocales } = await recognizer.getSupportedLocales({}).catch((error) => {
+    // Not every Android recognizer can list its languages.
+    console.warn('getSupportedLocales failed', error);
+    return { locales: [], installedLocales: [] };
+  });
   if (installedLocales.includes(language)) return 'installed';
   // On iOS, the other `locales` are those that need Apple's servers.
   return Platform.OS === 'android' && locales.includes(language) ? 'downloadable' : 'unsupported';

@@ -21,13 +21,16 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
   let capture = null;
   let pollTimer = null;
 
-  /** `cause` is 'user', 'limit', 'system' or 'recovery'. */
-  async function saveFiles(cause) {
+  /** `causesByFileName` says why a capture just stopped: 'user', 'limit' or 'system'. The others are a 'recovery'. */
+  async function saveFiles(causesByFileName = {}) {
     state.setState({ phase: 'saving', hasUnsavedAudio: false });
     try {
       for (const fileName of await captureFiles.listFileNames()) {
         const { outcome, recording } = await captureFiles.saveFile(fileName);
-        state.setState({ notice: { outcome, cause, recording } });
+        const cause = causesByFileName[fileName] ?? 'recovery';
+        // A start that failed leaves an empty file, and has already been reported.
+        if (outcome !== 'empty' || cause !== 'recovery')
+          state.setState({ notice: { outcome, cause, recording } });
         if (outcome === 'unsaved') state.setState({ hasUnsavedAudio: true });
         if (recording) onSaved(recording);
       }
@@ -38,17 +41,17 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
 
   async function retrySaving() {
     const { phase, hasUnsavedAudio } = state.getState();
-    if (phase === 'idle' && hasUnsavedAudio) await saveFiles('recovery');
+    if (phase === 'idle' && hasUnsavedAudio) await saveFiles();
   }
 
   async function finishCapture(cause) {
     if (!capture) return;
-    const { stop: stopCapture } = capture;
+    const { fileName, stop: stopCapture } = capture;
     capture = null;
     clearInterval(pollTimer);
     state.setState({ phase: 'saving' });
     await stopCapture().catch((error) => console.warn('the recorder did not stop cleanly', error));
-    await saveFiles(cause);
+    await saveFiles({ [fileName]: cause });
   }
 
   function updateDraft(elapsedSec, level) {
@@ -91,7 +94,7 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
   }
 
   AppState.addEventListener('change', (appState) => appState === 'active' && retrySaving());
-  if ((await captureFiles.listFileNames()).length > 0) saveFiles('recovery');
+  if ((await captureFiles.listFileNames()).length > 0) saveFiles();
 
   return {
     /**

@@ -91,6 +91,16 @@ test('a capture that is not ADTS is kept and reported', async () => {
   expect(await captureStore.getSize('')).toBe(50_000);
 });
 
+test('the empty file of a failed start is removed without a notice', async () => {
+  const device = await openRecordingDevice();
+  await device.adapters.audioRecorder.captureStore.write('recording-1.aac', '');
+
+  const restarted = await device.restartDevice();
+
+  expect(await restarted.adapters.audioRecorder.captureStore.list('')).toEqual([]);
+  expect(getState(restarted).notice).toBeNull();
+});
+
 test('audio whose notebook went to the Trash gets a new notebook', async () => {
   const device = await openDeviceWhileRecording();
   const { library, store } = device.services;
