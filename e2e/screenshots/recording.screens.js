@@ -1,15 +1,17 @@
 import { signInAs } from '../support/cloud';
 import { test } from '../support/fixtures';
+import { createStudyDriver } from '../support/pdf/createStudyDriver';
 import { getCard, openCard, startRecording, waitForRecordedTime } from '../support/recording';
 
 test.use({ permissions: ['microphone'] });
 
-test.beforeEach(async ({ app }) => {
+async function openLecture(app) {
   await app.runDevCommand('Add Neurons, lecture 4');
   await app.openNotebook('Neurons, lecture 4');
-});
+}
 
 test('recording and playback', async ({ app, page, saveScreenshot }) => {
+  await openLecture(app);
   const { x, y } = await app.getPointIn(getCard(page, 'Lecture 4'), 0.5, 0.26);
   await page.touchscreen.tap(x, y);
   await saveScreenshot('recording-playback');
@@ -35,6 +37,7 @@ test('recording and playback', async ({ app, page, saveScreenshot }) => {
 });
 
 test('cloud transcription', async ({ app, page, context, saveScreenshot }) => {
+  await openLecture(app);
   await openCard(app, getCard(page, 'Welsh'));
   await saveScreenshot('recording-cloud-offer');
   await signInAs(app, 'plus');
@@ -47,4 +50,18 @@ test('cloud transcription', async ({ app, page, context, saveScreenshot }) => {
   await context.setOffline(false);
   await page.getByText('Not enough credits').waitFor();
   await saveScreenshot('recording-cloud-no-credits');
+});
+
+test('recording beside a PDF', async ({ app, page, saveScreenshot }) => {
+  await createStudyDriver(app).openSample();
+  if (!app.isTablet) await app.tapButton('Page', 'tab');
+  await startRecording(app);
+  await waitForRecordedTime(page, 2);
+  await saveScreenshot('recording-study');
+  await app.runDevCommand('Fail on-device transcription');
+  await app.tapButton('Stop recording');
+  await getCard(page, 'Transcription stopped').waitFor();
+  await saveScreenshot('recording-study-saved');
+  await openCard(app, getCard(page));
+  await saveScreenshot('recording-failed');
 });
