@@ -123,12 +123,13 @@ export function createSourceIndexer({ source, index, store, library, cacheStore,
       queue.addJobs(missingIds.filter((id) => !queue.pendingIds.has(id) && !queue.failedIds.has(id)));
     },
 
-    /** Starts loading every shard into `index`, the saved ones first, and retries the failed notebooks. */
+    /** Starts loading every shard into `index`, and retries the failed notebooks. */
     async loadShards() {
       if (!isInMemory) {
         isInMemory = true;
         const { indexedIds, missingIds } = await listNotebookIds();
-        queue.addJobs([...missingIds, ...indexedIds]);
+        // The last added runs first: saved shards, then recent edits, then the backlog.
+        queue.addJobs([...missingIds, ...queue.pendingIds, ...indexedIds]);
       }
       queue.addJobs([...queue.failedIds]);
       queue.runJobs();

@@ -97,14 +97,14 @@ describe('results', () => {
     expect(getHitLabels()).toHaveLength(5);
   });
 
-  test('are not called empty while a notebook is being indexed', async () => {
+  test('are not called empty while notebooks are queued for indexing', async () => {
     const { adapters, services, notebooks } = await renderSeededLibrary();
     adapters.textRecognizer.recognizeText.mockReturnValue(new Promise(jest.fn()));
     await addItems(services, notebooks.algebra, 'stroke', [{}]);
 
     await searchFor('lemma');
 
-    expect(screen.getByText('Still looking through 1 notebook…')).toBeOnTheScreen();
+    expect(screen.getByText('Still looking through 4 notebooks…')).toBeOnTheScreen();
     expect(screen.queryByText('No results')).toBeNull();
   });
 

@@ -113,6 +113,18 @@ describe('handwriting', () => {
     expect(await findCaptions('second')).toEqual(['Sticky note · Page 1']);
   });
 
+  test('the first search has the last edited notebook recognized first', async () => {
+    const { search, library, createNotebook, saveRecords, recognizeText, findHits } = await openAppWithInk();
+    const { notebook, page } = await createNotebook();
+    await saveRecords(buildStroke(page));
+    recognizeText.mockResolvedValueOnce(buildRecognizedText('first'));
+
+    await findHits('first');
+
+    const { groups } = search.findMatches('first', library.getView().notebooks);
+    expect(groups).toMatchObject([{ notebook: { id: notebook.id } }]);
+  });
+
   test('a failed recognition is repeated by the next search', async () => {
     const { recognizeText, findCaptions } = await openAppWithInk();
     jest.spyOn(console, 'warn').mockImplementation();
