@@ -3,12 +3,12 @@ import { ClipPath, Defs, G, Path, Svg, Text } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '../theme/typography';
 
-/** The distance from the top of a line of text to its baseline, as a share of the font size. */
+/** The distance from the top of a line of text to its baseline, as a fraction of the font size. */
 const BASELINE_RATIO = 1.02;
 const TEXT_ALIGNMENTS = {
-  left: { textAnchor: 'start', widthShare: 0 },
-  center: { textAnchor: 'middle', widthShare: 0.5 },
-  right: { textAnchor: 'end', widthShare: 1 },
+  left: { textAnchor: 'start', widthFraction: 0 },
+  center: { textAnchor: 'middle', widthFraction: 0.5 },
+  right: { textAnchor: 'end', widthFraction: 1 },
 };
 
 function PathCommand({ path, fill = 'none', stroke, strokeWidth, dash, opacity }) {
@@ -23,10 +23,10 @@ function PathCommand({ path, fill = 'none', stroke, strokeWidth, dash, opacity }
 }
 
 function TextCommand({ text, x, y, width, fontSize, color, font = 'regular', align = 'left' }) {
-  const { textAnchor, widthShare } = TEXT_ALIGNMENTS[align];
+  const { textAnchor, widthFraction } = TEXT_ALIGNMENTS[align];
   return (
     <Text
-      x={x + widthShare * width}
+      x={x + widthFraction * width}
       y={y + BASELINE_RATIO * fontSize}
       textAnchor={textAnchor}
       fill={color}

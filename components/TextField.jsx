@@ -7,12 +7,11 @@ import { IsInSheetContext } from './Sheet';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
+import { formatLengthLimit } from '../utils/formatting';
 
 /** Returns the message for `text` that exceeds `lengthLimit`, or null if it fits. */
 export function getLengthError(text, lengthLimit) {
-  return text.trim().length > lengthLimit
-    ? `Use ${lengthLimit.toLocaleString('en')} characters or fewer.`
-    : null;
+  return text.trim().length > lengthLimit ? formatLengthLimit(lengthLimit) : null;
 }
 
 /**

@@ -2,19 +2,19 @@ import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 
 import { createItemOperations } from './createItemOperations';
+import { createSurfaceLifecycle } from './createSurfaceLifecycle';
 import { createToolDispatcher } from './createToolDispatcher';
 import { createToolState } from './createToolState';
 import { createViewportController } from './createViewportController';
 import { createInputController } from './input/createInputController';
 import { createLayers } from './layers/createLayers';
-import { createScene } from '../services/notebook/createScene';
 
 /**
  * Assembles the editor of one notebook. Tools and actions receive this object and reach everything
  * through it: the notebook `session`, the app's `services`, `adapters`, `overlays` and `navigation`.
  */
 export function createEditor({ session, tools, itemBehaviors, services, adapters, overlays, navigation }) {
-  const { renderer, settings, canvasViewports } = services;
+  const { renderer, settings } = services;
   const state = createStore(() => ({
     surface: null,
     scene: null,
@@ -35,7 +35,6 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     openError: null,
   }));
   const layers = createLayers({ session, renderer });
-  const liveStatesById = new Map();
   const view = createViewportController(layers.setViewport);
 
   const editor = {
@@ -59,10 +58,6 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     ...createToolState({ state, tools, settings }),
     ...createItemOperations({ state, session, view }),
     getDrawContext: () => state.getState().drawContext,
-    setLiveState,
-    openSurface,
-    repaintSurface,
-    closeSurface,
   };
   const dispatcher = createToolDispatcher(editor);
 
@@ -75,50 +70,5 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     dispatcher.handleToolEvent(type, sample);
   }
 
-  /** Redraws an item with unsaved state, such as a playback position, which it reads with `getLiveState(id)`. */
-  function setLiveState(itemId, liveState) {
-    liveStatesById.set(itemId, liveState);
-    editor.getScene()?.invalidateItems([itemId]);
-  }
-
-  function paintSurface(surface, scene, colors) {
-    const drawContext = {
-      ...renderer.createDrawContext(session, colors),
-      getLiveState: (itemId) => liveStatesById.get(itemId),
-    };
-    layers.showBackground(surface, colors);
-    layers.startScene({ surface, scene, drawContext });
-    return { surface, scene, drawContext };
-  }
-
-  /** Shows `surface`, whose ink must be loaded, in the palette `colors`. */
-  function openSurface(surface, colors) {
-    const scene = createScene(session, surface.id);
-    scene.subscribe(editor.refreshSelection);
-    const content = paintSurface(surface, scene, colors);
-    view.setContent({ surface, scene, savedViewport: canvasViewports.getState()[surface.id] });
-    state.setState(content);
-  }
-
-  /** Redraws the open surface from a newer record of it or in another palette, keeping all other state. */
-  function repaintSurface(surface, colors) {
-    const { scene } = state.getState();
-    if (!scene) return;
-    layers.stopScene();
-    state.setState(paintSurface(surface, scene, colors));
-    layers.setViewport(view.getViewport());
-  }
-
-  function closeSurface() {
-    const { surface, scene } = state.getState();
-    if (!scene) return;
-    dispatcher.endActiveGesture();
-    state.getState().textEditing?.finishEditing();
-    if (surface.isUnbounded) canvasViewports.setState({ [surface.id]: view.getViewport() });
-    layers.stopScene();
-    scene.dispose();
-    state.setState({ scene: null, selection: null, calloutItemId: null });
-  }
-
-  return editor;
+  return Object.assign(editor, createSurfaceLifecycle(editor, dispatcher));
 }

@@ -1,7 +1,7 @@
-import { constrainBounds, getCenter } from '../model/geometry/bounds';
+import { getCenter } from '../model/geometry/bounds';
 import { createItem, getItemsBounds } from '../model/items/items';
 import { getNextOrder } from '../model/records/ordering';
-import { getSurfaceBounds } from '../model/records/surfaceTypes';
+import { constrainToSurface } from '../model/records/surfaceTypes';
 
 /** In view points. */
 const TOUCH_RADIUS = 10;
@@ -55,7 +55,7 @@ export function createItemOperations({ state, session, view }) {
         occupiedCenters.every(({ x, y }) => Math.hypot(x - center.x - offset, y - center.y - offset) > 2);
       const offset = offsets.find(isFree) ?? 0;
       const bounds = { x: center.x + offset - w / 2, y: center.y + offset - h / 2, w, h };
-      const { x, y } = constrainBounds(bounds, getSurfaceBounds(getSurface()) ?? bounds);
+      const { x, y } = constrainToSurface(bounds, getSurface());
       return { x, y, w, h };
     },
 

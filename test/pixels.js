@@ -1,10 +1,9 @@
-import { AlphaType, ColorType } from '@shopify/react-native-skia';
-
 import { createTestAdapters } from './createTestAdapters';
+import { readPixels } from './readPixels';
 import { createImageCache } from '../services/rendering/createImageCache';
 import { createSkiaRenderer } from '../services/rendering/createSkiaRenderer';
 import { loadSkiaFonts } from '../services/rendering/loadSkiaFonts';
-import { beginBitmap } from '../services/rendering/skiaCanvas';
+import { beginBitmap, withImage } from '../services/rendering/skiaCanvas';
 import { openMediaFiles } from '../services/storage/openMediaFiles';
 
 export async function createTestRenderer({ assets, fileStore } = createTestAdapters()) {
@@ -16,14 +15,7 @@ export async function createTestRenderer({ assets, fileStore } = createTestAdapt
 export function rasterizeDrawing(drawContent, size = 200) {
   const bitmap = beginBitmap({ x: 0, y: 0, w: size, h: size }, 1);
   drawContent(bitmap.canvas);
-  const image = bitmap.finish();
-  const pixels = image.readPixels(0, 0, {
-    width: size,
-    height: size,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  image.dispose();
+  const pixels = withImage(bitmap.finish(), readPixels);
   const getPixel = (x, y) => [...pixels.subarray((y * size + x) * 4, (y * size + x + 1) * 4)];
   return { getPixel, getAlpha: (x, y) => getPixel(x, y)[3] };
 }

@@ -4,14 +4,14 @@ import { Dimensions } from 'react-native';
 
 import { App } from '../App';
 import { createTestAdapters } from './createTestAdapters';
+import { installFakeTimers } from './installFakeTimers';
 import { useServices } from '../context/ServicesContext';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
+export const SETTLE_DURATION_MS = 1000;
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
-});
+beforeEach(installFakeTimers);
 
 afterEach(() => {
   jest.clearAllTimers();
@@ -52,4 +52,10 @@ export async function renderApp({ adapters = createTestAdapters(), window = PHON
 export async function pressButton(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+/** Like `pressButton`, and then waits for overlays to close and debounced work to run. */
+export async function pressAndSettle(name, role) {
+  await pressButton(name, role);
+  await advanceTime(SETTLE_DURATION_MS);
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createPickedFile } from './createPickedFile';
 import { attachEditor } from './editorDriver';
 import { buildFakePdf } from './FakeViewerWebView';
 import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from './renderApp';
@@ -12,18 +13,16 @@ export function buildPassage({ pdfPage = 7, text = 'Entropy never falls', textOf
   return { pdfPage, pageLabel: String(pdfPage), quads, continuations: [], text, textOffset };
 }
 
-/** Returns a `PickedFile` with `bytes` that `fileStore` can import. */
-export function buildPickedFile(
+/** Returns the `PickedFile` of a PDF, whose reported `size` may differ from that of `bytes`. */
+export function createPickedPdf(
   fileStore,
   { name = 'Heat.pdf', bytes = buildFakePdf(), size = bytes.length } = {},
 ) {
-  const uri = `file:///picked/${encodeURIComponent(name)}`;
-  fileStore.externalFiles.set(uri, bytes);
-  return { uri, name, size, release: jest.fn() };
+  return { ...createPickedFile(fileStore, bytes, name), size };
 }
 
 export async function importFile(adapters, options) {
-  const file = buildPickedFile(adapters.fileStore, options);
+  const file = createPickedPdf(adapters.fileStore, options);
   adapters.documentPicker.pickFiles.mockResolvedValueOnce([file]);
   await pressButton('Import PDF');
   await advanceTime(400);

@@ -9,3 +9,13 @@ export function decodeLatin1(bytes) {
   }
   return text;
 }
+
+export function concatenateBytes(parts) {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

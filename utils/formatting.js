@@ -19,3 +19,7 @@ export function formatRelativeDate(timestamp, now) {
   if (dayCount < 7) return format(timestamp, 'EEEE');
   return format(timestamp, isSameYear(timestamp, now) ? 'd MMM' : 'd MMM yyyy');
 }
+
+export function formatLengthLimit(maxLength) {
+  return `Use ${formatCount(maxLength, 'character')} or fewer.`;
+}

@@ -11,7 +11,7 @@ const PENDING_NOTICE = {
   title: 'Waiting for approval',
   message: 'Your plan starts as soon as the purchase is approved. You can close this.',
 };
-const CANCELLED_NOTICE = {
+const CANCELED_NOTICE = {
   icon: 'information-outline',
   color: 'secondaryText',
   title: 'Purchase cancelled',
@@ -63,7 +63,7 @@ export function usePaywallOperations() {
     if (isSubscribedTo(planId)) return;
     const status = await account.purchasePlan(planId);
     if (status === 'pending') setNotice(PENDING_NOTICE);
-    if (status === 'cancelled') setNotice(CANCELLED_NOTICE);
+    if (status === 'cancelled') setNotice(CANCELED_NOTICE);
   }
 
   async function restorePurchases() {

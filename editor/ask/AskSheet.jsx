@@ -4,25 +4,23 @@ import { SubjectCard } from './SubjectCard';
 import { QuestionBubble, Turn } from './Turn';
 import { useConversation } from './useConversation';
 import { CloudStatus } from '../../components/cloud/CloudStatus';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { confirmDiscard } from '../../components/confirmDiscard';
 import { Sheet } from '../../components/Sheet';
 import { useOverlays } from '../../context/OverlaysContext';
 
 /** A conversation about `subject`. Closes with `{pageNumber, label}` if the user taps a link to a PDF page. */
 export function AskSheet({ subject, initialTurns, onChangeTurns, onClose }) {
-  const { showOverlay } = useOverlays();
+  const overlays = useOverlays();
   const conversation = useConversation({ subject, initialTurns, onChangeTurns });
   const { turns, question, isAnswering, updateDraft } = conversation;
 
   async function requestClose(linkedPage) {
     const isConfirmed =
       question === '' ||
-      (await showOverlay(ConfirmDialog, {
+      (await confirmDiscard(overlays, {
         title: 'Discard your question?',
         message: 'It hasn’t been answered yet.',
         cancelLabel: 'Keep it',
-        confirmLabel: 'Discard',
-        isDestructive: true,
       }));
     if (isConfirmed) onClose(linkedPage);
   }

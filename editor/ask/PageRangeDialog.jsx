@@ -7,19 +7,19 @@ import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
 import { LIMITS } from '../../functions/contract/payloads';
 import { resolvePageRange } from '../../model/ask/resolvePageRange';
+import { areLabelsNumeric } from '../../model/pdf/pageLabels';
 import { SPACING } from '../../theme/metrics';
 
 const UNKNOWN_PAGE_MESSAGE = 'This PDF has no such page.';
 
 function PageField({ pageLabels, ...fieldProps }) {
-  const isNumeric = pageLabels.every((label) => /^\d+$/.test(label));
   return (
     <View style={styles.field}>
       <TextField
         selectTextOnFocus
         autoCapitalize="none"
         autoCorrect={false}
-        keyboardType={isNumeric ? 'number-pad' : 'numbers-and-punctuation'}
+        keyboardType={areLabelsNumeric(pageLabels) ? 'number-pad' : 'numbers-and-punctuation'}
         {...fieldProps}
       />
     </View>

@@ -23,9 +23,10 @@ import { undoSmartPunctuation } from '../../model/code/codeEdits';
 import { createCodeRun, isRunStale } from '../../model/code/codeRuns';
 import { LANGUAGES } from '../../model/code/languages';
 import { MAX_CODE_LENGTH } from '../../model/items/codeBlock';
+import { formatLengthLimit } from '../../utils/formatting';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { name }]) => ({ value, label: name }));
-const LENGTH_ERROR = `Use ${MAX_CODE_LENGTH.toLocaleString('en')} characters or fewer.`;
+const LENGTH_ERROR = formatLengthLimit(MAX_CODE_LENGTH);
 const SAVE_DELAY_MS = 600;
 const MAX_SAVE_DELAY_MS = 5000;
 

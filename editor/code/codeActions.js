@@ -6,8 +6,8 @@ import { updateCodeBlock } from '../../model/items/codeBlock';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createId } from '../../utils/createId';
 
-/** The share of the page or view that a new block may span. */
-const MAX_SHARE = 0.92;
+/** The fraction of the page or view that a new block may span. */
+const MAX_SIZE_FRACTION = 0.92;
 
 /**
  * Shows the sheet for `block`, and saves all that happens in it as one undo step. A block that is left without
@@ -42,8 +42,8 @@ function insertCode(editor) {
   function applyFields(block, fields) {
     const layout = layOutCodeBlock({ ...block, ...fields }, renderer.measureText);
     const size = fitSize(layout, {
-      w: Math.min(layout.w, MAX_SHARE * container.w),
-      h: MAX_SHARE * container.h,
+      w: Math.min(layout.w, MAX_SIZE_FRACTION * container.w),
+      h: MAX_SIZE_FRACTION * container.h,
     });
     return { ...block, ...fields, bounds: constrainBounds(centerSize(size, center), container) };
   }

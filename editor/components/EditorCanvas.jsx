@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { DotGrid } from './DotGrid';
 import { useSetting } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { toViewTransform } from '../../model/geometry/viewport';
 import { getInkPaint } from '../../model/items/stroke';
 import { useActiveTool } from '../hooks/useActiveTool';
 
@@ -32,10 +33,7 @@ export const EditorCanvas = memo(function EditorCanvas({ editor }) {
   const { slots, clip, setViewport } = editor.layers;
   const isUnbounded = useStore(editor.state, (state) => state.surface?.isUnbounded);
   const inkPaint = useLiveInkPaint(editor);
-  const transform = useDerivedValue(() => {
-    const { x, y, scale } = viewport.get();
-    return [{ translateX: x }, { translateY: y }, { scale }];
-  });
+  const transform = useDerivedValue(() => toViewTransform(viewport.get()));
   useAnimatedReaction(
     () => ({ ...viewport.get() }),
     (currentViewport) => scheduleOnRN(setViewport, currentViewport),

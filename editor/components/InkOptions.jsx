@@ -11,6 +11,7 @@ const COLOR_LABELS = {
   green: 'Green',
   orange: 'Orange',
   yellow: 'Yellow',
+  pink: 'Pink',
 };
 const WIDTH_PRESENTATIONS = [
   { label: 'Thin', dotSize: 5 },
@@ -43,15 +44,15 @@ export function OptionDivider() {
   return <View style={[styles.divider, { backgroundColor: useTheme().colors.capsuleBorder }]} />;
 }
 
-export function Dot({ size, color }) {
+function Dot({ size, color }) {
   return <View style={{ width: size, height: size, borderRadius: RADII.pill, backgroundColor: color }} />;
 }
 
-export function InkSwatch({ color, size = 22, ...optionProps }) {
+function ColorSwatch({ color, palette = 'ink', size = 22, ...optionProps }) {
   const { colors } = useTheme();
   return (
     <OptionButton {...optionProps} label={COLOR_LABELS[color]} size={size}>
-      <Dot size={size} color={colors.ink[color]} />
+      <Dot size={size} color={colors[palette][color]} />
     </OptionButton>
   );
 }
@@ -71,11 +72,12 @@ export function WidthOptions({ widths, options, onChange }) {
   ));
 }
 
-/** The choices of `options.color`, from the ink color keys `colors`. */
-export function ColorOptions({ colors, options, onChange }) {
+/** The choices of `options.color`, from the keys `colors` of a `palette`: 'ink' by default, or 'sticky'. */
+export function ColorOptions({ colors, options, onChange, ...swatchProps }) {
   return colors.map((color) => (
-    <InkSwatch
+    <ColorSwatch
       key={color}
+      {...swatchProps}
       color={color}
       isSelected={color === options.color}
       onPress={() => onChange({ color })}

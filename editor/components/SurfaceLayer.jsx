@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { toViewTransform } from '../../model/geometry/viewport';
+
 /** Pans and zooms with the surface, so that `children` can be positioned in surface coordinates. */
 export function SurfaceLayer({ editor, children }) {
   const { viewport } = editor.view;
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = viewport.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const transformStyle = useAnimatedStyle(() => ({ transform: toViewTransform(viewport.get()) }));
   return <Animated.View style={[styles.layer, transformStyle]}>{children}</Animated.View>;
 }
 

@@ -1,20 +1,19 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { useLayout } from '../../components/hooks/useLayout';
+import { useSheetListSize } from '../../components/hooks/useSheetListSize';
 import { SvgDrawing } from '../../components/SvgDrawing';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { formatDecimal } from '../../model/math/display/formatQuantity';
 import { getGraphCommands, getTraceCommands } from '../../model/math/graph/getGraphCommands';
-import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 
-const MAX_WINDOW_HEIGHT_SHARE = 0.48;
+const HEIGHT_FRACTION = 0.48;
 
 /** Returns the size `{w, h}` of a graph as wide as the content of a sheet. */
 export function useGraphSize(heightRatio) {
-  const { width, height } = useLayout();
-  const w = Math.min(width, MAX_SHEET_WIDTH) - 2 * SPACING.xl;
-  const h = Math.round(Math.min(w * heightRatio, height * MAX_WINDOW_HEIGHT_SHARE));
+  const { width: w, maxHeight } = useSheetListSize(HEIGHT_FRACTION);
+  const h = Math.round(Math.min(w * heightRatio, maxHeight));
   return useMemo(() => ({ w, h }), [w, h]);
 }
 

@@ -1,4 +1,5 @@
 import { MAX_LATEX_LENGTH, MAX_NESTING_DEPTH } from '../../model/math/latex/convertLatex';
+import { formatLengthLimit } from '../../utils/formatting';
 
 const MESSAGES_BY_ERROR = {
   invalidLatex: {
@@ -15,7 +16,7 @@ const MESSAGES_BY_ERROR = {
   },
   tooLong: {
     title: 'This formula is too long',
-    message: `Use ${MAX_LATEX_LENGTH.toLocaleString('en')} characters or fewer.`,
+    message: formatLengthLimit(MAX_LATEX_LENGTH),
   },
   tooDeep: {
     title: 'This formula is nested too deeply',

@@ -7,11 +7,11 @@ import { createPlot } from '../../model/math/graph/plots';
 import { getFunctionStudy } from '../../model/math/storedStudy';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 
-/** The share of the page or view that a new block may span. */
-const MAX_WIDTH_SHARE = 0.92;
+/** The fraction of the page or view that a new block may span. */
+const MAX_WIDTH_FRACTION = 0.92;
 
 function getMaxWidth(editor) {
-  return MAX_WIDTH_SHARE * (getSurfaceBounds(editor.getSurface()) ?? editor.view.getVisibleBounds()).w;
+  return MAX_WIDTH_FRACTION * (getSurfaceBounds(editor.getSurface()) ?? editor.view.getVisibleBounds()).w;
 }
 
 /** If another device deletes `block` while a sheet is open, this is its last known state, so saving restores it. */

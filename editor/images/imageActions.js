@@ -1,10 +1,9 @@
 import { importImages } from './importImages';
 import { showImageError } from './showImageError';
 import { PermissionDialog } from '../../components/PermissionDialog';
-import { constrainBounds } from '../../model/geometry/bounds';
 import { fitSize } from '../../model/geometry/sizes';
 import { createItem } from '../../model/items/items';
-import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { constrainToSurface } from '../../model/records/surfaceTypes';
 
 const MAX_IMAGE_SIDE = 2048;
 /** Of the visible part of the surface. */
@@ -13,13 +12,12 @@ const CASCADE_OFFSET = 24;
 
 /** Returns the bounds of the `index`th image of one insertion. A small image is not enlarged. */
 function getImageBounds(editor, size, index) {
-  const surfaceBounds = getSurfaceBounds(editor.getSurface());
-  const constrainToSurface = (bounds) => constrainBounds(bounds, surfaceBounds ?? bounds);
-  const { w, h } = constrainToSurface(editor.view.getVisibleBounds());
+  const surface = editor.getSurface();
+  const { w, h } = constrainToSurface(editor.view.getVisibleBounds(), surface);
   const maxSize = { w: Math.min(size.w, w * MAX_SIZE_FRACTION), h: h * MAX_SIZE_FRACTION };
   const bounds = editor.getInsertionBounds(fitSize(size, maxSize));
   const offset = index * CASCADE_OFFSET;
-  return constrainToSurface({ ...bounds, x: bounds.x + offset, y: bounds.y + offset });
+  return constrainToSurface({ ...bounds, x: bounds.x + offset, y: bounds.y + offset }, surface);
 }
 
 /** Adds the images that `getSources()` resolves to as one undo step, and selects the topmost. */

@@ -11,12 +11,11 @@ import {
   releaseEndedStrokes,
 } from './liveInk';
 import { createRouterState, getTrackedTouches, routePointerEvent } from './pointerRouter';
-import { moveViewport, toSurfacePoint } from '../../model/geometry/viewport';
+import { getFlingTarget, moveViewport, toSurfacePoint } from '../../model/geometry/viewport';
 import { DEFAULT_PRESSURE } from '../../model/ink/sampling';
 
 const POINTER_TYPE_NAMES = { [PointerType.STYLUS]: 'stylus', [PointerType.MOUSE]: 'mouse' };
 const MIN_FLING_SPEED = 300;
-const FLING_TRAVEL_SECONDS = 0.16;
 const FLING_DURATION_MS = 480;
 
 /**
@@ -115,8 +114,7 @@ export function createInputController({ viewport, limits, onToolEvent }) {
     const state = sharedState.get();
     handleTouches('cancel', { changedTouches: getTrackedTouches(state.router) });
     if (state.canFling && Math.hypot(velocityX, velocityY) > MIN_FLING_SPEED) {
-      const to = { x: velocityX * FLING_TRAVEL_SECONDS, y: velocityY * FLING_TRAVEL_SECONDS };
-      const target = moveViewport(viewport.get(), { from: { x: 0, y: 0 }, to, scaleFactor: 1 }, limits.get());
+      const target = getFlingTarget(viewport.get(), { velocityX, velocityY }, limits.get());
       viewport.set(withTiming(target, { duration: FLING_DURATION_MS, easing: Easing.out(Easing.cubic) }));
     }
     state.canFling = false;

@@ -19,12 +19,12 @@ export function getResizeMode({ items }) {
 export function findHandleIndex(selection, sample) {
   if (getResizeMode(selection) === 'none') return -1;
   // On a small selection the handles' touch areas cover it all, so the center must still win.
-  const reach = Math.min(
+  const touchRadius = Math.min(
     HANDLE_TOUCH_RADIUS / sample.scale,
     getDistance(getCenter(selection.bounds), sample),
   );
   const corners = getCorners(expandBounds(selection.bounds, SELECTION_PADDING / sample.scale));
-  return corners.findIndex((corner) => getDistance(corner, sample) < reach);
+  return corners.findIndex((corner) => getDistance(corner, sample) < touchRadius);
 }
 
 /** Returns the translation by `offset`, limited so that the center of `bounds` stays on `surface`. */

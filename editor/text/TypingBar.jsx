@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { StickyOptions, TextOptions } from './TextOptions';
+import { TextOptions } from './TextOptions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Capsule } from '../../components/Capsule';
+import { STICKY_COLOR_KEYS } from '../../model/items/sticky';
 import { MAX_LENGTHS } from '../../model/text/textLayout';
 import { countCharacters } from '../../model/text/textLength';
 import { SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { OptionDivider } from '../components/InkOptions';
+import { ColorOptions, OptionDivider } from '../components/InkOptions';
 
 function BarText({ color = 'capsuleText', ...textProps }) {
   return (
@@ -33,7 +34,7 @@ export function TypingBar({ draft, onChange, onDone }) {
       <Capsule role="toolbar" aria-label="Text style">
         {isSticky ? (
           <>
-            <StickyOptions options={draft} onChange={onChange} />
+            <ColorOptions palette="sticky" colors={STICKY_COLOR_KEYS} options={draft} onChange={onChange} />
             <OptionDivider />
             <BarText
               aria-label={`${characterCount} of ${maxLength} characters`}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PEN_COLORS, PEN_WIDTHS } from './inkTools';
 import { ModeOptions } from './ModeOptions';
 import { showItemPreview } from './showItemPreview';
-import { constrainBounds, getDistance } from '../../model/geometry/bounds';
+import { constrainPoint, getDistance } from '../../model/geometry/bounds';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createShapeGeometry, SHAPE_LABELS } from '../../model/shapes/shapeGeometry';
 import { InkOptions } from '../components/InkOptions';
@@ -40,18 +40,17 @@ function ShapeOptions({ options, onChange }) {
 function startGesture(editor, startSample) {
   const { shapeType, color, width } = editor.getToolOptions();
   const surfaceBounds = getSurfaceBounds(editor.getSurface());
-  const constrainPoint = (point) =>
-    surfaceBounds ? constrainBounds({ ...point, w: 0, h: 0 }, surfaceBounds) : point;
-  const start = constrainPoint(startSample);
+  const constrainSample = (sample) => (surfaceBounds ? constrainPoint(sample, surfaceBounds) : sample);
+  const start = constrainSample(startSample);
 
   function getShapeFields(sample) {
-    return { type: 'shape', color, width, ...createShapeGeometry(shapeType, start, constrainPoint(sample)) };
+    return { type: 'shape', color, width, ...createShapeGeometry(shapeType, start, constrainSample(sample)) };
   }
 
   return {
     onMove: (sample) => showItemPreview(editor, [getShapeFields(sample)]),
     onEnd(sample) {
-      if (getDistance(start, constrainPoint(sample)) * sample.scale >= MIN_DRAG_DISTANCE)
+      if (getDistance(start, constrainSample(sample)) * sample.scale >= MIN_DRAG_DISTANCE)
         editor.addItem(getShapeFields(sample));
       else editor.showToolHint();
     },

@@ -1,5 +1,4 @@
-import { constrainBounds } from '../../model/geometry/bounds';
-import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { constrainToSurface } from '../../model/records/surfaceTypes';
 import { MAX_LENGTHS, MIN_WRAP_WIDTH_EMS } from '../../model/text/textLayout';
 import { startTextEditing } from '../text/startTextEditing';
 import { TextOptions } from '../text/TextOptions';
@@ -13,7 +12,7 @@ function buildTextBox(editor, point) {
     w: MIN_WRAP_WIDTH_EMS * fontSize,
     h: 1.4 * fontSize,
   };
-  const bounds = constrainBounds(lineBounds, getSurfaceBounds(editor.getSurface()) ?? lineBounds);
+  const bounds = constrainToSurface(lineBounds, editor.getSurface());
   return editor.buildItem({ type: 'textBox', text: '', color, fontSize, bounds });
 }
 

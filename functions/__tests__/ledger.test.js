@@ -67,9 +67,9 @@ describe('a reservation', () => {
 
   test('of a retry survives the late cancellation of the first attempt', () => {
     const retry = buildAttempt(attempt);
-    const cancelledAccount = cancelAttempt(reserveCredits(account, retry, NOW), attempt, NOW);
+    const canceledAccount = cancelAttempt(reserveCredits(account, retry, NOW), attempt, NOW);
 
-    expect(getUsedCredits(commitCredits(cancelledAccount, retry, NOW))).toBe(900);
+    expect(getUsedCredits(commitCredits(canceledAccount, retry, NOW))).toBe(900);
   });
 });
 

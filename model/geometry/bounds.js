@@ -61,6 +61,14 @@ export function intersectsBounds(first, second) {
   );
 }
 
+/** Returns the point of `container` that is nearest to `point`. */
+export function constrainPoint(point, container) {
+  return {
+    x: clampNumber(point.x, container.x, container.x + container.w),
+    y: clampNumber(point.y, container.y, container.y + container.h),
+  };
+}
+
 /** Returns `bounds` moved the shortest distance into `container`, and shrunk if it is larger. */
 export function constrainBounds(bounds, container) {
   const w = Math.min(bounds.w, container.w);

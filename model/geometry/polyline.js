@@ -1,5 +1,7 @@
 import { containsPoint, getCorners } from './bounds';
 
+const MIN_LASSO_COVERAGE = 0.6;
+
 /** Returns the distance from `point` to the segment between `start` and `end`. */
 export function getDistanceToSegment(point, start, end) {
   const dx = end.x - start.x;
@@ -10,14 +12,18 @@ export function getDistanceToSegment(point, start, end) {
   return Math.hypot(start.x + fraction * dx - point.x, start.y + fraction * dy - point.y);
 }
 
-function getOrientation(first, second, third) {
+/** Returns twice the area of the triangle: positive if its points run clockwise. */
+export function getCrossProduct(first, second, third) {
+  'worklet';
   return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
 }
 
 function getSegmentDistance(firstStart, firstEnd, secondStart, secondEnd) {
   const isCrossing =
-    getOrientation(firstStart, firstEnd, secondStart) * getOrientation(firstStart, firstEnd, secondEnd) < 0 &&
-    getOrientation(secondStart, secondEnd, firstStart) * getOrientation(secondStart, secondEnd, firstEnd) < 0;
+    getCrossProduct(firstStart, firstEnd, secondStart) * getCrossProduct(firstStart, firstEnd, secondEnd) <
+      0 &&
+    getCrossProduct(secondStart, secondEnd, firstStart) * getCrossProduct(secondStart, secondEnd, firstEnd) <
+      0;
   if (isCrossing) return 0;
   return Math.min(
     getDistanceToSegment(firstStart, secondStart, secondEnd),
@@ -51,13 +57,19 @@ export function polygonContainsPoint(polygon, point) {
   let start = polygon[polygon.length - 1];
   for (const end of polygon) {
     if (start.y <= point.y) {
-      if (end.y > point.y && getOrientation(start, end, point) > 0) windingNumber += 1;
-    } else if (end.y <= point.y && getOrientation(start, end, point) < 0) {
+      if (end.y > point.y && getCrossProduct(start, end, point) > 0) windingNumber += 1;
+    } else if (end.y <= point.y && getCrossProduct(start, end, point) < 0) {
       windingNumber -= 1;
     }
     start = end;
   }
   return windingNumber !== 0;
+}
+
+/** Returns whether enough of `points` are inside `polygon` for a lasso to select the item that they sample. */
+export function polygonContainsMostPoints(polygon, points) {
+  const insideCount = points.filter((point) => polygonContainsPoint(polygon, point)).length;
+  return insideCount >= points.length * MIN_LASSO_COVERAGE;
 }
 
 /** Returns a `Sweep` without width for each edge of the implicitly closed `polygon`. */

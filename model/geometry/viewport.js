@@ -5,6 +5,7 @@ import { clampNumber } from './bounds';
 export const MIN_SCALE = 0.1;
 export const MAX_SCALE = 8;
 const EDGE_OVERSCROLL = 48;
+const FLING_TRAVEL_SECONDS = 0.16;
 
 export function toSurfacePoint(viewport, point) {
   'worklet';
@@ -25,6 +26,12 @@ export function toViewBounds(viewport, bounds) {
   'worklet';
   const { x, y } = toViewPoint(viewport, bounds);
   return { x, y, w: bounds.w * viewport.scale, h: bounds.h * viewport.scale };
+}
+
+/** Returns `viewport` as the `transform` of a view or a Skia group. */
+export function toViewTransform({ x, y, scale }) {
+  'worklet';
+  return [{ translateX: x }, { translateY: y }, { scale }];
 }
 
 /** Returns the viewport that centers `bounds` in `area` at the largest scale up to `maxScale`. */
@@ -64,4 +71,11 @@ export function moveViewport(viewport, { from, to, scaleFactor }, limits) {
   const scale = clampNumber(viewport.scale * scaleFactor, limits.minScale, MAX_SCALE);
   const anchor = toSurfacePoint(viewport, from);
   return constrainViewport({ x: to.x - anchor.x * scale, y: to.y - anchor.y * scale, scale }, limits);
+}
+
+/** Returns the viewport at which a pan that ends at the given velocity, in view points a second, stops. */
+export function getFlingTarget(viewport, { velocityX, velocityY }, limits) {
+  'worklet';
+  const to = { x: velocityX * FLING_TRAVEL_SECONDS, y: velocityY * FLING_TRAVEL_SECONDS };
+  return moveViewport(viewport, { from: { x: 0, y: 0 }, to, scaleFactor: 1 }, limits);
 }

@@ -3,13 +3,12 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { createPassageBlock } from '../export/passageBlock';
-import { constrainBounds } from '../geometry/bounds';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformPoint } from '../geometry/transform';
 import { formatExcerpt } from '../pdf/passages';
 import { mediaFileSchema, pointSchema } from '../records/fieldSchemas';
 import { passageFields } from '../records/pdfTypes';
-import { getSurfaceBounds } from '../records/surfaceTypes';
+import { constrainToSurface } from '../records/surfaceTypes';
 
 const CAPTION = { height: 36, textStart: 36, textEnd: 14, maxWidth: 290, maxLength: 80 };
 const PICTURE = { padding: 6, maxWidth: 240, maxHeight: 180, minChipWidth: 140 };
@@ -57,7 +56,7 @@ function measurePictureChip(link) {
 }
 
 function getAnchorInPage(bounds, page) {
-  const { x, y } = constrainBounds(bounds, getSurfaceBounds(page) ?? bounds);
+  const { x, y } = constrainToSurface(bounds, page);
   return { x, y };
 }
 

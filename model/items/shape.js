@@ -2,11 +2,9 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { buildEllipsePath, buildPolylinePath } from '../geometry/pathData';
-import { polygonContainsPoint, sweepHitsPolyline } from '../geometry/polyline';
+import { polygonContainsMostPoints, sweepHitsPolyline } from '../geometry/polyline';
 import { boundsSchema, inkColorSchema } from '../records/fieldSchemas';
 import { getShapePolylines, MAX_BARB_LENGTH, SHAPE_LABELS } from '../shapes/shapeGeometry';
-
-const MIN_LASSO_COVERAGE = 0.6;
 
 function getDrawCommands(shape, { colors }) {
   const path =
@@ -18,9 +16,7 @@ function getDrawCommands(shape, { colors }) {
 
 /** Tests the outline, so that circling the contents of a box leaves the box unselected. */
 function isInsidePolygon(shape, polygon) {
-  const vertices = getShapePolylines(shape).flat();
-  const insideCount = vertices.filter((vertex) => polygonContainsPoint(polygon, vertex)).length;
-  return insideCount >= vertices.length * MIN_LASSO_COVERAGE;
+  return polygonContainsMostPoints(polygon, getShapePolylines(shape).flat());
 }
 
 export const shapeType = defineItemType({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineItemType, LAYERS } from './defineItemType';
 import { getPointsBounds } from '../geometry/bounds';
 import { buildPolylinePath } from '../geometry/pathData';
-import { polygonContainsPoint, sweepHitsPolyline } from '../geometry/polyline';
+import { polygonContainsMostPoints, sweepHitsPolyline } from '../geometry/polyline';
 import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
 import { decodePoints, decodeSparsePositions, encodePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
@@ -11,7 +11,6 @@ import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldS
 const HIGHLIGHTER_OPACITY = 0.34;
 const COARSE_SPACING_PIXELS = 2.5;
 const LASSO_SAMPLE_COUNT = 8;
-const MIN_LASSO_COVERAGE = 0.6;
 
 function toPositions(points) {
   return points.map((point) => ({ x: point[0], y: point[1] }));
@@ -58,8 +57,7 @@ function isInsidePolygon(stroke, polygon) {
   const points = decodePoints(stroke.points);
   const step = Math.ceil(points.length / LASSO_SAMPLE_COUNT);
   const samples = toPositions(points.filter((_, index) => index % step === 0));
-  const insideCount = samples.filter((sample) => polygonContainsPoint(polygon, sample)).length;
-  return insideCount >= samples.length * MIN_LASSO_COVERAGE;
+  return polygonContainsMostPoints(polygon, samples);
 }
 
 function applyTransform(stroke, { scaleX, scaleY, dx, dy }) {

@@ -15,3 +15,7 @@ export function findPdfPage(pageLabels, input) {
   if (labelIndex >= 0) return labelIndex + 1;
   return /^[1-9]\d*$/.test(number) && Number(number) <= pageLabels.length ? Number(number) : null;
 }
+
+export function areLabelsNumeric(pageLabels) {
+  return pageLabels.every((label) => /^\d+$/.test(label));
+}

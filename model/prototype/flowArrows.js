@@ -84,10 +84,18 @@ function buildReturningArrow({ area, source, target }) {
   const start = { x: getSidePoint(source, exitSide).x, y: getCenter(area).y };
   const entry = getSidePoint(target, entrySide);
   const tip = { x: entry.x + entrySide * TIP_GAP, y: entry.y };
-  const reach = source.y === target.y ? COLUMN_GAP * 0.7 : COLUMN_GAP;
+  const handleLength = source.y === target.y ? COLUMN_GAP * 0.7 : COLUMN_GAP;
   return [
     [MOVE_TO, start.x, start.y],
-    [CUBIC_TO, start.x + exitSide * reach, start.y, tip.x + entrySide * reach, tip.y, tip.x, tip.y],
+    [
+      CUBIC_TO,
+      start.x + exitSide * handleLength,
+      start.y,
+      tip.x + entrySide * handleLength,
+      tip.y,
+      tip.x,
+      tip.y,
+    ],
     ...buildArrowhead(tip, { x: -entrySide, y: 0 }),
   ];
 }

@@ -7,13 +7,14 @@ const PUSH_PARALLAX = 0.3;
  */
 export function getTransitionLayers(transition, progress, stage) {
   'worklet';
-  const atRest = { x: 0, y: 0, opacity: 1 };
+  const identity = { x: 0, y: 0, opacity: 1 };
   if (transition === 'push') {
     return {
-      upper: { ...atRest, x: (1 - progress) * stage.w },
-      lower: { ...atRest, x: -progress * PUSH_PARALLAX * stage.w },
+      upper: { ...identity, x: (1 - progress) * stage.w },
+      lower: { ...identity, x: -progress * PUSH_PARALLAX * stage.w },
     };
   }
-  if (transition === 'slideUp') return { upper: { ...atRest, y: (1 - progress) * stage.h }, lower: atRest };
-  return { upper: { ...atRest, opacity: progress }, lower: atRest };
+  if (transition === 'slideUp')
+    return { upper: { ...identity, y: (1 - progress) * stage.h }, lower: identity };
+  return { upper: { ...identity, opacity: progress }, lower: identity };
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { idSchema } from './fieldSchemas';
 import { getNextOrder } from './ordering';
 import { createId } from '../../utils/createId';
+import { constrainBounds } from '../geometry/bounds';
 
 export const MAX_FRAME_NAME_LENGTH = 60;
 const PAPER_STYLES = ['blank', 'ruled', 'grid', 'dotted'];
@@ -53,4 +54,9 @@ export function createPage({ notebookId, pages = [], paper = 'ruled', isUnbounde
 /** Returns the drawable area of `surface`, or null if it is an unbounded page. */
 export function getSurfaceBounds(surface) {
   return surface.isUnbounded ? null : { x: 0, y: 0, w: surface.width, h: surface.height };
+}
+
+/** Like `constrainBounds` for the area of `surface`. An unbounded page leaves `bounds` where they are. */
+export function constrainToSurface(bounds, surface) {
+  return constrainBounds(bounds, getSurfaceBounds(surface) ?? bounds);
 }

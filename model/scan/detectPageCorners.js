@@ -1,6 +1,7 @@
 // A `bitmap` is `{values, w, h}`: one brightness from 0 to 255 per pixel, row by row.
-import { getCrossProduct, isConvexQuad } from './perspective';
+import { isConvexQuad } from './perspective';
 import { getDistance } from '../geometry/bounds';
+import { getCrossProduct } from '../geometry/polyline';
 
 /** The brightness that separates paper from desk depends on the light, so each of these is tried. */
 const THRESHOLDS = [60, 80, 100, 120, 140, 160, 175, 190, 205, 220, 235];

@@ -1,9 +1,9 @@
 // Both layouts take `images` (`[{imageUri, size}]`), the open `surface` and all `surfaces` of its
 // notebook. They return `[{surface, fields}]`: each new item's fields and its surface, which may be new.
-import { constrainBounds, expandBounds } from '../geometry/bounds';
+import { expandBounds } from '../geometry/bounds';
 import { centerSize, fitSize, getContainedBounds } from '../geometry/sizes';
 import { createFrame } from '../prototype/frames';
-import { createPage, getSurfaceBounds } from '../records/surfaceTypes';
+import { constrainToSurface, createPage, getSurfaceBounds } from '../records/surfaceTypes';
 
 const MAX_SCAN_SIZE = { w: 420, h: 480 };
 const SCAN_GAP = 32;
@@ -21,7 +21,7 @@ function layoutRow({ images, surface, center }) {
     previousBounds = bounds;
     return {
       surface,
-      fields: getScanFields(image, constrainBounds(bounds, getSurfaceBounds(surface) ?? bounds)),
+      fields: getScanFields(image, constrainToSurface(bounds, surface)),
     };
   });
 }

@@ -1,15 +1,10 @@
 // `corners` are the four points of a page in a photo, in pixels, clockwise from the page's top left.
 // A matrix is nine numbers in row-major order.
 import { getCenter, getDistance } from '../geometry/bounds';
+import { getCrossProduct } from '../geometry/polyline';
 
 /** A phone's main camera (26 mm equivalent), as a fraction of the photo's longer side, which no camera mode crops. */
 const FOCAL_LENGTH_RATIO = 0.75;
-
-/** Returns twice the area of the triangle: positive if its points run clockwise. */
-export function getCrossProduct(first, second, third) {
-  'worklet';
-  return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
-}
 
 /** Returns whether `corners` run clockwise, each at least `margin` outside the line through its neighbors. */
 export function isConvexQuad(corners, margin) {

@@ -1,6 +1,5 @@
 // Layout of a draft: a sticky or text box whose text is being typed and may exceed its type's limit.
 import { splitText } from './textLength';
-import { constrainBounds } from '../geometry/bounds';
 import {
   fitStickyFontSize,
   FONT_SHRINK_FACTOR,
@@ -8,7 +7,7 @@ import {
   measureStickyHeight,
 } from '../items/sticky';
 import { getTextBoxCommand, MAX_TEXT_BOX_LENGTH } from '../items/textBox';
-import { getSurfaceBounds } from '../records/surfaceTypes';
+import { constrainToSurface } from '../records/surfaceTypes';
 
 export const MAX_LENGTHS = { sticky: MAX_STICKY_LENGTH, textBox: MAX_TEXT_BOX_LENGTH };
 const WRAP_WIDTH = 320;
@@ -67,6 +66,6 @@ export function splitDraft(draft, { surface, measureText }) {
     const item = fitToSurface({ ...draft, text }, { surface, measureText });
     const bounds = { ...item.bounds, y };
     y += bounds.h + CONTINUATION_GAP;
-    return { ...item, bounds: constrainBounds(bounds, getSurfaceBounds(surface) ?? bounds) };
+    return { ...item, bounds: constrainToSurface(bounds, surface) };
   });
 }

@@ -1,7 +1,8 @@
 import { promptNewLink } from '../../editor/prototype/linkPrompts';
-import { clampNumber, expandBounds, getPointsBounds } from '../../model/geometry/bounds';
+import { constrainPoint, expandBounds, getPointsBounds } from '../../model/geometry/bounds';
 import { getHotspotAreaCommands } from '../../model/items/hotspot';
 import { fitHotspotBounds } from '../../model/prototype/hotspots';
+import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 
 /** A tap makes a hotspot that extends this far around it, the size of an icon button. */
 const TAP_HOTSPOT_RADIUS = 24;
@@ -10,10 +11,7 @@ function startGesture(editor, startSample) {
   const frame = editor.getSurface();
 
   function getDraggedBounds(sample) {
-    const corners = [startSample, sample].map(({ x, y }) => ({
-      x: clampNumber(x, 0, frame.width),
-      y: clampNumber(y, 0, frame.height),
-    }));
+    const corners = [startSample, sample].map((point) => constrainPoint(point, getSurfaceBounds(frame)));
     return getPointsBounds(corners);
   }
 

@@ -16,7 +16,7 @@ async function saveAreaImage({ study, editor, selection }) {
   return { imageUri: await editor.services.media.saveBytes(bytes, 'png'), imageAspectRatio: width / height };
 }
 
-async function placeChip({ study, editor }, link) {
+async function insertChip({ study, editor }, link) {
   study.showPane('page');
   const point = await editor.requestPoint('Tap where the link should go');
   study.reader.clearSelection();
@@ -37,7 +37,12 @@ async function linkToNote(context) {
   const { editor, pdfDoc, selection } = context;
   try {
     const imageFields = selection.kind === 'area' ? await saveAreaImage(context) : {};
-    await placeChip(context, { type: 'passageLink', pdfId: pdfDoc.id, ...selection.passage, ...imageFields });
+    await insertChip(context, {
+      type: 'passageLink',
+      pdfId: pdfDoc.id,
+      ...selection.passage,
+      ...imageFields,
+    });
   } catch (error) {
     console.warn('cannot create a passage link', error);
     editor.overlays.showToast('Couldn’t save the link. Check that this device has free storage.');

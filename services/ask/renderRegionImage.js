@@ -1,13 +1,13 @@
-import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 
-import { constrainBounds, expandBounds, getCorners, getPointsBounds } from '../../model/geometry/bounds';
+import { constrainPoint, expandBounds, getCorners, getPointsBounds } from '../../model/geometry/bounds';
 import { buildPolylinePath } from '../../model/geometry/pathData';
 import { getItemsBounds, sortItems } from '../../model/items/items';
 import { getMediaFileNames } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { drawItems } from '../rendering/drawSurface';
-import { beginBitmap, toSkiaRect } from '../rendering/skiaCanvas';
+import { renderBase64Image, toSkiaRect } from '../rendering/skiaCanvas';
 
 const MARGIN = 8;
 const MAX_SIDE_PIXELS = 1600;
@@ -18,9 +18,7 @@ const JPEG_QUALITY = 88;
 function getContentBounds({ items, polygon }, getRecord) {
   const itemsBounds = getItemsBounds(items, getRecord);
   const container = polygon ? getPointsBounds(polygon) : itemsBounds;
-  const corners = getCorners(itemsBounds).map((corner) =>
-    constrainBounds({ ...corner, w: 0, h: 0 }, container),
-  );
+  const corners = getCorners(itemsBounds).map((corner) => constrainPoint(corner, container));
   return expandBounds(getPointsBounds(corners), MARGIN);
 }
 
@@ -37,22 +35,19 @@ function clipToPolygon(canvas, polygon) {
 export async function renderRegionImage({ renderer, session }, { surface, items, polygon }) {
   const bounds = getContentBounds({ items, polygon }, session.getRecord);
   const scale = Math.min(MAX_SCALE, MAX_SIDE_PIXELS / Math.max(bounds.w, bounds.h));
-  const { canvas, finish } = beginBitmap(bounds, scale);
-
-  canvas.drawColor(Skia.Color(LIGHT_COLORS.background));
-  canvas.clipRect(toSkiaRect(getSurfaceBounds(surface) ?? bounds), ClipOp.Intersect, false);
-  if (polygon) clipToPolygon(canvas, polygon);
-  await drawItems(canvas, {
-    renderer,
-    session,
-    items: sortItems(items),
-    colors: LIGHT_COLORS,
-    pixelSize: 1 / scale,
-  });
-
   const hasPhotograph = items.some((item) => getMediaFileNames(item).some((name) => name.endsWith('.jpg')));
-  const image = finish();
-  const base64 = image.encodeToBase64(hasPhotograph ? ImageFormat.JPEG : ImageFormat.PNG, JPEG_QUALITY);
-  image.dispose();
-  return { mimeType: hasPhotograph ? 'image/jpeg' : 'image/png', base64 };
+  const mimeType = hasPhotograph ? 'image/jpeg' : 'image/png';
+
+  return renderBase64Image({ bounds, scale, mimeType, quality: JPEG_QUALITY }, async (canvas) => {
+    canvas.drawColor(Skia.Color(LIGHT_COLORS.background));
+    canvas.clipRect(toSkiaRect(getSurfaceBounds(surface) ?? bounds), ClipOp.Intersect, false);
+    if (polygon) clipToPolygon(canvas, polygon);
+    await drawItems(canvas, {
+      renderer,
+      session,
+      items: sortItems(items),
+      colors: LIGHT_COLORS,
+      pixelSize: 1 / scale,
+    });
+  });
 }

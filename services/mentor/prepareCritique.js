@@ -1,4 +1,4 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 
 import { loadCritiqueParts } from './loadCritiqueParts';
 import { LIMITS } from '../../functions/contract/payloads';
@@ -6,11 +6,12 @@ import { getHotspotAreaCommands } from '../../model/items/hotspot';
 import { createFlowDescriber, describeItems } from '../../model/mentor/describeStructure';
 import { getTapMarkCommands } from '../../model/usability/tapMarks';
 import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import { PRINT_COLORS } from '../export/pdf/printColors';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 import { drawItems } from '../rendering/drawSurface';
-import { beginBitmap } from '../rendering/skiaCanvas';
+import { renderBase64Image } from '../rendering/skiaCanvas';
 
 /** In pixels per point. Below 1, ink is drawn as simplified lines, which is faster and suffices for a sketch. */
 const FRAME_SCALE = 0.9;
@@ -32,24 +33,24 @@ function getImageScale({ surface, bounds }) {
   return Math.min(MAX_PAGE_SCALE, MAX_PAGE_PIXEL_SIDE / Math.max(bounds.w, bounds.h));
 }
 
-async function renderPartImage(part, markCommands, { renderer, session, yieldIfDue }) {
+function renderPartImage(part, markCommands, { renderer, session, yieldIfDue }) {
   const { bounds, drawnItems } = part;
   const scale = getImageScale(part);
-  const { canvas, finish } = beginBitmap(bounds, scale);
-  canvas.drawColor(Skia.Color(PRINT_COLORS.pageBackground));
-  await drawItems(canvas, {
-    renderer,
-    session,
-    items: drawnItems,
-    colors: PRINT_COLORS,
-    pixelSize: 1 / scale,
-    yieldIfDue,
-  });
-  renderer.drawCommands(canvas, markCommands);
-  const image = finish();
-  const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-  image.dispose();
-  return { mimeType: 'image/jpeg', base64 };
+  return renderBase64Image(
+    { bounds, scale, mimeType: 'image/jpeg', quality: JPEG_QUALITY },
+    async (canvas) => {
+      canvas.drawColor(Skia.Color(PRINT_COLORS.pageBackground));
+      await drawItems(canvas, {
+        renderer,
+        session,
+        items: drawnItems,
+        colors: PRINT_COLORS,
+        pixelSize: 1 / scale,
+        yieldIfDue,
+      });
+      renderer.drawCommands(canvas, markCommands);
+    },
+  );
 }
 
 function assertSendable(parts) {
@@ -81,7 +82,7 @@ export function prepareCritique(
     const yieldIfDue = createTimeSlicer(SLICE_MS);
     const preparedParts = [];
     for (const part of parts) {
-      if (signal?.aborted) throw new AppError('request-cancelled', 'signal was aborted during preparation');
+      assertNotAborted(signal, 'request-cancelled');
       const { id, name, bounds, surface, describedItems } = part;
       const structure = { ...describeItems(describedItems), ...(type === 'frame' && describeFlow(surface)) };
       const image = await renderPartImage(part, getMarkCommands(structure), {

@@ -6,7 +6,7 @@ import { createId } from '../../utils/createId';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
 const PROGRESS_INTERVAL_MS = 200;
-/** The share of the progress that copying takes; the rest is opening the document. */
+/** The fraction of the progress that copying takes; the rest is opening the document. */
 const COPY_FRACTION = 0.8;
 
 function createCancellation() {

@@ -48,8 +48,7 @@ export function beginBitmap(bounds, scale) {
   };
 }
 
-/** Returns the PNG bytes of what the async `drawContent(canvas)` draws within `bounds`. */
-export async function renderPng(bounds, scale, drawContent) {
+async function renderBitmap(bounds, scale, drawContent) {
   const bitmap = beginBitmap(bounds, scale);
   try {
     await drawContent(bitmap.canvas);
@@ -57,8 +56,27 @@ export async function renderPng(bounds, scale, drawContent) {
     bitmap.finish().dispose();
     throw error;
   }
-  const image = bitmap.finish();
-  const bytes = image.encodeToBytes(ImageFormat.PNG);
-  image.dispose();
-  return bytes;
+  return bitmap.finish();
+}
+
+/** Returns the result of `callback(image)` and disposes `image`. */
+export function withImage(image, callback) {
+  try {
+    return callback(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Resolves to the PNG bytes of what the async `drawContent(canvas)` draws within `bounds`. */
+export async function renderPng(bounds, scale, drawContent) {
+  const image = await renderBitmap(bounds, scale, drawContent);
+  return withImage(image, () => image.encodeToBytes(ImageFormat.PNG));
+}
+
+/** Like `renderPng`, but resolves to `{mimeType, base64}`. `mimeType` is 'image/png' or 'image/jpeg'. */
+export async function renderBase64Image({ bounds, scale, mimeType, quality }, drawContent) {
+  const image = await renderBitmap(bounds, scale, drawContent);
+  const format = mimeType === 'image/png' ? ImageFormat.PNG : ImageFormat.JPEG;
+  return { mimeType, base64: withImage(image, () => image.encodeToBase64(format, quality)) };
 }

@@ -5,7 +5,7 @@ import { detectPageCorners } from '../../model/scan/detectPageCorners';
 import { getHomography, invertMatrix } from '../../model/scan/perspective';
 import { AppError } from '../../utils/AppError';
 import { drawImageInBounds } from '../rendering/drawImageInBounds';
-import { beginBitmap } from '../rendering/skiaCanvas';
+import { beginBitmap, withImage } from '../rendering/skiaCanvas';
 
 const DETECTION_SIDE = 200;
 const LIGHTING_SIDE = 48;
@@ -17,15 +17,6 @@ const CONTRAST_OFFSET = -0.27;
 
 function getImageSize(image) {
   return { w: image.width(), h: image.height() };
-}
-
-/** Returns the result of `callback(image)` and disposes `image`. */
-function withImage(image, callback) {
-  try {
-    return callback(image);
-  } finally {
-    image.dispose();
-  }
 }
 
 function decodeImage(bytes) {

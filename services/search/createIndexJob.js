@@ -1,4 +1,4 @@
-import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 
 /** Returns what one run of indexing a notebook works with. Once `signal` is aborted, it writes nothing. */
 export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) {
@@ -6,19 +6,14 @@ export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) 
   let hasUnsavedEntries = false;
   let deferredError = null;
 
-  function assertNotAborted() {
-    if (signal.aborted) throw new AppError('cancelled', `indexing of notebook ${notebookId} was aborted`);
-  }
-
   return {
     notebookId,
     signal,
-    assertNotAborted,
 
     /** Await it between small steps. It rejects with `cancelled` once `signal` is aborted. */
     async yieldIfDue() {
       await yieldToEventLoop();
-      assertNotAborted();
+      assertNotAborted(signal);
     },
 
     /** Resolves to the entry `name` if it has `fingerprint`, or else caches the result of `computeValue()`. */
@@ -26,9 +21,9 @@ export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) 
       usedNames.add(name);
       const entry = await files.readEntry(notebookId, name);
       if (entry?.fingerprint === fingerprint) return entry.value;
-      assertNotAborted();
+      assertNotAborted(signal);
       const value = await computeValue();
-      assertNotAborted();
+      assertNotAborted(signal);
       if (!(await files.writeEntry(notebookId, name, { fingerprint, value }))) hasUnsavedEntries = true;
       return value;
     },
@@ -43,9 +38,9 @@ export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) 
 
     /** Removes the unused entries, and records `shardNames` as the notebook's up-to-date shards. */
     async commitEntries(shardNames) {
-      assertNotAborted();
+      assertNotAborted(signal);
       await files.retainEntries(notebookId, (name) => usedNames.has(name));
-      assertNotAborted();
+      assertNotAborted(signal);
       if (deferredError) throw deferredError;
       if (!hasUnsavedEntries) await files.writeManifest(notebookId, shardNames);
     },

@@ -2,6 +2,7 @@ import { createIndexFiles } from './createIndexFiles';
 import { createIndexJob } from './createIndexJob';
 import { createJobQueue } from './createJobQueue';
 import { buildShard } from '../../model/search/shards';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
@@ -31,7 +32,7 @@ export function createSourceIndexer({ source, index, store, library, cacheStore,
   let isInMemory = false;
 
   function publishShard(job, name, shard) {
-    job.assertNotAborted();
+    assertNotAborted(job.signal);
     if (!isInMemory) return;
     index.setShard(job.notebookId, shardKeyPrefix + name, shard);
     onChange();
@@ -72,7 +73,7 @@ export function createSourceIndexer({ source, index, store, library, cacheStore,
     }
     idsWithoutManifest.delete(notebookId);
     await job.commitEntries(names);
-    job.assertNotAborted();
+    assertNotAborted(job.signal);
     staleIds.delete(notebookId);
   }
 

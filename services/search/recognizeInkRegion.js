@@ -2,6 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { expandBounds } from '../../model/geometry/bounds';
 import { LIGHT_COLORS } from '../../theme/colors';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createId } from '../../utils/createId';
 import { runWithTimeout } from '../../utils/runWithTimeout';
 import { drawItems } from '../rendering/drawSurface';
@@ -36,7 +37,7 @@ export async function recognizeInkRegion(region, { cacheStore, textRecognizer, r
     canvas.drawColor(Skia.Color(LIGHT_COLORS.background));
     await drawItems(canvas, { renderer, session, items, colors: LIGHT_COLORS });
     // Encoding blocks the thread, so it must not start once a notebook has been opened.
-    job.assertNotAborted();
+    assertNotAborted(job.signal);
   });
 
   const imagePath = `${INK_IMAGE_DIRECTORY}/${createId()}.png`;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { sortNotebooks } from '../../model/library/sortNotebooks';
 import { createNotebookUrl } from '../../model/search/notebookUrls';
 import { KIND_PRESENTATIONS } from '../../theme/notebookKinds';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { getEditTime } from '../library/openEditTimes';
 
 function createEntry({ id, title, kind, tags }) {
@@ -19,7 +20,7 @@ function createEntry({ id, title, kind, tags }) {
 export function startSystemSearch({ systemSearch }, { library, settings, sessions, editTimes }) {
   const status = createStore(() => ({ hasFailed: false }));
   let publishedEntries = null;
-  let lastUpdate = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   function listEntries() {
     if (!settings.getState().spotlight) return [];
@@ -42,7 +43,7 @@ export function startSystemSearch({ systemSearch }, { library, settings, session
   }
 
   function enqueueUpdate() {
-    lastUpdate = lastUpdate.then(publishEntries);
+    enqueueTask(publishEntries);
   }
 
   library.subscribe(enqueueUpdate);

@@ -7,16 +7,10 @@ import { compareStrings } from '../../utils/collections';
 import { createId } from '../../utils/createId';
 import { buildStroke } from '../builders';
 import { createMemoryFileStore } from '../createMemoryFileStore';
+import { createPickedFile } from '../createPickedFile';
 import { createMemoryKeyValueStore } from '../createTestAdapters';
 import { buildItem, buildPdfDoc } from '../itemBuilders';
 import { openNewDevice } from '../sync/openSyncedDevices';
-
-/** Returns a `PickedFile` with the content `bytes` that `fileStore` can import. */
-export function createPickedFile(fileStore, bytes, name = 'backup.zip') {
-  const uri = `picked:///${createId()}`;
-  fileStore.externalFiles.set(uri, bytes);
-  return { uri, name, size: bytes.length, release: jest.fn() };
-}
 
 /** Returns `byteCount` bytes that differ from block to block. */
 export function createBytes(byteCount) {

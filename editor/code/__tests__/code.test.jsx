@@ -4,7 +4,7 @@ import { STALE_NOTICE, TRUNCATION_NOTICE } from '../../../model/code/codeRuns';
 import { MAX_CODE_LENGTH } from '../../../model/items/codeBlock';
 import { failNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
 import { renderNewNotebook } from '../../../test/editorDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
 
 const mockOnPrismLoad = jest.fn();
 jest.mock('prismjs/components/prism-core', () => {
@@ -12,13 +12,7 @@ jest.mock('prismjs/components/prism-core', () => {
   return jest.requireActual('prismjs/components/prism-core');
 });
 
-const SETTLE_DURATION_MS = 1000;
 const EMPTY_REPLY = { stdout: '', stderr: '', exitCode: 0, isTimedOut: false, isTruncated: false };
-
-async function pressAndSettle(name, role) {
-  await pressButton(name, role);
-  await advanceTime(SETTLE_DURATION_MS);
-}
 
 async function typeText(text, label = 'Code') {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -115,11 +109,18 @@ describe('writing', () => {
     expect(getBlocks()[0].bounds.h).toBeGreaterThan(bounds.h);
   });
 
-  test('past the limit names the limit and asks before closing', async () => {
-    const { getBlocks } = await writeCode('x');
+  test('past the limit names the limit', async () => {
+    await writeCode('x');
 
     await typeText('#'.repeat(MAX_CODE_LENGTH + 1));
+
     expect(screen.getByText('Use 50,000 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('past the limit asks before closing', async () => {
+    const { getBlocks } = await writeCode('x');
+    await typeText('#'.repeat(MAX_CODE_LENGTH + 1));
+
     await pressAndSettle('Done');
     await pressAndSettle('Discard');
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getItemCommands } from '../../../model/items/items';
 import { renderNewNotebook } from '../../../test/editorDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
 
 const mockOnMathJaxLoad = jest.fn();
 jest.mock('../../../model/math/latex/mathJax', () => {
@@ -10,17 +10,10 @@ jest.mock('../../../model/math/latex/mathJax', () => {
   return jest.requireActual('../../../model/math/latex/mathJax');
 });
 
-const SETTLE_DURATION_MS = 1000;
-
 const getSourceField = () => screen.getByLabelText('LaTeX');
 
 async function typeSource(latex) {
   fireEvent.changeText(getSourceField(), latex);
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-async function closeSheetWith(buttonName) {
-  await pressButton(buttonName);
   await advanceTime(SETTLE_DURATION_MS);
 }
 
@@ -35,7 +28,7 @@ async function openFormulaEditor() {
 async function addFormula(latex) {
   const notebook = await openFormulaEditor();
   await typeSource(latex);
-  await closeSheetWith('Add to page');
+  await pressAndSettle('Add to page');
   return notebook;
 }
 
@@ -74,7 +67,7 @@ test('closing the editor asks before it discards typed text', async () => {
   await typeSource('x^2');
 
   await pressButton('Close');
-  await closeSheetWith('Keep editing');
+  await pressAndSettle('Keep editing');
 
   expect(getSourceField()).toHaveDisplayValue('x^2');
 });
@@ -114,7 +107,7 @@ test('opening the study keeps it in studyResult', async () => {
 test('keeping the study is not an undo step', async () => {
   const { getBlock } = await addFormula('x^2-4');
   await pressButton('Study');
-  await closeSheetWith('Close');
+  await pressAndSettle('Close');
 
   await pressButton('Undo');
 
@@ -124,11 +117,11 @@ test('keeping the study is not an undo step', async () => {
 test('changing the source clears studyResult', async () => {
   const { getBlock } = await addFormula('x^2-4');
   await pressButton('Study');
-  await closeSheetWith('Close');
+  await pressAndSettle('Close');
 
   await pressButton('Edit');
   await typeSource('x^2-9');
-  await closeSheetWith('Save');
+  await pressAndSettle('Save');
 
   expect(getBlock()).toMatchObject({ latex: 'x^2-9', studyResult: null });
 });

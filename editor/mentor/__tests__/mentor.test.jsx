@@ -5,17 +5,11 @@ import { buildFrame, buildStroke } from '../../../test/builders';
 import { deferNextCall, failNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
 import { renderNewNotebook } from '../../../test/editorDriver';
 import { buildItem } from '../../../test/itemBuilders';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
 
-const SETTLE_DURATION_MS = 1000;
 const PIN_NAME = /^Mentor question/;
 
 const queryPins = () => screen.queryAllByRole('button', { name: PIN_NAME });
-
-async function pressAndSettle(name, role) {
-  await pressButton(name, role);
-  await advanceTime(SETTLE_DURATION_MS);
-}
 
 async function sendCritique(label = 'Critique frames') {
   await pressAndSettle(label);

@@ -5,8 +5,8 @@ import { evaluateTree } from '../parsing/evaluateTree';
 
 const DEFAULT_RADIUS = 4;
 const SAMPLE_COUNT = 60;
-/** The share of samples at each extreme that may leave the window, as they do beside a pole. */
-const OUTLIER_SHARE = 0.1;
+/** The fraction of samples at each extreme that may leave the window, as they do beside a pole. */
+const OUTLIER_FRACTION = 0.1;
 const MAX_COORDINATE = 1e100;
 const MIN_SPAN = 1e-100;
 /** Below this span, relative to the distance from 0, floats cannot tell neighboring pixels apart. */
@@ -41,7 +41,7 @@ export function chooseWindow(tree, positions = [], featureValues = []) {
   )
     .filter(isPlottable)
     .sort((first, second) => first - second);
-  const outlierCount = Math.floor(OUTLIER_SHARE * samples.length);
+  const outlierCount = Math.floor(OUTLIER_FRACTION * samples.length);
   const typicalValues = samples.slice(outlierCount, samples.length - outlierCount);
 
   // Steep ends must not flatten the turning points.

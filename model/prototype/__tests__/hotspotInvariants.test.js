@@ -13,10 +13,10 @@ import { planFrameDuplication } from '../frameChanges';
 import { createFrame, createStartFrameChange } from '../frames';
 import { BACK_TARGET, createHotspot } from '../hotspots';
 
-/** Each edit works on `frame`. `pick(elements)` chooses one of a list, and `clipboard` persists between edits. */
+/** Each edit works on `frame`. `pickElement(elements)` chooses one of a list, and `clipboard` persists between edits. */
 const EDITS = {
-  addFrame({ session, frames, pick }) {
-    const device = pick(['phone', 'tablet']);
+  addFrame({ session, frames, pickElement }) {
+    const device = pickElement(['phone', 'tablet']);
     session.commitChange({ upserts: [createFrame({ notebookId: session.notebookId, frames, device })] });
   },
   async duplicateFrame({ session, frame }) {
@@ -25,15 +25,17 @@ const EDITS = {
     session.commitChange(change);
   },
   deleteFrame: ({ session, frame }) => session.deleteSurface(frame),
-  moveFrame: ({ session, frames, frame, pick }) =>
-    session.commitChange(createReorderChange(frames, frames.indexOf(frame), frames.indexOf(pick(frames)))),
+  moveFrame: ({ session, frames, frame, pickElement }) =>
+    session.commitChange(
+      createReorderChange(frames, frames.indexOf(frame), frames.indexOf(pickElement(frames))),
+    ),
   setStartFrame: ({ session, frames, frame }) =>
     session.commitChange(createStartFrameChange(frames, frame.id)),
   drawStroke: ({ session, frame }) => session.commitChange({ upserts: [buildStroke(frame)] }),
   addHotspot: ({ session, frame, bounds, targetFrameId }) =>
     session.commitChange({ upserts: [createHotspot({ frame, bounds, targetFrameId })] }),
-  retargetHotspot: ({ session, items, pick, targetFrameId }) =>
-    session.updateRecord(pick(items.filter(({ type }) => type === 'hotspot'))?.id, { targetFrameId }),
+  retargetHotspot: ({ session, items, pickElement, targetFrameId }) =>
+    session.updateRecord(pickElement(items.filter(({ type }) => type === 'hotspot'))?.id, { targetFrameId }),
   transformItems: ({ session, frame, items, transform }) =>
     session.commitChange({ upserts: items.map((item) => transformItem(item, transform, frame)) }),
   copyItems({ clipboard, items }) {
@@ -72,9 +74,9 @@ async function openNotebook() {
     if (name === 'undo' || name === 'redo') return session[name]();
     const currentFrames = session.getRecords('frame');
     if (currentFrames.length === 0) return undefined;
-    const pick = (elements) => elements[choiceIndex % elements.length];
+    const pickElement = (elements) => elements[choiceIndex % elements.length];
     const frame = currentFrames[frameIndex % currentFrames.length];
-    const targetFrameId = pick([
+    const targetFrameId = pickElement([
       BACK_TARGET,
       ...currentFrames.map(({ id }) => id).filter((id) => id !== frame.id),
     ]);
@@ -85,7 +87,7 @@ async function openNotebook() {
       frame,
       items,
       clipboard,
-      pick,
+      pickElement,
       targetFrameId,
       ...geometry,
     });

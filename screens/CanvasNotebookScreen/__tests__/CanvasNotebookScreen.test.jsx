@@ -131,7 +131,7 @@ describe('connector', () => {
     expect(screen.getByText('Drag from one item to another')).toBeOnTheScreen();
   });
 
-  test('attaches to ink, and goes when that is erased', async () => {
+  async function connectStickyToInk() {
     const { editor, dragPointer, getItems } = await renderNewNotebook('canvas');
     addSticky(editor, 20, 20);
     await dragPointer([
@@ -143,7 +143,17 @@ describe('connector', () => {
       [70, 70],
       [70, 400],
     ]);
+    return { dragPointer, getItems };
+  }
+
+  test('attaches to ink', async () => {
+    const { getItems } = await connectStickyToInk();
+
     expect(getItems('connector')).toMatchObject([{ toId: getItems('stroke')[0].id }]);
+  });
+
+  test('is deleted when its ink is erased', async () => {
+    const { dragPointer, getItems } = await connectStickyToInk();
 
     await pressButton('Eraser');
     await dragPointer([[290, 400]]);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../../context/ServicesContext';
+import { toViewTransform } from '../../../model/geometry/viewport';
 import { schedulePictureDisposal } from '../../../services/rendering/schedulePictureDisposal';
 import { recordPicture } from '../../../services/rendering/skiaCanvas';
 
@@ -14,10 +15,7 @@ export const ArrowCanvas = memo(function ArrowCanvas({ commands, viewport }) {
     () => recordPicture((canvas) => renderer.drawCommands(canvas, commands)),
     [renderer, commands],
   );
-  const transform = useDerivedValue(() => {
-    const { x, y, scale } = viewport.get();
-    return [{ translateX: x }, { translateY: y }, { scale }];
-  });
+  const transform = useDerivedValue(() => toViewTransform(viewport.get()));
 
   useEffect(() => () => schedulePictureDisposal(picture), [picture]);
 

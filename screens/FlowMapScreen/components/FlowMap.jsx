@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
 import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { intersectsBounds } from '../../../model/geometry/bounds';
+import { toViewTransform } from '../../../model/geometry/viewport';
 import { getFlowCommands } from '../../../model/prototype/flowArrows';
 import { layOutFlow } from '../../../model/prototype/flowLayout';
 import { findStartFrame } from '../../../model/prototype/frames';
@@ -22,10 +23,7 @@ function MapContent({ flow, layout, area, onOpenFrame, onShowFrameMenu }) {
     () => getFlowCommands(layout.nodes, flow.hotspots, colors),
     [layout, flow, colors],
   );
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = viewport.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const transformStyle = useAnimatedStyle(() => ({ transform: toViewTransform(viewport.get()) }));
   const startFrame = findStartFrame(flow.frames);
   const problemFrameIds = new Set(flow.problems.map((problem) => problem.frameId));
   const renderedNodes = layout.nodes.filter(({ bounds }) => intersectsBounds(bounds, renderedBounds));

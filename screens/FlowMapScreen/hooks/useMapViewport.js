@@ -10,7 +10,13 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { expandBounds } from '../../../model/geometry/bounds';
-import { fitViewport, moveViewport, toSurfaceBounds, toSurfacePoint } from '../../../model/geometry/viewport';
+import {
+  fitViewport,
+  getFlingTarget,
+  moveViewport,
+  toSurfaceBounds,
+  toSurfacePoint,
+} from '../../../model/geometry/viewport';
 import { DURATIONS_MS } from '../../../theme/metrics';
 
 /** A map that would fit only below this scale opens at this scale, on its start frame. */
@@ -18,7 +24,6 @@ const MIN_INITIAL_SCALE = 0.55;
 const MAX_FITTED_SCALE = 1.15;
 /** In map units. The rendered area is updated whenever an edge of the view crosses a multiple of this. */
 const CULLING_STEP = 200;
-const FLING_TRAVEL_SECONDS = 0.16;
 const TIMING = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
 const ORIGIN = { x: 0, y: 0 };
 
@@ -67,10 +72,7 @@ export function useMapViewport(mapBounds, area) {
     })
     .onStart(() => hasTouchMoved.set(true))
     .onChange(({ changeX, changeY }) => viewport.set(getPannedViewport(changeX, changeY)))
-    .onEnd(({ velocityX, velocityY }) => {
-      const target = getPannedViewport(velocityX * FLING_TRAVEL_SECONDS, velocityY * FLING_TRAVEL_SECONDS);
-      viewport.set(withTiming(target, TIMING));
-    });
+    .onEnd((event) => viewport.set(withTiming(getFlingTarget(viewport.get(), event, limits), TIMING)));
   const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
     const focus = { x: focalX, y: focalY };
     viewport.set(moveViewport(viewport.get(), { from: focus, to: focus, scaleFactor: scaleChange }, limits));

@@ -5,7 +5,7 @@ import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-nativ
 
 import { useTheme } from '../../../context/ThemeContext';
 import { expandBounds, uniteBounds } from '../../../model/geometry/bounds';
-import { fitViewport, toViewBounds } from '../../../model/geometry/viewport';
+import { fitViewport, toViewBounds, toViewTransform } from '../../../model/geometry/viewport';
 import { getTransitionLayers } from '../../../model/prototype/transitions';
 import { getSurfaceBounds } from '../../../model/records/surfaceTypes';
 import { toSkiaRect } from '../../../services/rendering/skiaCanvas';
@@ -16,9 +16,9 @@ const TIMING = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) }
 const EDGE_WIDTH = 2;
 
 function FittedPicture({ frame, picture, area }) {
-  const { x, y, scale } = fitViewport(getSurfaceBounds(frame), area);
+  const viewport = fitViewport(getSurfaceBounds(frame), area);
   return (
-    <Group transform={[{ translateX: x }, { translateY: y }, { scale }]}>
+    <Group transform={toViewTransform(viewport)}>
       <Picture picture={picture} />
     </Group>
   );

@@ -193,12 +193,21 @@ describe('the paywall', () => {
     expect(screen.getByRole('button', { name: 'Subscribe to Pro' })).toBeEnabled();
   });
 
-  test('without StoreKit, sells nothing and still grants the trial', async () => {
+  function renderPaywallWithoutStoreKit() {
     const adapters = createTestAdapters();
     adapters.billing = createBilling({ storeKit: null, firebase: adapters.firebase });
-    await renderPaywall({ adapters });
+    return renderPaywall({ adapters });
+  }
+
+  test('without StoreKit, sells nothing', async () => {
+    await renderPaywallWithoutStoreKit();
+
     expect(screen.getByText('Plans are sold on iPhone and iPad')).toBeOnTheScreen();
     expect(screen.queryByText('Subscribe to Pro')).toBeNull();
+  });
+
+  test('without StoreKit, still grants the trial', async () => {
+    await renderPaywallWithoutStoreKit();
 
     await pressButton('Start 7-day free trial');
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFakePdf } from '../../../test/FakeViewerWebView';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { buildPickedFile, importFile, renderStudy } from '../../../test/studyDriver';
+import { createPickedPdf, importFile, renderStudy } from '../../../test/studyDriver';
 
 function listStoredPdfs(fileStore) {
   return [...fileStore.files.keys()].filter((path) => path.endsWith('.pdf'));
@@ -14,7 +14,7 @@ async function submitPassword(password) {
 }
 
 async function receiveFile({ fileStore, incomingFiles, linking }, name) {
-  const file = buildPickedFile(fileStore, { name });
+  const file = createPickedPdf(fileStore, { name });
   incomingFiles.findFile.mockResolvedValueOnce(file);
   await act(async () => linking.receiveUrl(file.uri));
 }
@@ -37,7 +37,8 @@ test.each([
   expect(file.release).toHaveBeenCalled();
 });
 
-test('a slow import shows progress, and cancelling it leaves nothing behind', async () => {
+/** Starts an import whose copy stops halfway for two seconds. */
+async function startSlowImport() {
   const { adapters, session } = await renderStudy({ hasPdf: false });
   const { fileStore } = adapters;
   jest.spyOn(fileStore, 'importFile').mockImplementationOnce(async (uri, path) => {
@@ -46,7 +47,17 @@ test('a slow import shows progress, and cancelling it leaves nothing behind', as
     await fileStore.write(path, buildFakePdf());
   });
   await importFile(adapters, { size: 100 });
+  return { fileStore, session };
+}
+
+test('a slow import shows progress', async () => {
+  await startSlowImport();
+
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('canceling an import leaves nothing behind', async () => {
+  const { fileStore, session } = await startSlowImport();
 
   await pressButton('Cancel');
   await advanceTime(2000);

@@ -75,18 +75,28 @@ describe('links', () => {
     expect(getViewerMethods().setMarks).toHaveBeenLastCalledWith([]);
   });
 
-  test('removing a PDF warns with its link count, and undo restores the links', async () => {
+  async function requestRemovalWithTwoLinks() {
     const { session, linkPassage } = await renderStudy({ isTablet: true });
     await linkPassage();
     await linkPassage();
     await pressButton('PDFs in this notebook');
-
     await pressButton('Remove Heat.pdf');
+    return session;
+  }
+
+  test('removing a PDF warns with its link count', async () => {
+    await requestRemovalWithTwoLinks();
+
     expect(screen.getByText(/^2 links in your notes will be removed/)).toBeOnTheScreen();
+  });
+
+  test('undo restores the links of a removed PDF', async () => {
+    const session = await requestRemovalWithTwoLinks();
     await pressButton('Remove');
     expect(screen.getByText('Add a PDF to study')).toBeOnTheScreen();
 
     await pressToastUndo();
+
     expect(session.getRecords('passageLink')).toHaveLength(2);
   });
 });

@@ -7,7 +7,7 @@ import { Capsule } from '../../../components/Capsule';
 import { IconButton } from '../../../components/IconButton';
 import { useRecord, useSetting } from '../../../context/ServicesContext';
 import { bindActions } from '../../../editor/bindActions';
-import { InkSwatch, OptionDivider } from '../../../editor/components/InkOptions';
+import { ColorOptions, OptionDivider } from '../../../editor/components/InkOptions';
 import { clampNumber } from '../../../model/geometry/bounds';
 import { HIGHLIGHT_COLORS } from '../../../model/records/pdfTypes';
 import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
@@ -34,7 +34,7 @@ function HighlightActions({ context }) {
   const [, setDefaultColor] = useSetting('pdfHighlightColor');
   if (!highlight) return null;
 
-  function changeColor(color) {
+  function changeColor({ color }) {
     setDefaultColor(color);
     study.session.updateRecord(highlight.id, { color });
   }
@@ -50,14 +50,7 @@ function HighlightActions({ context }) {
   const [{ label, icon, color: linkColor, onPress }] = bindActions([linkToNoteAction], context);
   return (
     <Capsule role="toolbar" aria-label="Highlight" style={styles.highlightBar}>
-      {HIGHLIGHT_COLORS.map((color) => (
-        <InkSwatch
-          key={color}
-          color={color}
-          isSelected={color === highlight.color}
-          onPress={() => changeColor(color)}
-        />
-      ))}
+      <ColorOptions colors={HIGHLIGHT_COLORS} options={highlight} onChange={changeColor} />
       <OptionDivider />
       <IconButton size={21} label={label} icon={icon} color={linkColor} onPress={onPress} />
       <IconButton
@@ -76,8 +69,8 @@ export function PassageBar({ study, editor, viewSize }) {
   const [barWidth, setBarWidth] = useState(0);
   const selection = useStore(study.reader.state, (state) => state.selection);
   const pdfDoc = useStore(study.reader.state, (state) => state.pdfDoc);
-  const isPlacingChip = useStore(editor.state, (state) => state.pointRequest !== null);
-  if (!selection || isPlacingChip) return null;
+  const isPointRequested = useStore(editor.state, (state) => state.pointRequest !== null);
+  if (!selection || isPointRequested) return null;
 
   const context = { study, editor, pdfDoc, selection };
   return (

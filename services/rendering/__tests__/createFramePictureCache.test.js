@@ -1,11 +1,12 @@
 import { buildFrame, buildStroke } from '../../../test/builders';
+import { installFakeTimers } from '../../../test/installFakeTimers';
 import { openTestNotebook } from '../../../test/openTestNotebook';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { createFramePictureCache, MAX_PICTURE_COUNT } from '../createFramePictureCache';
 import { DISPOSAL_DELAY_MS } from '../schedulePictureDisposal';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] }));
+beforeEach(installFakeTimers);
 
 /** Returns a cache that holds the picture of `frame`, and enough `otherFrames` to fill it. */
 async function openCache() {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createItem } from '../../../model/items/items';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { createTestDrive } from '../../../test/createTestDrive';
+import { installFakeTimers } from '../../../test/installFakeTimers';
 import { openSyncedDevices } from '../../../test/sync/openSyncedDevices';
 import { openServices } from '../../openServices';
 import { getThumbnailKey } from '../../rendering/createThumbnailCache';
@@ -23,7 +24,7 @@ function changeAppState(appState) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+  installFakeTimers();
   AppState.addEventListener.mockClear();
 });
 

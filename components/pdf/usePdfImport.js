@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { describePdfError } from './describePdfError';
@@ -8,24 +6,8 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useServices } from '../../context/ServicesContext';
 import { importPdf } from '../../services/pdf/importPdf';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
 import { MessageDialog } from '../MessageDialog';
-import { ProgressBar } from '../ProgressBar';
-
-function ImportProgressDialog({ name, progress, onCancel, onClose }) {
-  const { fraction, isVisible } = useStore(progress);
-  useEffect(() => {
-    if (!isVisible) onClose();
-  }, [isVisible, onClose]);
-
-  return (
-    <Dialog title="Importing PDF" message={name} onRequestClose={onCancel}>
-      <ProgressBar label="Import progress" fraction={fraction} />
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
-    </Dialog>
-  );
-}
+import { ProgressDialog } from '../ProgressDialog';
 
 /**
  * Returns `importFile(file, requestNotebookId)`, which runs `importPdf` behind its progress, password and
@@ -50,7 +32,14 @@ export function usePdfImport() {
 
     function showProgress() {
       progress.setState({ isVisible: true });
-      progressClosing = showOverlay(ImportProgressDialog, { name, progress, onCancel: cancelImport });
+      progressClosing = showOverlay(ProgressDialog, {
+        title: 'Importing PDF',
+        message: name,
+        barLabel: 'Import progress',
+        cancelLabel: 'Cancel',
+        state: progress,
+        onCancel: cancelImport,
+      });
     }
 
     async function requestPassword({ isRetry }) {

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { ProgressBar } from './ProgressBar';
+
+/** Follows `state`, a zustand store of `{fraction, isVisible, isCanceled?}`, and closes unless `isVisible`. */
+export function ProgressDialog({ title, message, barLabel = title, cancelLabel, state, onCancel, onClose }) {
+  const { fraction, isVisible, isCanceled } = useStore(state);
+
+  useEffect(() => {
+    if (!isVisible) onClose();
+  }, [isVisible, onClose]);
+
+  return (
+    <Dialog title={title} message={message} onRequestClose={onCancel}>
+      <ProgressBar label={barLabel} fraction={fraction} />
+      <Button variant="secondary" label={cancelLabel} isBusy={isCanceled} onPress={onCancel} />
+    </Dialog>
+  );
+}
