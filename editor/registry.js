@@ -20,8 +20,8 @@ import {
   pasteAction,
   pasteHereAction,
 } from './selection/editActions';
-import { recolorAction } from './selection/recolorAction';
-import { insertStickyAction, recolorStickiesAction, textItemBehavior } from './text/textActions';
+import { recolorAction, recolorStickiesAction } from './selection/recolorAction';
+import { insertStickyAction, textItemBehavior } from './text/textActions';
 import { TextEditingOverlay } from './text/TextEditingOverlay';
 import { connectorTool } from './tools/connectorTool';
 import { eraserTool } from './tools/eraserTool';

@@ -1,5 +1,6 @@
 import { createMemoryFileStore } from './createMemoryFileStore';
 import { createMemoryKeyValueStore, createTestAdapters } from './createTestAdapters';
+import { installFakeTimers } from './installFakeTimers';
 import { remuxAudio } from '../functions/openai/remuxAudio';
 import { CARD_SIZE } from '../model/recording/card';
 import { createCloud } from '../services/cloud/createCloud';
@@ -12,7 +13,7 @@ import { openRecordStore } from '../services/storage/openRecordStore';
 
 const PERSISTENT_KEYS = ['session', 'entitlement', 'recorder', 'transcriptionQueue', 'pendingRecordings'];
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] }));
+beforeEach(installFakeTimers);
 afterEach(() => jest.clearAllTimers());
 
 /** Lets background work that waits for no timer or reply finish. */

@@ -1,5 +1,6 @@
 import { getFramesDurationSec, parseFormat } from '../../model/recording/adts';
-import { buildM4aHeader, buildM4aTrailer, concatenateBytes } from '../../model/recording/m4a';
+import { buildM4aHeader, buildM4aTrailer } from '../../model/recording/m4a';
+import { concatenateBytes } from '../../utils/bytes';
 
 /** One ADTS frame of silence: AAC-LC, 16 kHz, mono. */
 const SILENT_FRAME = [0xff, 0xf1, 0x60, 0x40, 0x01, 0x7f, 0xfc, 0x01, 0x18, 0x20, 0x07];

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { FramePickerSheet } from './FramePickerSheet';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { confirmDiscard } from '../../components/confirmDiscard';
 import { IconCaption } from '../../components/IconCaption';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +16,7 @@ import { MAX_TASK_LENGTH } from '../../model/usability/runs';
 
 /** Asks for the task of a usability test, and closes with `{text, startFrameId, goalFrameId}`. */
 export function TestSetupSheet({ session, onClose }) {
-  const { showOverlay } = useOverlays();
+  const overlays = useOverlays();
   const frames = useRecords(session, 'frame');
   const hotspots = useRecords(session, 'hotspot');
   const [value, setValue] = useState('');
@@ -30,7 +30,7 @@ export function TestSetupSheet({ session, onClose }) {
   const task = { text, startFrameId: startFrame?.id, goalFrameId: goalFrame?.id ?? null };
 
   async function pickFrame(pickerProps, onPick) {
-    const frameId = await showOverlay(FramePickerSheet, pickerProps);
+    const frameId = await overlays.showOverlay(FramePickerSheet, pickerProps);
     if (frameId !== undefined) onPick(frameId);
   }
 
@@ -46,14 +46,7 @@ export function TestSetupSheet({ session, onClose }) {
   }
 
   async function requestClose() {
-    const isConfirmed =
-      text === '' ||
-      (await showOverlay(ConfirmDialog, {
-        title: 'Discard this task?',
-        cancelLabel: 'Keep editing',
-        confirmLabel: 'Discard',
-        isDestructive: true,
-      }));
+    const isConfirmed = text === '' || (await confirmDiscard(overlays, { title: 'Discard this task?' }));
     if (isConfirmed) onClose();
   }
 

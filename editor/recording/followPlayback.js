@@ -4,18 +4,18 @@ import { countPlayedBars } from '../../model/recording/waveform';
 
 export const UNWRITTEN_INK_OPACITY = 0.22;
 
-/** Calls `onChange` with the player's state now and whenever `getKey(state)` changes. Returns `{update, stop}`. */
+/** Calls `onChange` with the player's state now and whenever `getKey(state)` changes. Returns `{reportState, unsubscribe}`. */
 function watchPlayback({ services: { player } }, recording, { getKey, onChange }) {
   let lastKey = null;
-  function update() {
+  function reportState() {
     lastKey = getKey(player.state.getState());
     onChange(player.state.getState());
   }
-  update();
-  const stop = player.state.subscribe((state) => {
-    if (state.recordingId === recording.id && getKey(state) !== lastKey) update();
+  reportState();
+  const unsubscribe = player.state.subscribe((state) => {
+    if (state.recordingId === recording.id && getKey(state) !== lastKey) reportState();
   });
-  return { update, stop };
+  return { reportState, unsubscribe };
 }
 
 /** Dims the open surface's ink that `recording` has not yet reached. Returns the function that stops this. */
@@ -36,16 +36,16 @@ export function dimUnwrittenInk(editor, surfaceId, recording) {
     onChange: (state) => layers.dimItems(listUnwrittenIds(state), UNWRITTEN_INK_OPACITY),
   });
   // Erasing, pasting and undo create strokes with an earlier `createdAt`.
-  const unsubscribe = session.subscribe((updates) => {
+  const unsubscribeFromSession = session.subscribe((updates) => {
     const isTimed = (item) => item?.type === 'stroke' && getAudioTimeSec(recording, item.createdAt) !== null;
     if (!updates.some(({ current }) => isTimed(current))) return;
     timedStrokes = listTimedStrokes();
-    watcher.update();
+    watcher.reportState();
   });
 
   return () => {
-    watcher.stop();
-    unsubscribe();
+    watcher.unsubscribe();
+    unsubscribeFromSession();
     layers.dimItems([]);
   };
 }
@@ -62,7 +62,7 @@ export function animateCard(editor, recording) {
     onChange: (state) => editor.setLiveState(recording.id, state),
   });
   return () => {
-    watcher.stop();
+    watcher.unsubscribe();
     editor.setLiveState(recording.id, undefined);
   };
 }

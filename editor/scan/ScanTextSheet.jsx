@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { confirmDiscard } from '../../components/confirmDiscard';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAdapters } from '../../context/AdaptersContext';
@@ -86,7 +86,7 @@ function ScanText({ scan, onEdit }) {
 
 /** Shows the text of a scan, or why it has none, and lets the user copy and correct it. */
 export function ScanTextSheet({ session, initialScan, onClose }) {
-  const { showOverlay } = useOverlays();
+  const overlays = useOverlays();
   const styles = useStyles();
   // If another device deletes the scan meanwhile, saving a correction brings it back.
   const scan = useRecord(session, initialScan.id) ?? initialScan;
@@ -98,12 +98,9 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
   async function discardDraft(onDiscard) {
     const isConfirmed =
       !isChanged ||
-      (await showOverlay(ConfirmDialog, {
+      (await confirmDiscard(overlays, {
         title: 'Discard your changes?',
         message: 'The text goes back to how it was.',
-        cancelLabel: 'Keep editing',
-        confirmLabel: 'Discard',
-        isDestructive: true,
       }));
     if (isConfirmed) onDiscard();
   }

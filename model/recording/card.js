@@ -4,6 +4,7 @@ import { findSegmentIndex } from './transcript';
 import { countPlayedBars, getBarFractions } from './waveform';
 import { clampNumber } from '../geometry/bounds';
 import { buildEllipsePath, buildRectanglePath } from '../geometry/pathData';
+import { getLayoutScale } from '../items/scaledLayout';
 
 export const CARD_SIZE = { w: 336, h: 132 };
 const PADDING = 14;
@@ -30,10 +31,6 @@ export function getCardCaption({ segments, transcriptStatus }, positionSec) {
   return segment ? `“${segment.text}”` : CAPTIONS_BY_STATUS[transcriptStatus];
 }
 
-function getScale(bounds) {
-  return Math.min(bounds.w / CARD_SIZE.w, bounds.h / CARD_SIZE.h);
-}
-
 function getWaveformCommands(recording, positionSec, colors) {
   const playedBarCount = countPlayedBars(recording, positionSec);
   return getBarFractions(recording.waveform).map((fraction, index, fractions) => {
@@ -50,7 +47,7 @@ function getWaveformCommands(recording, positionSec, colors) {
 /** `playback` is `{positionSec, isPlaying}` while the recording is in the player. */
 export function getCardCommands(recording, colors, playback) {
   const { bounds, title, durationSec, transcriptStatus } = recording;
-  const scale = getScale(bounds);
+  const scale = getLayoutScale(bounds, CARD_SIZE);
   const text = { kind: 'text', x: PADDING, width: CARD_SIZE.w - 2 * PADDING, fontSize: 13, lineHeight: 17 };
   const idleCaptionColor = transcriptStatus === 'failed' ? colors.danger : colors.secondaryText;
   const commands = [
@@ -91,7 +88,7 @@ export function getCardCommands(recording, colors, playback) {
 
 /** Returns the part of the card at `point`: `{part: 'button' | 'text'}` or `{part: 'waveform', timeSec}`. */
 export function findCardPart({ bounds, durationSec }, point) {
-  const scale = getScale(bounds);
+  const scale = getLayoutScale(bounds, CARD_SIZE);
   const [x, y] = [(point.x - bounds.x) / scale, (point.y - bounds.y) / scale];
   if (y >= TEXT_TOP || x > WAVEFORM.x + WAVEFORM.w) return { part: 'text' };
   if (x < WAVEFORM.x - BAR_WIDTH) return { part: 'button' };

@@ -1,6 +1,7 @@
 // Wraps an ADTS stream, unchanged, in an MP4 file (ISO/IEC 14496-12 and -14): header, stream, trailer.
 // The trailer's sample table points past each frame's ADTS header, so players see plain AAC and seek exactly.
 import { getEndOffset, getFramesDurationSec, SAMPLES_PER_FRAME } from './adts';
+import { concatenateBytes } from '../../utils/bytes';
 
 /** The `ftyp` box, and the size and type of the `mdat` box. */
 export const M4A_HEADER_LENGTH = 36;
@@ -17,16 +18,6 @@ const MPEG4_AUDIO = 0x40;
 const AUDIO_STREAM = 0x15;
 const MP4_SYNC_LAYER = 2;
 const DESCRIPTOR_TAGS = { stream: 3, decoderConfig: 4, audioConfig: 5, syncLayer: 6 };
-
-export function concatenateBytes(parts) {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 function encodeUint32s(values) {
   const view = new DataView(new ArrayBuffer(4 * values.length));

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/AppError';
+import { concatenateBytes } from '../../utils/bytes';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
 export const BLOCK_BYTE_COUNT = 256 * 1024;
@@ -12,13 +13,7 @@ function takeBlock(chunks) {
     byteCount += chunks[chunkCount].length;
     chunkCount += 1;
   }
-  const block = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks.splice(0, chunkCount)) {
-    block.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return block;
+  return concatenateBytes(chunks.splice(0, chunkCount));
 }
 
 /**

@@ -2,6 +2,7 @@ import { VOLUME_BYTE_COUNT } from './archiveLayout';
 import { consumeZipStream } from './consumeZipStream';
 import { MANIFEST_PATH_PATTERN, parseManifest } from './manifest';
 import { AppError } from '../../utils/AppError';
+import { decodeLatin1 } from '../../utils/bytes';
 
 const MAX_MANIFEST_BYTE_COUNT = 16_000_000;
 const ZIP_SIGNATURE = 'PK';
@@ -11,9 +12,7 @@ const ESCAPING_PATH_PATTERN = /^\/|^[a-z]:\/|(^|\/)\.\.(\/|$)/i;
 function getLoadErrorCode(bytes, error) {
   if (/encrypted/i.test(error.message)) return 'backup-encrypted';
   if (/compression .* unknown/.test(error.message)) return 'backup-compression-unknown';
-  const startsAsZip = ZIP_SIGNATURE.startsWith(
-    String.fromCharCode(...bytes.subarray(0, ZIP_SIGNATURE.length)),
-  );
+  const startsAsZip = ZIP_SIGNATURE.startsWith(decodeLatin1(bytes.subarray(0, ZIP_SIGNATURE.length)));
   return startsAsZip ? 'backup-truncated' : 'backup-foreign';
 }
 

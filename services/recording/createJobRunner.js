@@ -3,7 +3,7 @@ import { transcribeChunk } from './transcribeChunk';
 import { getTranscriptFields } from '../../model/recording/transcript';
 
 export const RETRY_DELAY_MS = 10_000;
-export const CANCELLED_OUTCOME = { transcriptStatus: 'none' };
+export const CANCELED_OUTCOME = { transcriptStatus: 'none' };
 const MAX_RETRY_COUNT = 2;
 const TRANSIENT_CODES = ['request-timeout', 'provider-busy', 'provider-error'];
 
@@ -66,7 +66,7 @@ export function createJobRunner({ state, pendingRecordings, library, cloud, file
         isOffline: false,
       });
     }
-    return CANCELLED_OUTCOME;
+    return CANCELED_OUTCOME;
   }
 
   async function handleError({ id, retryCount }, error) {

@@ -4,11 +4,11 @@ import { getEndOffset, getFramesDurationSec } from '../../model/recording/adts';
 import {
   buildM4aHeader,
   buildM4aTrailer,
-  concatenateBytes,
   M4A_HEADER_LENGTH,
   readStreamLength,
 } from '../../model/recording/m4a';
 import { AppError } from '../../utils/AppError';
+import { concatenateBytes } from '../../utils/bytes';
 
 export const CHUNK_DURATION_SEC = 60;
 

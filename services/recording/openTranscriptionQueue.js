@@ -1,4 +1,4 @@
-import { CANCELLED_OUTCOME, createJobRunner } from './createJobRunner';
+import { CANCELED_OUTCOME, createJobRunner } from './createJobRunner';
 import { openPendingRecordings } from './openPendingRecordings';
 import { createId } from '../../utils/createId';
 import { openPersistentState } from '../storage/openPersistentState';
@@ -57,7 +57,7 @@ export async function openTranscriptionQueue(adapters, { store, library, account
 
   async function cancelJob(id) {
     const job = runner.getJob(id);
-    if (job && !job.outcome) await runner.endJob(id, CANCELLED_OUTCOME);
+    if (job && !job.outcome) await runner.endJob(id, CANCELED_OUTCOME);
   }
 
   /** Consent was given for one account on one installation. The system's backup can restore a job to another. */

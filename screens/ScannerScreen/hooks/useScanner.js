@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useExclusiveTask } from './useExclusiveTask';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { confirmDiscard } from '../../../components/confirmDiscard';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -84,14 +84,13 @@ export function useScanner({ session, surfaceId, center, initialPages }) {
     setStep(nextStep);
   }
 
-  function confirmDiscard(title, message) {
-    const labels = { cancelLabel: 'Keep', confirmLabel: 'Discard' };
-    return overlays.showOverlay(ConfirmDialog, { title, message, ...labels, isDestructive: true });
+  function confirmRemoval(title, message) {
+    return confirmDiscard(overlays, { title, message, cancelLabel: 'Keep' });
   }
 
   async function removePage(page) {
     const index = pages.indexOf(page);
-    if (!(await confirmDiscard(`Discard ${noun} ${index + 1}?`, 'You would need to scan it again.'))) return;
+    if (!(await confirmRemoval(`Discard ${noun} ${index + 1}?`, 'You would need to scan it again.'))) return;
     const remainingPages = pages.filter((other) => other !== page);
     setPages(remainingPages);
     if (remainingPages.length === 0) showCamera();
@@ -118,7 +117,7 @@ export function useScanner({ session, surfaceId, center, initialPages }) {
       await discardScan();
     } else if (step.name === 'camera') {
       showReview(step.pageId);
-    } else if (await confirmDiscard('Discard this scan?', 'Nothing has been added to your notebook yet.')) {
+    } else if (await confirmRemoval('Discard this scan?', 'Nothing has been added to your notebook yet.')) {
       await discardScan();
     }
   }

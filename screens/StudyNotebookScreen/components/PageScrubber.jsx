@@ -13,7 +13,7 @@ import { PromptDialog } from '../../../components/PromptDialog';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { clampNumber } from '../../../model/geometry/bounds';
-import { findPdfPage, formatPagePosition } from '../../../model/pdf/pageLabels';
+import { areLabelsNumeric, findPdfPage, formatPagePosition } from '../../../model/pdf/pageLabels';
 import { MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
@@ -79,13 +79,12 @@ export function PageScrubber({ reader, onClose }) {
   const pdfPage = useStore(reader.state, (state) => draggedPage ?? state.position?.pdfPage);
 
   async function promptForPage() {
-    const isNumeric = pageLabels.every((label) => /^\d+$/.test(label));
     const input = await showOverlay(PromptDialog, {
       title: 'Go to page',
       label: `Page number (${pageLabels[0]} to ${pageLabels.at(-1)})`,
       confirmLabel: 'Go',
       inputProps: {
-        keyboardType: isNumeric ? 'number-pad' : 'default',
+        keyboardType: areLabelsNumeric(pageLabels) ? 'number-pad' : 'default',
         autoCapitalize: 'none',
         autoCorrect: false,
       },

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import JSZip from 'jszip';
 
 import { assertProperty } from '../../../test/assertProperty';
-import { addNotebook, createPickedFile, openBackupDevice } from '../../../test/backup/openBackupDevice';
+import { addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
+import { createPickedFile } from '../../../test/createPickedFile';
 import { createId } from '../../../utils/createId';
 import { MAX_ARCHIVE_BYTE_COUNT } from '../extractBackup';
 
