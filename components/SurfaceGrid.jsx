@@ -60,9 +60,11 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
     [surfaces.length, tileSize, haptics, getTileProps, onOpen, onMove],
   );
 
-  function handleDragEnd({ fromIndex, toIndex }) {
+  function handleDragEnd({ key, toIndex }) {
     setIsDragging(false);
-    onMove(fromIndex, toIndex);
+    // Sync may have added or deleted a surface during the drag.
+    const fromIndex = surfaces.findIndex(({ id }) => id === key);
+    if (fromIndex >= 0) onMove(fromIndex, Math.min(toIndex, surfaces.length - 1));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -74,6 +74,8 @@ function createOverlays() {
 
 export function OverlaysProvider({ children }) {
   const [overlays] = useState(createOverlays);
+  // Overlays vanish with a crashed or recreated tree, which must resolve `waitUntilIdle`.
+  useEffect(() => () => overlays.state.setState(overlays.state.getInitialState()), [overlays]);
   return <OverlaysContext value={overlays}>{children}</OverlaysContext>;
 }
 

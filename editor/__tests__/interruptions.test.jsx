@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getTranscriptFields } from '../../model/recording/transcript';
+import { buildFrame } from '../../test/builders';
 import { renderNewNotebook } from '../../test/editorDriver';
 import { buildItem } from '../../test/itemBuilders';
 import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/remoteEdits';
@@ -36,6 +38,30 @@ test.each([
     expect(getItems(type).map((item) => item[field])).toEqual(['a', 'b']);
   },
 );
+
+test('saving a reply to the mentor keeps a remote reply as a copy', async () => {
+  const { editor, getItems, editRemotely } = await renderSelectedItem('mentorNote');
+  act(() => editor.showCallout(getItems('mentorNote')[0].id));
+  await pressButton('Reply');
+  await editRemotely({ reply: 'Remote' });
+
+  fireEvent.changeText(screen.getByLabelText('Your reply'), 'Local');
+  await pressButton('Save reply');
+
+  expect(getItems('mentorNote')).toMatchObject([{ reply: 'Local' }, { reply: 'Remote' }]);
+});
+
+test('correcting a transcript keeps a remote correction of that line as a copy', async () => {
+  const { getItems, editRemotely } = await renderSelectedItem('recording');
+  await pressButton('Open');
+  await pressButton('Correct this line');
+  await editRemotely(getTranscriptFields([{ startSec: 0, endSec: 1, text: 'Remote' }]));
+
+  fireEvent.changeText(screen.getByLabelText(/^Words at/), 'Local');
+  await pressButton('Save');
+
+  expect(getItems('recording').map(({ segments }) => segments[0].text)).toEqual(['Local', 'Remote']);
+});
 
 test('saving a title keeps a remote rename as a conflict', async () => {
   const { services, session } = await renderNewNotebook('canvas');
@@ -99,6 +125,39 @@ test('a formula is saved although its notebook was closed under the sheet', asyn
 
   const reopenedSession = await services.sessions.acquireSession(session.notebookId).opening;
   expect(reopenedSession.getRecords('formulaBlock')).toHaveLength(1);
+});
+
+test('a session closes when the interface unmounts under an open sheet', async () => {
+  const { services } = await renderNewNotebook('canvas');
+  const onOpenIdsChange = jest.fn();
+  services.sessions.subscribe(onOpenIdsChange);
+  await pressButton('Insert');
+
+  screen.unmount();
+  await advanceTime();
+
+  expect(onOpenIdsChange).toHaveBeenCalledWith([]);
+});
+
+test('a drag moves its own frame although sync deleted an earlier one meanwhile', async () => {
+  const { services, session } = await renderNewNotebook('design');
+  const { notebookId } = session;
+  const upserts = ['B', 'C'].map((name, index) => buildFrame({ notebookId, name, order: index + 1 }));
+  await act(async () => session.commitChange({ upserts }));
+  for (const name of ['More', /Frame options/, 'Reorder frames']) await pressButton(name);
+  await advanceTime(1000);
+  await act(() => mergeRemoteDeletion(services.store, session.getRecords('frame')[0]));
+
+  fireEvent(screen.getAllByRole('button', { name: /^C/ }).at(-1), 'dragEnd', {
+    key: upserts[1].id,
+    fromIndex: 2,
+    toIndex: 0,
+    keyToIndex: { [upserts[1].id]: 0, [upserts[0].id]: 2 },
+  });
+
+  await advanceTime(20);
+
+  expect(session.getRecords('frame')).toMatchObject([{ name: 'C' }, { name: 'B' }]);
 });
 
 test('two queued taps on a menu entry run it once', async () => {

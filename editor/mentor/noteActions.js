@@ -1,5 +1,6 @@
 import { ReplySheet } from './ReplySheet';
 import { isOpenNote } from '../../model/mentor/mentorNotes';
+import { createDraftChange } from '../../model/records/createDraftChange';
 import { updateNotes } from '../../services/mentor/saveNotes';
 
 function saveFields({ services: { store }, session }, notes, fields) {
@@ -30,7 +31,11 @@ export function reopenNotes(editor, notes) {
 
 export async function editReply(editor, note) {
   const reply = await editor.overlays.showOverlay(ReplySheet, { note });
-  if (reply !== undefined) saveFields(editor, [note], { reply });
+  if (reply === undefined) return;
+  const presentRecord = editor.session.getRecord(note.id);
+  editor.services.store.applyChange(
+    createDraftChange({ baseRecord: note, presentRecord, fields: { reply } }),
+  );
 }
 
 export const mentorNoteBehavior = { onReveal: (editor, note) => editor.showCallout(note.id) };

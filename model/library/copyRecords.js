@@ -2,7 +2,7 @@ import { createId } from '../../utils/createId';
 import { getContent } from '../records/revisions';
 
 /** Returns the JSON `value` with every string and object key that is a key of `copyIds` replaced. */
-function remapIds(value, copyIds) {
+export function remapIds(value, copyIds) {
   if (Array.isArray(value)) return value.map((element) => remapIds(element, copyIds));
   if (value === null || typeof value !== 'object') return copyIds.get(value) ?? value;
   return Object.fromEntries(remapIds(Object.entries(value), copyIds));

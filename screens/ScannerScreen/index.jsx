@@ -27,10 +27,10 @@ function Scanner(props) {
 export function ScannerScreen({ route }) {
   const { notebookId, surfaceId, center } = route.params;
   const { scanDrafts } = useServices();
-  const [initialPages, setInitialPages] = useState(null);
+  const [initialDraft, setInitialDraft] = useState(null);
 
   useEffect(() => {
-    scanDrafts.loadPages(notebookId).then(setInitialPages);
+    scanDrafts.loadDraft(notebookId).then(setInitialDraft);
   }, [scanDrafts, notebookId]);
 
   return (
@@ -38,8 +38,8 @@ export function ScannerScreen({ route }) {
       <StatusBar style="light" />
       <NotebookLoader notebookId={notebookId}>
         {({ session }) =>
-          initialPages ? (
-            <Scanner session={session} surfaceId={surfaceId} center={center} initialPages={initialPages} />
+          initialDraft ? (
+            <Scanner session={session} surfaceId={surfaceId} center={center} initialDraft={initialDraft} />
           ) : (
             <Screen background="editorBackground" />
           )

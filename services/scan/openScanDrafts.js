@@ -6,11 +6,15 @@ const DRAFTS_DIRECTORY = 'scans';
 /** Keeps each notebook's scanned pages on the device until they are saved or discarded. */
 export async function openScanDrafts({ store, fileStore, keyValueStore }) {
   const state = await openPersistentState(keyValueStore, 'scanDrafts');
-  const getPages = (notebookId) => state.getState()[notebookId] ?? [];
+  const getDraft = (notebookId) => state.getState()[notebookId] ?? { pages: [] };
 
   /** A URI is valid for one launch: iOS changes the absolute path on update. */
   async function resolveImage({ path, size }) {
     return { path, size, uri: await fileStore.getUri(path) };
+  }
+
+  async function resolvePage(page) {
+    return { ...page, photo: await resolveImage(page.photo), output: await resolveImage(page.output) };
   }
 
   async function removeDraft(notebookId) {
@@ -21,23 +25,19 @@ export async function openScanDrafts({ store, fileStore, keyValueStore }) {
   for (const notebookId of await fileStore.list(DRAFTS_DIRECTORY)) {
     const { records, deletedContainers } = store.libraryPartition;
     const isPurged = deletedContainers.has(notebookId) && !records.has(notebookId);
-    if (isPurged || getPages(notebookId).length === 0) await removeDraft(notebookId);
+    if (isPurged || getDraft(notebookId).pages.length === 0) await removeDraft(notebookId);
   }
 
   return {
-    /** Zustand store of the accepted `ScanPage`s by notebook id. */
+    /** Zustand store of `{surfaceId, pages}` by notebook id. `pages` are the accepted `ScanPage`s. */
     state,
     removeDraft,
-    savePages: (notebookId, pages) => state.setState({ [notebookId]: pages }),
+    saveDraft: (notebookId, draft) => state.setState({ [notebookId]: draft }),
 
-    loadPages: (notebookId) =>
-      Promise.all(
-        getPages(notebookId).map(async (page) => ({
-          ...page,
-          photo: await resolveImage(page.photo),
-          output: await resolveImage(page.output),
-        })),
-      ),
+    async loadDraft(notebookId) {
+      const { surfaceId, pages } = getDraft(notebookId);
+      return { surfaceId, pages: await Promise.all(pages.map(resolvePage)) };
+    },
 
     /** Writes an image of the draft and returns its `DraftImage`. */
     async saveImage(notebookId, { bytes, extension, size }) {

@@ -2,12 +2,12 @@ import { openPartition } from './openPartition';
 import { AppError } from '../../utils/AppError';
 
 /** Keeps one in-memory copy of each partition for as long as it is acquired or has queued writes. */
-export function createPartitionPool({ fileStore, writeQueue, recoveredIds, onDamagedFiles }) {
+export function createPartitionPool({ fileStore, writeQueue, recoveredIds, onDamagedPartition }) {
   const entries = new Map();
 
   async function loadPartition(key) {
     const partition = await openPartition(fileStore, key, recoveredIds);
-    if (partition.isDamaged) onDamagedFiles(partition.files.damagedPaths);
+    if (partition.isDamaged) await onDamagedPartition(partition);
     return partition;
   }
 

@@ -5,6 +5,8 @@ import { resolveSiblings } from '../../model/records/resolveSiblings';
 import { mergeSibling } from '../../model/records/siblings';
 
 const NO_SIBLINGS = [];
+/** Makes an edit of a placeholder concurrent with the real record. */
+const PLACEHOLDER_VECTOR = { placeholder: 1 };
 
 /**
  * Holds one partition in memory: every record's siblings, and the records they resolve to. `recoveredIds`
@@ -15,6 +17,7 @@ export function createRecordTable(recoveredIds) {
   const records = new Map();
   const conflicts = new Map();
   const deletedContainers = new Map();
+  const placeholders = new Map();
 
   /** Returns the entries of `records` that come from the siblings of `id`. */
   function listShownRecords(id) {
@@ -51,6 +54,7 @@ export function createRecordTable(recoveredIds) {
     const siblings = previousSiblings ? mergeSibling(previousSiblings, revision) : [revision];
     if (siblings === previousSiblings) return false;
     siblingsById.set(revision.id, siblings);
+    placeholders.delete(revision.id);
 
     // Opening a partition merges thousands of records that have one revision and need no resolution.
     const isDeletedContainer = revision.isTombstone && getRecordType(revision.type).isContainer;
@@ -70,10 +74,20 @@ export function createRecordTable(recoveredIds) {
     resolveRecord,
     listShownRecords,
     getSiblings: (id) => siblingsById.get(id) ?? NO_SIBLINGS,
+    /** Returns what an edit of the record `id` builds on: its siblings, or else its placeholder. */
+    getBaseRevisions: (id) =>
+      siblingsById.get(id) ?? (placeholders.has(id) ? [placeholders.get(id)] : NO_SIBLINGS),
+    /** Shows `record`, without saving or syncing it, until a revision with its id is merged. */
+    addPlaceholder(record) {
+      placeholders.set(record.id, { ...record, versionVector: PLACEHOLDER_VECTOR });
+      records.set(record.id, placeholders.get(record.id));
+    },
     /** Returns every sibling of every record, tombstones included. */
     listRevisions: () => [...siblingsById.values()].flat(),
     /** Returns what a backup holds for `restoreRecords`: one revision per version, and no tombstone. */
     listLiveRevisions: () =>
-      [...siblingsById.keys()].flatMap((id) => conflicts.get(id)?.revisions ?? records.get(id) ?? []),
+      [...siblingsById.keys(), ...placeholders.keys()].flatMap(
+        (id) => conflicts.get(id)?.revisions ?? records.get(id) ?? [],
+      ),
   };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { addNotebookPlaceholders, addSurfacePlaceholders } from './addPlaceholders';
 import { createPartitionPool } from './createPartitionPool';
 import { createUpdateCollector } from './createUpdateCollector';
 import { createWriteQueue } from './createWriteQueue';
@@ -40,13 +41,17 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     fileStore,
     writeQueue,
     recoveredIds,
-    onDamagedFiles: reportDamagedFiles,
+    onDamagedPartition: handleDamagedPartition,
   });
   const libraryPartition = await pool.acquirePartition(LIBRARY_KEY);
   pool.scheduleCompaction(libraryPartition);
 
-  function reportDamagedFiles(paths) {
+  async function handleDamagedPartition(partition) {
+    const paths = partition.files.damagedPaths;
     status.setState(({ damagedPaths }) => ({ damagedPaths: [...new Set([...damagedPaths, ...paths])] }));
+    if (partition.key === LIBRARY_KEY) await addNotebookPlaceholders(fileStore, partition);
+    else if (partition.key === getItemsKey(getNotebookId(partition.key)))
+      await addSurfacePlaceholders(fileStore, partition, libraryPartition);
   }
 
   function getPartitionOf(record) {

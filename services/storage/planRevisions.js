@@ -29,6 +29,6 @@ export function planRevisions({ upserts = [], deletions = [], baseVector }, getP
       deletions: group.filter(({ isDeletion }) => isDeletion).map(({ record }) => record),
       baseVector,
     };
-    return createChangeRevisions(recordChange, group[0].partition.getSiblings(sourceId), author);
+    return createChangeRevisions(recordChange, group[0].partition.getBaseRevisions(sourceId), author);
   });
 }

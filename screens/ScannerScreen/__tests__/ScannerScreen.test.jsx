@@ -23,6 +23,13 @@ async function openScanner({ kind = 'canvas', isCameraGranted = true } = {}) {
   return app;
 }
 
+async function restartInNotebook(adapters, cardName) {
+  screen.unmount();
+  await renderApp({ adapters });
+  await pressButton(cardName);
+  return attachEditor();
+}
+
 function scanOnePage() {
   return pressButtons('Take picture', 'Done', 'Save 1 page');
 }
@@ -168,10 +175,7 @@ test('accepted pages can be saved after a restart', async () => {
   const { adapters } = await openScanner();
   await pressButtons('Take picture', 'Next page', 'Take picture', 'Done');
 
-  screen.unmount();
-  await renderApp({ adapters });
-  await pressButton(/^Untitled canvas/);
-  const { getItems } = await attachEditor();
+  const { getItems } = await restartInNotebook(adapters, /^Untitled canvas/);
   await pressButtons('Review 2 unsaved scans', 'Save 2 pages');
 
   expect(getItems('scan')).toHaveLength(2);
@@ -186,4 +190,16 @@ test('Save can be repeated after one of its files failed', async () => {
   await pressButtons('Save 2 pages', 'OK', 'Save 2 pages');
 
   expect(getItems('scan')).toHaveLength(2);
+});
+
+test('a sketch that is saved after a restart fills the frame that it was scanned for', async () => {
+  const { adapters } = await renderNewNotebook('design');
+  await pressButtons('Add frame', /^Tablet/, 'Insert', 'Paper sketch');
+  adapters.imagePicker.pickImages.mockResolvedValue([PHOTO]);
+  await pressButtons(/photos/i, 'Done');
+
+  const { session } = await restartInNotebook(adapters, /^Untitled design/);
+  await pressButtons('Review 1 unsaved scan', 'Save 1 screen');
+
+  expect(session.getRecords('imageItem')).toMatchObject([{ parentId: session.getRecords('frame')[1].id }]);
 });

@@ -18,14 +18,14 @@ import { saveScanPages } from '../../../services/scan/saveScanPages';
  * `{name: 'camera', pageId?}` (with the page being retaken), `{name: 'crop', page}` and
  * `{name: 'review', pageId}`.
  */
-export function useScanner({ session, surfaceId, center, initialPages }) {
+export function useScanner({ session, surfaceId, center, initialDraft }) {
   const { notebookId } = session;
   const { fileStore, imageManipulator, imagePicker } = useAdapters();
   const services = useServices();
   const { scanDrafts } = services;
   const overlays = useOverlays();
   const navigation = useNavigation();
-  const [surface] = useState(() => session.getRecord(surfaceId));
+  const [surface] = useState(() => session.getRecord(initialDraft.surfaceId) ?? session.getRecord(surfaceId));
   const isSketch = surface.type === 'frame';
   const [draft] = useState(() =>
     createScanDraft({
@@ -35,7 +35,7 @@ export function useScanner({ session, surfaceId, center, initialPages }) {
       frameSize: isSketch ? getSurfaceBounds(surface) : null,
     }),
   );
-  const [pages, setShownPages] = useState(initialPages);
+  const [pages, setShownPages] = useState(initialDraft.pages);
   const [step, setStep] = useState(
     pages.length > 0 ? { name: 'review', pageId: pages[0].id } : { name: 'camera' },
   );
@@ -44,7 +44,7 @@ export function useScanner({ session, surfaceId, center, initialPages }) {
   const noun = isSketch ? 'screen' : 'page';
 
   function setPages(nextPages) {
-    scanDrafts.savePages(notebookId, nextPages);
+    scanDrafts.saveDraft(notebookId, { surfaceId: surface.id, pages: nextPages });
     setShownPages(nextPages);
   }
 

@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { groupConflicts } from './groupConflicts';
-import { getSurfaceId } from '../../../model/records/recordTypes';
+import { remapIds } from '../../../model/library/copyRecords';
+import { getReferenceIds, getSurfaceId } from '../../../model/records/recordTypes';
+import { getSourceId } from '../../../model/records/resolveSiblings';
 import { deriveId } from '../../../model/records/versions';
 import { AppError } from '../../../utils/AppError';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
-import { getPartitionKey } from '../../storage/partitionKeys';
+import { getItemsKey, getPartitionKey } from '../../storage/partitionKeys';
 
 /** Returns the upserts that bring back every version of `resolution`. */
 function listRestoringUpserts({ records, revisions }) {
@@ -31,14 +33,24 @@ export function createConflictResolver({ store, library }) {
     });
   }
 
+  /** A kept copy of an item gets the id `getNewId(copy)`. Returns the upserts that let its connectors follow. */
+  function redirectReferences(copies, getNewId) {
+    if (!getSurfaceId(copies[0])) return [];
+    const newIds = new Map(copies.map((copy) => [copy.id, getNewId(copy)]));
+    const { records } = store.findLoadedPartition(getItemsKey(copies[0].notebookId));
+    return [...records.values()]
+      .filter((record) => getReferenceIds(record).some((id) => newIds.has(id)))
+      .map((record) => remapIds(record, newIds));
+  }
+
   function isUnchanged(resolution) {
     const [winner] = resolution.records;
     return isEqual(store.findLoadedPartition(getPartitionKey(winner)).conflicts.get(winner.id), resolution);
   }
 
   /** Calls `decide` with the unchanged part of `conflict`. Rejects with `conflict-changed` if there is none. */
-  function withUnchangedPart({ id, resolutions }, decide) {
-    const keys = resolutions.map(({ records }) => getPartitionKey(records[0]));
+  function withUnchangedPart({ id, record, resolutions }, decide) {
+    const keys = [getPartitionKey(record), ...(record.notebookId ? [getItemsKey(record.notebookId)] : [])];
     return store.withPartitions(keys, () => {
       const [unchangedPart] = groupConflicts(resolutions.filter(isUnchanged));
       if (!unchangedPart) throw new AppError('conflict-changed', `conflict ${id} was resolved or edited`);
@@ -51,6 +63,8 @@ export function createConflictResolver({ store, library }) {
     keepVersion: (conflict, versionIndex) =>
       withUnchangedPart(conflict, (part) => {
         store.applyChange(createKeepChange(part, versionIndex));
+        if (versionIndex > 0)
+          store.applyChange({ upserts: redirectReferences(part.versions[versionIndex], getSourceId) });
         return () => store.loadAndApplyChange({ upserts: part.resolutions.flatMap(listRestoringUpserts) });
       }),
 
@@ -58,8 +72,12 @@ export function createConflictResolver({ store, library }) {
     keepAllVersions: (conflict) =>
       withUnchangedPart(conflict, ({ versions }) => {
         const copies = versions.slice(1).flat();
-        const upserts = copies.map((copy) => ({ ...copy, id: deriveId(copy.id, copy.updatedAt) }));
-        store.applyChange({ upserts, deletions: copies });
+        const getNewId = (copy) => deriveId(copy.id, copy.updatedAt);
+        const items = copies.map((copy) => ({ ...copy, id: getNewId(copy) }));
+        store.applyChange({
+          upserts: [...items, ...redirectReferences(copies, getNewId)],
+          deletions: copies,
+        });
       }),
 
     /** Overrules another device's deletion. */
