@@ -14,6 +14,7 @@ import {
   getTranscriptFields,
   isTranscriptPending,
 } from '../../model/recording/transcript';
+import { createDraftChange } from '../../model/records/createDraftChange';
 import { shareAudio } from '../../services/recording/shareAudio';
 
 /** Returns `{showOptions, copyTranscript, correctSegment}` for `recording`. */
@@ -23,9 +24,9 @@ export function useRecordingEdits(session, recording) {
   const { player, store } = useServices();
 
   /** Not an undo step: undoing it later would also revert what a job has added to the transcript since. */
-  function saveTranscriptEdit(getFields) {
-    const latestRecording = session.getRecord(recording.id) ?? recording;
-    store.applyChange({ upserts: [{ ...latestRecording, ...getFields(latestRecording) }] });
+  function saveTranscriptEdit(fields) {
+    const presentRecord = session.getRecord(recording.id);
+    store.applyChange(createDraftChange({ baseRecord: recording, presentRecord, fields }));
   }
 
   async function renameRecording() {
@@ -35,7 +36,7 @@ export function useRecordingEdits(session, recording) {
       initialValue: recording.title,
       lengthLimit: MAX_RECORDING_TITLE_LENGTH,
     });
-    if (title) session.updateRecord(recording.id, { title });
+    if (title) session.saveDraft(recording, { title });
   }
 
   async function changeLanguage(language) {
@@ -47,7 +48,7 @@ export function useRecordingEdits(session, recording) {
         confirmLabel: 'Change',
         isDestructive: true,
       }));
-    if (isConfirmed) saveTranscriptEdit(() => ({ ...EMPTY_TRANSCRIPT_FIELDS, language }));
+    if (isConfirmed) saveTranscriptEdit({ ...EMPTY_TRANSCRIPT_FIELDS, language });
   }
 
   function deleteRecording() {
@@ -89,11 +90,10 @@ export function useRecordingEdits(session, recording) {
         inputProps: { multiline: true, selectTextOnFocus: false, submitBehavior: 'blurAndSubmit' },
       });
       if (!text) return;
-      saveTranscriptEdit(({ segments }) =>
-        getTranscriptFields(
-          segments.map((segment, segmentIndex) => (segmentIndex === index ? { ...segment, text } : segment)),
-        ),
+      const segments = recording.segments.map((segment, segmentIndex) =>
+        segmentIndex === index ? { ...segment, text } : segment,
       );
+      saveTranscriptEdit(getTranscriptFields(segments));
     },
   };
 }

@@ -48,7 +48,10 @@ export async function openCaptureFiles(adapters, { store, library, media }) {
     updateDraft(fileName, draft);
     try {
       const capture = { fileStore: captureStore, path: fileName };
-      const recording = await saveCapture({ store, library, media, fileStore }, capture, draft);
+      const recording = await saveCapture({ store, library, media, fileStore }, capture, {
+        draft,
+        updateDraft: (fields) => updateDraft(fileName, fields),
+      });
       await captureStore.remove(fileName);
       removeDraft(fileName);
       return { outcome: recording ? 'saved' : 'empty', recording };

@@ -56,12 +56,14 @@ function buildFields({ startedAt, language, timeAnchors, levelTrack }, frameInde
 
 /**
  * Turns the ADTS file `capture` (`{fileStore, path}`) into the recording that `draft` describes. Resolves to the
- * record once it is on disk, or to null if the file holds no audio. Repeating it adds no second record.
+ * record once it is on disk, or to null if the file holds no audio. Repeating it adds no second record or notebook,
+ * provided that the fields passed to `updateDraft` are kept.
  */
-export async function saveCapture({ store, library, media, fileStore }, capture, draft) {
+export async function saveCapture({ store, library, media, fileStore }, capture, { draft, updateDraft }) {
   const frameIndex = await indexCapture(capture);
   if (!frameIndex) return null;
   const { page, bounds } = await prepareDestination({ store, library }, draft);
+  updateDraft({ notebookId: page.notebookId, pageId: page.id, bounds });
 
   return withNotebookSession(store, page.notebookId, async (session) => {
     if (!session.getRecord(draft.recordingId)) {

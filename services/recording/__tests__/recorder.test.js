@@ -158,3 +158,16 @@ test('recording stops and is saved at the time limit', async () => {
 
   expect(getState(device)).toMatchObject({ phase: 'idle', notice: { outcome: 'saved', cause: 'limit' } });
 });
+
+test('retries for audio whose notebook is in the Trash create one notebook', async () => {
+  const { adapters, services, session, ...device } = await openRecordingDevice();
+  await device.startRecording();
+  await device.captureAudio(5);
+  services.library.moveToTrash(session.notebookId);
+  jest.spyOn(adapters.fileStore, 'rename').mockRejectedValueOnce(new Error('ENOSPC'));
+  await device.stopRecording();
+
+  await services.recorder.retrySaving();
+
+  expect(services.library.getView().notebooks).toMatchObject([{ title: 'Recovered recording' }]);
+});
