@@ -53,8 +53,9 @@ test('cloud transcription', async ({ app, page, context, saveScreenshot }) => {
 });
 
 test('recording beside a PDF', async ({ app, page, saveScreenshot }) => {
-  await createStudyDriver(app).openSample();
-  if (!app.isTablet) await app.tapButton('Page', 'tab');
+  const study = createStudyDriver(app);
+  await study.openSample();
+  await study.showPane('Page');
   await startRecording(app);
   await waitForRecordedTime(page, 2);
   await saveScreenshot('recording-study');
