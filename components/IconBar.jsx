@@ -8,7 +8,7 @@ import { useAdapters } from '../context/AdaptersContext';
 import { createStylesHook } from '../context/ThemeContext';
 import { CAPSULE_HEIGHT, DURATIONS_MS, SPACING } from '../theme/metrics';
 
-export const ICON_SLOT_WIDTH = 48;
+export const ICON_SLOT_LENGTH = 48;
 const INDICATOR_SIZE = 46;
 const TIMING = { duration: DURATIONS_MS.medium, easing: Easing.out(Easing.cubic) };
 
@@ -16,13 +16,22 @@ const TIMING = { duration: DURATIONS_MS.medium, easing: Easing.out(Easing.cubic)
  * A capsule of icon buttons with one indicator that slides to the selected one.
  * `slots` is `[{id, label, icon, onPress}]`.
  */
-export function IconBar({ slots, selectedId, slotWidth = ICON_SLOT_WIDTH, role = 'toolbar' }) {
+export function IconBar({
+  slots,
+  selectedId,
+  slotLength = ICON_SLOT_LENGTH,
+  isVertical = false,
+  role = 'toolbar',
+}) {
   const { haptics } = useAdapters();
   const styles = useStyles();
   const selectedIndex = slots.findIndex((slot) => slot.id === selectedId);
-  const indicatorX = selectedIndex * slotWidth + (slotWidth - INDICATOR_SIZE) / 2;
+  const indicatorOffset = selectedIndex * slotLength + (slotLength - INDICATOR_SIZE) / 2;
   const indicatorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(indicatorX, TIMING) }],
+    transform: [
+      { translateX: withTiming(isVertical ? 0 : indicatorOffset, TIMING) },
+      { translateY: withTiming(isVertical ? indicatorOffset : 0, TIMING) },
+    ],
   }));
 
   function pressSlot(slot) {
@@ -31,8 +40,8 @@ export function IconBar({ slots, selectedId, slotWidth = ICON_SLOT_WIDTH, role =
   }
 
   return (
-    <Capsule style={styles.bar}>
-      <View role={role} style={styles.slots}>
+    <Capsule style={isVertical ? styles.verticalBar : styles.horizontalBar}>
+      <View role={role} style={!isVertical && styles.row}>
         {selectedIndex >= 0 && <Animated.View style={[styles.indicator, indicatorStyle]} />}
         {slots.map((slot) => (
           <Touchable
@@ -41,7 +50,7 @@ export function IconBar({ slots, selectedId, slotWidth = ICON_SLOT_WIDTH, role =
             aria-label={slot.label}
             aria-selected={slot.id === selectedId}
             onPress={() => pressSlot(slot)}
-            style={[styles.slot, { width: slotWidth }]}
+            style={[styles.slot, isVertical ? { height: slotLength } : { width: slotLength }]}
           >
             <Icon name={slot.icon} size={24} color={slot.id === selectedId ? 'onAccent' : 'capsuleIcon'} />
           </Touchable>
@@ -52,9 +61,10 @@ export function IconBar({ slots, selectedId, slotWidth = ICON_SLOT_WIDTH, role =
 }
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { height: CAPSULE_HEIGHT, paddingHorizontal: SPACING.sm },
-  slots: { flexDirection: 'row' },
-  slot: { height: INDICATOR_SIZE, alignItems: 'center', justifyContent: 'center' },
+  horizontalBar: { height: CAPSULE_HEIGHT, paddingHorizontal: SPACING.sm },
+  verticalBar: { width: CAPSULE_HEIGHT, justifyContent: 'center', paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row' },
+  slot: { width: INDICATOR_SIZE, height: INDICATOR_SIZE, alignItems: 'center', justifyContent: 'center' },
   indicator: {
     position: 'absolute',
     left: 0,

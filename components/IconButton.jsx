@@ -3,16 +3,28 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useTheme } from '../context/ThemeContext';
-import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS } from '../theme/metrics';
 
-/** `label` is read by screen readers. `color` and `background` are keys of the color palette. */
-export function IconButton({ icon, label, size = 24, color = 'text', background, style, ...touchableProps }) {
+/**
+ * `label` is read by screen readers. `color` and `background` are keys of the color palette. `isFloating`
+ * raises the button, for use over a page.
+ */
+export function IconButton({
+  icon,
+  label,
+  size = 24,
+  color = 'text',
+  isFloating,
+  background = isFloating ? 'surfaceRaised' : undefined,
+  style,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[styles.button, { backgroundColor: colors[background] }, isFloating && styles.floating, style]}
     >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
@@ -27,4 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
+  floating: { boxShadow: SHADOWS.card },
 });

@@ -4,8 +4,8 @@ import { AppText } from './AppText';
 import { SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
-/** The header of a tab. `children` are its trailing buttons. */
-export function LargeHeader({ title, children }) {
+/** The header of a tab. `center` shares the row with the title, and `children` are its trailing buttons. */
+export function LargeHeader({ title, center, children }) {
   return (
     <View style={styles.header}>
       <AppText
@@ -17,6 +17,7 @@ export function LargeHeader({ title, children }) {
       >
         {title}
       </AppText>
+      {center && <View style={styles.center}>{center}</View>}
       {children}
     </View>
   );
@@ -31,4 +32,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   title: { flex: 1 },
+  center: { flex: 1.8 },
 });

@@ -143,7 +143,7 @@ test('frames are duplicated, renamed and reordered by drag', { tag: '@tablet' },
     await expectOpenFrame(app, 'Empty');
   });
   await test.step('reorder', async () => {
-    await app.tapButton('All frames');
+    await app.chooseAction('All frames');
     const [tile, targetTile] = ['Empty', 'Add'].map((name) =>
       page.getByRole('dialog').getByRole('button', { name, exact: true }),
     );

@@ -5,5 +5,7 @@ import { MIN_TABLET_SIDE } from '../../theme/metrics';
 /** Describes the window. Layout follows its size, never the device type. */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
-  return { width, height, isTablet: Math.min(width, height) >= MIN_TABLET_SIDE, isLandscape: width > height };
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isLandscape = width > height;
+  return { width, height, isTablet, isLandscape, isLandscapePhone: isLandscape && !isTablet };
 }

@@ -14,9 +14,14 @@ test('canvas notebook', async ({ app, page, saveScreenshot }) => {
 });
 
 test('canvas tools', async ({ app, page, saveScreenshot }) => {
+  const waitForSheetToClose = () =>
+    page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
   await app.createNotebook('canvas');
+  await app.getButton('Insert').waitFor();
   for (const tool of ['Shape', 'Eraser']) {
+    if (!(await app.getButton(tool).isVisible())) await app.tapButton('Insert');
     await app.tapButton(tool);
+    await waitForSheetToClose();
     await app.tapButton(tool);
     await saveScreenshot(`canvas-${tool.toLowerCase()}-options`);
   }
@@ -25,8 +30,8 @@ test('canvas tools', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('canvas-insert');
   if (app.isTablet) await app.tapButton('Close');
   await app.tapButton('Text');
-  await page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
-  await app.dragFinger(await app.getEditorPoints([[-150, -200]]));
+  await waitForSheetToClose();
+  await app.dragFinger(await app.getEditorPoints([[-150, -100]]));
   await page.getByRole('textbox', { name: 'Text' }).fill('Questions for Thursday’s seminar on urban farming');
   await saveScreenshot('canvas-text-typing');
 });

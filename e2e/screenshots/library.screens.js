@@ -12,6 +12,7 @@ test('library', async ({ app, page, saveScreenshot }) => {
   await page.getByRole('searchbox').fill('exam');
   await saveScreenshot('library-search');
   await page.getByRole('searchbox').fill('volcano');
+  await page.getByText('No results').waitFor();
   await saveScreenshot('library-no-results');
   await app.tapButton('Clear search');
   await app.tapButton(/^Semester 3, folder/);

@@ -2,8 +2,23 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { openApp } from './openApp';
 
-/** Long enough for a sheet or thumbnail to finish appearing. */
-const SCREENSHOT_DELAY_MS = 900;
+/** Long enough for a sheet to finish opening, and for a stale thumbnail to be requested again. */
+const SCREENSHOT_DELAY_MS = 650;
+
+async function waitForThumbnails(page) {
+  // The cache serves requests in order and renders nothing for an aborted one, so this drains its queue.
+  await page.evaluate(async () => {
+    await window.nibfolioDev?.services.thumbnails.getUri(
+      { notebookId: 'none' },
+      'light',
+      AbortSignal.abort(),
+    );
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  });
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+}
 
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
@@ -23,6 +38,7 @@ export const test = baseTest.extend({
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SCREENSHOT_DELAY_MS);
+        await waitForThumbnails(page);
         await prepare?.();
         await page.screenshot({ path: `build/screenshots/${name}-${device}-${colorScheme}.png` });
       }

@@ -21,6 +21,7 @@ export async function openApp(page, safeAreaInsets) {
     page,
     ...createPointer(devTools),
     isTablet: Math.min(...Object.values(page.viewportSize())) >= 600,
+    isLandscape: page.viewportSize().width > page.viewportSize().height,
     getButton,
     /** Returns the window point at the given fractions of the element's width and height. */
     getPointIn,
@@ -38,6 +39,12 @@ export async function openApp(page, safeAreaInsets) {
     async tapOver(locator) {
       const { x, y } = await getPointIn(locator);
       await page.touchscreen.tap(x, y);
+    },
+
+    /** Runs a notebook action, which is in the More menu where the layout has no button for it. */
+    async chooseAction(name) {
+      if (!(await getButton(name).isVisible())) await getButton('More').tap();
+      await getButton(name).tap();
     },
 
     /** Creates and opens a notebook from the Library, whether that is empty or not. */

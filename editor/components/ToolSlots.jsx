@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { InsertSheet } from './InsertSheet';
 import { useLayout } from '../../components/hooks/useLayout';
-import { ICON_SLOT_WIDTH, IconBar } from '../../components/IconBar';
+import { ICON_SLOT_LENGTH, IconBar } from '../../components/IconBar';
 import { SPACING } from '../../theme/metrics';
 import { bindActions } from '../bindActions';
 import { INSERT_ACTIONS } from '../registry';
@@ -11,12 +11,12 @@ import { listSlotTools } from '../tools/listSlotTools';
 
 const MAX_PHONE_SLOT_COUNT = 7;
 
-/** The tools that fit in `availableWidth`, on a tablet the insert actions if they all fit, and the Insert menu. */
-export function ToolSlots({ editor, availableWidth }) {
+/** The tools that fit in `availableLength`, on a tablet the insert actions if they all fit, and the Insert menu. */
+export function ToolSlots({ editor, availableLength, isVertical }) {
   const toolId = useStore(editor.state, (state) => state.toolId);
   const hasSurface = useStore(editor.state, (state) => state.surface !== null);
   const { isTablet } = useLayout();
-  const fittingSlotCount = Math.floor((availableWidth - 4 * SPACING.sm) / ICON_SLOT_WIDTH);
+  const fittingSlotCount = Math.floor((availableLength - 3 * SPACING.sm) / ICON_SLOT_LENGTH);
   const freeSlotCount = Math.max(
     1,
     Math.min(fittingSlotCount, isTablet ? Infinity : MAX_PHONE_SLOT_COUNT) - 1,
@@ -46,5 +46,5 @@ export function ToolSlots({ editor, availableWidth }) {
     ...(editor.tools.length + actionSlots.length <= freeSlotCount ? actionSlots : []),
     { id: 'insert', label: 'Insert', icon: 'plus', onPress: showInsertMenu },
   ];
-  return <IconBar slots={slots} selectedId={toolId} />;
+  return <IconBar slots={slots} selectedId={toolId} isVertical={isVertical} />;
 }

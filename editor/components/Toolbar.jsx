@@ -9,7 +9,7 @@ import { Capsule } from '../../components/Capsule';
 import { useHardwareBack } from '../../components/hooks/useHardwareBack';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { CAPSULE_HEIGHT, SPACING } from '../../theme/metrics';
+import { CAPSULE_CLEARANCE, CAPSULE_HEIGHT, SPACING } from '../../theme/metrics';
 
 export function PointRequestBar({ message, onCancel }) {
   useHardwareBack(onCancel);
@@ -24,32 +24,49 @@ export function PointRequestBar({ message, onCancel }) {
   );
 }
 
-export function Toolbar({ editor, availableWidth }) {
+/** The tools, along the bottom edge of a view of `size` or, if `isVertical`, along its right edge. */
+export function Toolbar({ editor, size, isVertical }) {
   const pointRequest = useStore(editor.state, (state) => state.pointRequest);
   const isTyping = useStore(editor.state, (state) => state.textEditing !== null);
   const insets = useSafeAreaInsets();
   if (isTyping) return null;
+
+  const toolSlots = !pointRequest && (
+    <ToolSlots editor={editor} availableLength={isVertical ? size.h : size.w} isVertical={isVertical} />
+  );
   return (
-    <View style={[styles.container, { bottom: insets.bottom + SPACING.md }]}>
-      {pointRequest ? (
-        <PointRequestBar message={pointRequest.message} onCancel={editor.cancelPointRequest} />
-      ) : (
-        <>
+    <>
+      <View
+        style={[styles.bottomEdge, { bottom: insets.bottom + SPACING.md }, isVertical && styles.besideTools]}
+      >
+        {pointRequest ? (
+          <PointRequestBar message={pointRequest.message} onCancel={editor.cancelPointRequest} />
+        ) : (
           <ToolPopover editor={editor} />
-          <ToolSlots editor={editor} availableWidth={availableWidth} />
-        </>
-      )}
-    </View>
+        )}
+        {!isVertical && toolSlots}
+      </View>
+      {isVertical && <View style={styles.rightEdge}>{toolSlots}</View>}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  bottomEdge: {
     position: 'absolute',
     left: SPACING.xs,
     right: SPACING.xs,
     alignItems: 'center',
     gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  besideTools: { right: CAPSULE_CLEARANCE },
+  rightEdge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: SPACING.md,
+    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   request: {

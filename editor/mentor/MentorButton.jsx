@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MentorSheet } from './MentorSheet';
 import { describeOpenCount, OpenCountBadge } from './OpenCountBadge';
 import { usePinnedNotes } from './useMentorNotes';
 import { IconButton } from '../../components/IconButton';
-import { SHADOWS } from '../../theme/metrics';
 
 /** Opens the mentor sheet. `isFloating` is for use over the page, where the header has no room. */
 export function MentorButton({ editor, isFloating, style }) {
@@ -22,13 +21,10 @@ export function MentorButton({ editor, isFloating, style }) {
         icon="school-outline"
         label="Mentor"
         accessibilityHint={describeOpenCount(openCount)}
-        background={isFloating ? 'surfaceRaised' : undefined}
+        isFloating={isFloating}
         onPress={showSheet}
-        style={isFloating && styles.floating}
       />
       <OpenCountBadge count={openCount} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ floating: { boxShadow: SHADOWS.card } });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { FrameChoiceGrid } from './FrameChoiceGrid';
+import { useLayout } from '../../components/hooks/useLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { getLengthError, TextField } from '../../components/TextField';
@@ -24,6 +25,7 @@ export function LinkTargetSheet({
   onTransitionChange,
   onClose,
 }) {
+  const { isLandscapePhone } = useLayout();
   const [transition, setTransition] = useState(initialTransition);
   const [query, setQuery] = useState('');
   const frames = useRecords(session, 'frame').filter((frame) => frame.id !== sourceFrame.id);
@@ -54,7 +56,7 @@ export function LinkTargetSheet({
   const subtitle =
     targetFrameId === BACK_TARGET
       ? 'Back reverses the transition that led here.'
-      : 'Which frame does a tap here open, and how?';
+      : !isLandscapePhone && 'Which frame does a tap here open, and how?';
 
   return (
     <Sheet title="Link to" subtitle={subtitle} isContentDraggable={false}>

@@ -8,7 +8,7 @@ import { fitHotspotBounds, getTargetName, isBackHotspot, TRANSITIONS } from '../
 import { boundsSchema, idSchema } from '../records/fieldSchemas';
 import { getSurfaceBounds } from '../records/surfaceTypes';
 
-const LABEL = { height: 28, padding: 11, maxTextWidth: 170, fontSize: 17 };
+const LABEL = { height: 34, padding: 13, maxTextWidth: 210, fontSize: 21 };
 
 /** Returns the draw commands of the tinted rectangle that marks a tappable area. */
 export function getHotspotAreaCommands(bounds, colors) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { FlowMapButton } from './components/FlowMapButton';
 import { FrameStrip } from './components/FrameStrip';
 import { StripButtons } from './components/StripButtons';
 import { hotspotBehavior } from './hotspotBehavior';
@@ -21,7 +22,7 @@ import { PlayButton } from '../../editor/prototype/PlayButton';
 import { promptUsabilityTest } from '../../editor/prototype/promptUsabilityTest';
 import { useFrameActions } from '../../editor/prototype/useFrameActions';
 import { FRAME_TOOLS } from '../../editor/registry';
-import { SHADOWS, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 
 const TOOLS = [...FRAME_TOOLS, linkTool];
 const ITEM_BEHAVIORS = { hotspot: hotspotBehavior };
@@ -56,7 +57,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
       icon: 'cellphone-cog',
       onPress: () => showFrameMenu(frame),
     },
-    frame && { label: 'Flow map', icon: 'sitemap-outline', onPress: showFlowMap },
+    frame && !isStripVertical && { label: 'All frames', icon: 'view-grid-outline', onPress: showFrameGrid },
     frame && { label: 'Run a test', icon: 'account-eye-outline', onPress: () => promptUsabilityTest(editor) },
     {
       label: 'Test results',
@@ -74,6 +75,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
         menuActions={menuActions}
       >
         <UndoButtons session={session} />
+        {isStripVertical && frame && <FlowMapButton session={session} onPress={showFlowMap} />}
         {isStripVertical && frame && <MentorButton editor={editor} />}
         <PlayButton session={session} />
       </EditorHeader>
@@ -89,27 +91,32 @@ export function DesignNotebookScreen({ notebook, session, target }) {
               onShowMenu={showFrameMenu}
             >
               <StripButtons
-                session={session}
+                isVertical={isStripVertical}
                 onAdd={showAddMenu}
                 onShowGrid={showFrameGrid}
-                onShowFlowMap={showFlowMap}
-                onCollapse={isStripVertical ? undefined : () => setIsStripCollapsed(true)}
+                onCollapse={() => setIsStripCollapsed(true)}
               />
             </FrameStrip>
           )}
           <View style={styles.body}>
             <EditorView editor={editor} />
-            {!isStripVertical && <MentorButton isFloating editor={editor} style={styles.mentorButton} />}
+            {!isStripVertical && (
+              <>
+                <MentorButton isFloating editor={editor} style={styles.mentorButton} />
+                <View style={styles.frameButtons}>
+                  {isStripCollapsed && (
+                    <IconButton
+                      isFloating
+                      icon="chevron-down"
+                      label="Show frames"
+                      onPress={() => setIsStripCollapsed(false)}
+                    />
+                  )}
+                  <FlowMapButton isFloating session={session} onPress={showFlowMap} />
+                </View>
+              </>
+            )}
           </View>
-          {!isStripShown && (
-            <IconButton
-              icon="chevron-double-down"
-              label="Show frames"
-              background="surfaceRaised"
-              onPress={() => setIsStripCollapsed(false)}
-              style={styles.expandButton}
-            />
-          )}
         </View>
       ) : (
         <EmptyState
@@ -128,5 +135,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   row: { flexDirection: 'row' },
   mentorButton: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  expandButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, boxShadow: SHADOWS.card },
+  frameButtons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.sm },
 });

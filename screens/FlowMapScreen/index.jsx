@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlowChecks } from './components/FlowChecks';
 import { FlowMap } from './components/FlowMap';
 import { EmptyState } from '../../components/EmptyState';
+import { useLayout } from '../../components/hooks/useLayout';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { NotebookLoader } from '../../editor/components/NotebookLoader';
@@ -16,6 +17,7 @@ import { formatCount } from '../../utils/formatting';
 
 function FlowOverview({ session }) {
   const navigation = useNavigation();
+  const { isLandscapePhone } = useLayout();
   const flow = useFlow(session);
 
   function openFrame(surfaceId, itemId) {
@@ -36,14 +38,15 @@ function FlowOverview({ session }) {
         </View>
       </StackHeader>
       {flow.frames.length > 0 ? (
-        <>
+        <View style={[styles.body, isLandscapePhone && styles.row]}>
           <FlowMap flow={flow} onOpenFrame={openFrame} onShowFrameMenu={showFrameMenu} />
           <FlowChecks
             session={session}
             flow={flow}
+            isSidePanel={isLandscapePhone}
             onOpenProblem={({ frameId, hotspotId }) => openFrame(frameId, hotspotId)}
           />
-        </>
+        </View>
       ) : (
         <EmptyState icon="sitemap-outline" title="Nothing to map" message="Go back and add a frame." />
       )}
@@ -60,4 +63,8 @@ export function FlowMapScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ lastButton: { marginRight: SPACING.md } });
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  row: { flexDirection: 'row' },
+  lastButton: { marginRight: SPACING.md },
+});

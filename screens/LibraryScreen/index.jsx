@@ -19,7 +19,7 @@ import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../theme/metrics';
 
 export function LibraryScreen() {
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscapePhone } = useLayout();
   const view = useLibraryView();
   const filter = useLibraryFilter(view);
   const results = useLibraryResults(view, filter);
@@ -28,11 +28,23 @@ export function LibraryScreen() {
   const folder = view.folderTree.getFolder(filter.folderId);
   useLibraryBack({ folder, filter, isFiltered: results.isFiltered, selection });
 
+  const isLibraryEmpty =
+    view.notebooks.length === 0 && view.tags.length === 0 && view.folderTree.getChildren(null).length === 0;
+  const searchField = (
+    <SearchField
+      label="Search the library"
+      placeholder="Search notes, PDFs and transcripts"
+      value={filter.searchText}
+      onChangeText={filter.setSearchText}
+      style={!isLandscapePhone && styles.searchField}
+    />
+  );
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} listedNotebooks={results.notebooks} />
   ) : (
     <LibraryHeader
       title={folder?.name ?? 'Library'}
+      center={isLandscapePhone && !isLibraryEmpty && searchField}
       filter={filter}
       actions={actions}
       canSelect={results.notebooks.length > 0}
@@ -40,8 +52,6 @@ export function LibraryScreen() {
     />
   );
 
-  const isLibraryEmpty =
-    view.notebooks.length === 0 && view.tags.length === 0 && view.folderTree.getChildren(null).length === 0;
   if (isLibraryEmpty) {
     return (
       <Screen>
@@ -57,13 +67,7 @@ export function LibraryScreen() {
         {isTablet && <Sidebar view={view} filter={filter} actions={actions} />}
         <View style={styles.main}>
           {header}
-          <SearchField
-            label="Search the library"
-            placeholder="Search notes, PDFs and transcripts"
-            value={filter.searchText}
-            onChangeText={filter.setSearchText}
-            style={styles.searchField}
-          />
+          {!isLandscapePhone && searchField}
           {folder && (
             <Breadcrumbs
               path={view.folderTree.getPath(folder.id)}

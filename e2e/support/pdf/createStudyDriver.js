@@ -35,6 +35,7 @@ export function createStudyDriver(app) {
     showPane,
     pickFile,
     waitForOverlays,
+    chooseAction: app.chooseAction,
     getChip: (caption) => page.getByRole('img', { name: `Link to ${caption}` }),
     getPdfPage: (pdfPage) => viewer.locator(`.page[data-page-number="${pdfPage}"]`),
 
@@ -53,6 +54,7 @@ export function createStudyDriver(app) {
 
     /** Drags the pen from the start of the line with `firstText` to the end of the line with `lastText`. */
     async selectLines(firstText, lastText) {
+      await getLine(lastText).scrollIntoViewIfNeeded();
       const start = await app.getPointIn(getLine(firstText), 0);
       const end = await app.getPointIn(getLine(lastText), 1);
       await app.dragPen([
@@ -74,12 +76,6 @@ export function createStudyDriver(app) {
       await page.getByLabel('Page number').fill(label);
       await app.tapButton('Go');
       await waitForOverlays();
-    },
-
-    /** Runs a header action, which is in the menu where the header has no room for it. */
-    async chooseAction(name) {
-      if (!(await app.getButton(name).isVisible())) await app.tapButton('More');
-      await app.tapButton(name);
     },
   };
 }

@@ -59,6 +59,7 @@ test('Play is disabled once the last frame is deleted', async () => {
 
 test('a screen reader can reorder frames without dragging', async () => {
   const { session } = await renderLinkedFrames();
+  await pressButton('More');
   await pressButton('All frames');
 
   fireEvent(screen.getByRole('button', { name: 'Frame 2' }), 'accessibilityAction', {
@@ -81,6 +82,7 @@ test('one tap hides the frame strip, and one shows it again', async () => {
 test('the frame grid opens with its first tiles and then mounts the rest', async () => {
   await renderFlow(Object.fromEntries(Array.from({ length: 30 }, (_, index) => [`Step ${index + 1}`, []])));
 
+  await pressButton('More');
   await pressButton('All frames');
   expect(screen.queryByLabelText('Step 30')).toBeNull();
 

@@ -10,7 +10,7 @@ import { findStartFrame } from '../../../model/prototype/frames';
 import { SPACING } from '../../../theme/metrics';
 import { useStripScroll } from '../hooks/useStripScroll';
 
-const PHONE_TILE_SIZE = { width: 66, height: 96 };
+const PHONE_TILE_SIZE = { width: 60, height: 96 };
 const TABLET_TILE_SIZE = { width: 116, height: 164 };
 
 /** The notebook's frames, then `children`. A tap opens a frame; a second tap or a long press shows its menu. */

@@ -11,7 +11,7 @@ import { MAX_SHEET_WIDTH, SHADOWS, SPACING } from '../../../theme/metrics';
 import { summarizeProblems } from '../summarizeProblems';
 
 /** One row for each kind of problem in `flow`. A row opens its only problem, or lists them to choose from. */
-export function FlowChecks({ session, flow, onOpenProblem }) {
+export function FlowChecks({ session, flow, isSidePanel, onOpenProblem }) {
   const { showOverlay } = useOverlays();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -28,7 +28,7 @@ export function FlowChecks({ session, flow, onOpenProblem }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={styles.panel}
+      style={isSidePanel ? styles.sidePanel : styles.bottomPanel}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
     >
       <ListGroup style={styles.card}>
@@ -55,7 +55,8 @@ export function FlowChecks({ session, flow, onOpenProblem }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  panel: { flexGrow: 0, maxHeight: '40%' },
+  sidePanel: { flexGrow: 0, width: '44%' },
+  bottomPanel: { flexGrow: 0, maxHeight: '40%' },
   content: {
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,

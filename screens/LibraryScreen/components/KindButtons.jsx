@@ -34,7 +34,13 @@ export function KindButtons({ onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingRight: SPACING.sm,
+  },
   iconTile: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
   labels: { flex: 1 },
 });

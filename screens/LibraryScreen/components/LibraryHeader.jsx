@@ -4,7 +4,7 @@ import { LargeHeader } from '../../../components/LargeHeader';
 import { SyncStatusButton } from '../../../components/sync/SyncStatusButton';
 import { useOverlays } from '../../../context/OverlaysContext';
 
-export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
+export function LibraryHeader({ title, center, filter, actions, canSelect, onSelect }) {
   const overlays = useOverlays();
 
   async function createFolder() {
@@ -21,7 +21,7 @@ export function LibraryHeader({ title, filter, actions, canSelect, onSelect }) {
   }
 
   return (
-    <LargeHeader title={title}>
+    <LargeHeader title={title} center={center}>
       <SyncStatusButton />
       {canSelect && (
         <IconButton

@@ -1,7 +1,13 @@
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
+import { useLayout } from '../../../components/hooks/useLayout';
 import { useTheme } from '../../../context/ThemeContext';
 import { FONT_FAMILIES } from '../../../theme/typography';
+
+const SIZE = { width: 290, height: 202 };
+/** In a lower window the picture shrinks, so that the buttons below it clear the tab bar. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 780;
+const COMPACT_SCALE = 0.55;
 
 function buildImagePlaceholderPath(x, y, width, height) {
   return `M${x} ${y}h${width}v${height}h${-width}zl${width} ${height}m0 ${-height}l${-width} ${height}`;
@@ -47,8 +53,14 @@ function SketchedScreen({ transform, buttonLabel, children }) {
 /** Three sketched phone screens, fanned out. */
 export function SketchIllustration() {
   const { colors } = useTheme();
+  const scale = useLayout().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
   return (
-    <Svg aria-hidden width={290} height={202} viewBox="0 0 290 202">
+    <Svg
+      aria-hidden
+      width={SIZE.width * scale}
+      height={SIZE.height * scale}
+      viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
+    >
       <SketchedScreen transform="translate(6 30) rotate(-9) scale(0.88)" buttonLabel="Save">
         <Handwriting x={9} y={28} size={15}>
           New plant

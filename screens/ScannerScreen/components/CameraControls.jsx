@@ -2,18 +2,18 @@ import { View } from 'react-native';
 
 import { PageThumbnail } from './PageThumbnail';
 import { ToolButton } from './ToolRow';
+import { useLayout } from '../../../components/hooks/useLayout';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../context/ThemeContext';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/formatting';
-import { useHasSidePanel } from '../hooks/useHasSidePanel';
 
 const SHUTTER_SIZE = 76;
 
 /** The photo library, the shutter, and the last accepted page, which opens the review. */
 export function CameraControls({ scanner, canCapture, onCapture }) {
   const styles = useStyles();
-  const hasSidePanel = useHasSidePanel();
+  const hasSidePanel = useLayout().isLandscapePhone;
   const { pages, noun } = scanner;
   return (
     <View style={hasSidePanel ? styles.column : styles.row}>

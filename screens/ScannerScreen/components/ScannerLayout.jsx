@@ -3,11 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Capsule } from '../../../components/Capsule';
+import { useLayout } from '../../../components/hooks/useLayout';
 import { IconButton } from '../../../components/IconButton';
 import { createStylesHook, useTheme } from '../../../context/ThemeContext';
 import { MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { useHasSidePanel } from '../hooks/useHasSidePanel';
 
 const DEFAULT_SIDE_PANEL_WIDTH = 320;
 
@@ -29,7 +29,7 @@ export function ScannerLayout({
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const styles = useStyles();
-  const hasSidePanel = useHasSidePanel();
+  const hasSidePanel = useLayout().isLandscapePhone;
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>

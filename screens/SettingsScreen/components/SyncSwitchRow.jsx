@@ -6,7 +6,7 @@ import { useSyncState } from '../../../components/sync/useSyncState';
 import { formatRelativeDate } from '../../../utils/formatting';
 
 function getDetail({ status, lastSyncAt }, now) {
-  if (status.name === 'off') return 'The same notebooks on all your devices';
+  if (status.name === 'off') return 'Your notebooks on every device';
   return status.name === 'current'
     ? `${status.title} · ${formatRelativeDate(lastSyncAt, now)}`
     : status.title;

@@ -7,10 +7,10 @@ import { MentorButton } from '../../../editor/mentor/MentorButton';
 import { SPACING } from '../../../theme/metrics';
 
 export function NotePane({ editor, notePages }) {
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
   return (
     <>
-      {!isTablet && (
+      {!isTablet && !isLandscape && (
         <View>
           <PageStepper notePages={notePages} style={styles.stepper} />
           <MentorButton editor={editor} style={styles.mentorButton} />

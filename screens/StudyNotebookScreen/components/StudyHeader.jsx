@@ -42,6 +42,8 @@ function listPdfActions({ study, editor, isReady }) {
 }
 
 function PaneSwitch({ study, editor, pane }) {
+  const { isLandscape } = useLayout();
+
   function switchPane(nextPane) {
     if (nextPane === 'pdf') editor.cancelPointRequest();
     Keyboard.dismiss();
@@ -49,7 +51,7 @@ function PaneSwitch({ study, editor, pane }) {
   }
 
   return (
-    <View style={styles.center}>
+    <View style={[styles.center, isLandscape && styles.leading]}>
       <SegmentedControl
         options={PANE_OPTIONS}
         value={pane}
@@ -64,13 +66,14 @@ function PaneSwitch({ study, editor, pane }) {
 /** Offers the actions of the panes that are showing: one on a phone, both on a tablet. */
 export function StudyHeader({ notebook, study, editor, notePages }) {
   const { session, reader } = study;
-  const { isTablet, width } = useLayout();
+  const { isTablet, isLandscape, width } = useLayout();
   const pane = useStore(study.state, (state) => state.pane);
   const isReady = useStore(reader.state, (state) => state.status === 'ready');
   const pdfId = useStore(reader.state, (state) => state.pdfDoc?.id);
   const pdfDoc = useRecord(session, pdfId);
 
   const showsPage = isTablet || pane === 'page';
+  const showsPageControls = showsPage && (isTablet || isLandscape);
   const pdfActions = isTablet || pane === 'pdf' ? listPdfActions({ study, editor, isReady }) : [];
   const buttonCount = width >= MIN_WIDE_WIDTH ? BUTTON_COUNTS.wide : BUTTON_COUNTS.narrow;
 
@@ -85,15 +88,17 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
       {pdfActions.slice(0, buttonCount).map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
-      {isTablet && <PageStepper notePages={notePages} style={styles.stepper} />}
+      {showsPageControls && <PageStepper notePages={notePages} style={styles.stepper} />}
       {showsPage && <UndoButtons session={session} />}
-      {isTablet && notePages.page && <MentorButton editor={editor} />}
+      {showsPageControls && notePages.page && <MentorButton editor={editor} />}
     </EditorHeader>
   );
 }
 
 const styles = StyleSheet.create({
   center: { flex: 1, alignItems: 'center' },
+  // In landscape the panes have different buttons, which would shift a centered switch.
+  leading: { alignItems: 'flex-start' },
   paneSwitch: { width: '100%', maxWidth: 168 },
   stepper: { marginHorizontal: SPACING.sm },
 });
