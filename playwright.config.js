@@ -8,6 +8,11 @@ const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 const PREVIEW_PORT = 8190;
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 22 } },
+  smallPhone: { viewport: { width: 375, height: 667 }, safeAreaInsets: { top: 20 } },
+  landscapePhone: {
+    viewport: { width: 812, height: 375 },
+    safeAreaInsets: { left: 44, right: 44, bottom: 21 },
+  },
   tablet: { viewport: { width: 1180, height: 820 }, safeAreaInsets: { top: 24, bottom: 16 } },
 };
 
@@ -52,7 +57,8 @@ module.exports = defineConfig({
     // Every test runs at phone size. A test tagged @tablet runs at tablet size too; @tablet-only, just there.
     { name: 'e2e-phone', testMatch: '*.spec.js', grepInvert: /@tablet-only/, use: DEVICES.phone },
     { name: 'e2e-tablet', testMatch: '*.spec.js', grep: /@tablet/, use: DEVICES.tablet },
-    { name: 'screenshots-phone', testMatch: '*.screens.js', use: { ...DEVICES.phone, deviceScaleFactor: 2 } },
+    { name: 'screenshots-phone', testMatch: '*.screens.js', use: DEVICES.smallPhone },
+    { name: 'screenshots-landscape', testMatch: '*.screens.js', use: DEVICES.landscapePhone },
     { name: 'screenshots-tablet', testMatch: '*.screens.js', use: DEVICES.tablet },
   ],
   webServer: [DRIVE_SERVER, PRINTER_SERVER, ...(previewUrl ? [] : PREVIEW_SERVERS)],

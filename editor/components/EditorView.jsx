@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useLayout } from '../../components/hooks/useLayout';
 import { OpenErrorState } from '../../components/OpenErrorState';
 import { CAPSULE_CLEARANCE, SPACING } from '../../theme/metrics';
 import { PlayerOverlay } from '../recording/PlayerOverlay';
@@ -15,12 +16,13 @@ import { Toolbar } from './Toolbar';
 
 const MIN_AREA_LENGTH = 80;
 
-function getUncoveredArea({ w, h }, bottomInset) {
+function getUncoveredArea({ w, h }, bottomInset, isToolbarVertical) {
+  const toolbarSize = isToolbarVertical ? { w: CAPSULE_CLEARANCE, h: 0 } : { w: 0, h: CAPSULE_CLEARANCE };
   return {
     x: SPACING.sm,
     y: SPACING.sm,
-    w: Math.max(MIN_AREA_LENGTH, w - 2 * SPACING.sm),
-    h: Math.max(MIN_AREA_LENGTH, h - 2 * SPACING.sm - bottomInset - CAPSULE_CLEARANCE),
+    w: Math.max(MIN_AREA_LENGTH, w - 2 * SPACING.sm - toolbarSize.w),
+    h: Math.max(MIN_AREA_LENGTH, h - 2 * SPACING.sm - bottomInset - toolbarSize.h),
   };
 }
 
@@ -55,8 +57,12 @@ function SurfaceOverlays({ editor, area }) {
 export function EditorView({ editor }) {
   const [size, setSize] = useState(null);
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const isToolbarVertical = useLayout().isLandscapePhone;
   const openError = useStore(editor.state, (state) => state.openError);
-  const area = useMemo(() => size && getUncoveredArea(size, bottomInset), [size, bottomInset]);
+  const area = useMemo(
+    () => size && getUncoveredArea(size, bottomInset, isToolbarVertical),
+    [size, bottomInset, isToolbarVertical],
+  );
 
   useEffect(() => {
     if (!size) return;
@@ -74,7 +80,7 @@ export function EditorView({ editor }) {
       <TouchableCanvas editor={editor} />
       {area && <SurfaceOverlays editor={editor} area={area} />}
       <PlayerOverlay editor={editor} />
-      {size && <Toolbar editor={editor} availableWidth={size.w} />}
+      {size && <Toolbar editor={editor} size={size} isVertical={isToolbarVertical} />}
     </View>
   );
 }

@@ -12,8 +12,8 @@ import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 /** A grid of tiles for `actions` (`[{label, icon, onPress}]`). The sheet closes before the chosen one runs. */
 export function InsertSheet({ actions, onClose }) {
   const styles = useStyles();
-  const { isTablet } = useLayout();
-  const columnCount = Math.min(actions.length, isTablet ? 4 : 3);
+  const { isTablet, isLandscape } = useLayout();
+  const columnCount = Math.min(actions.length, isTablet || isLandscape ? 4 : 3);
 
   function runAction(action) {
     if (onClose()) action.onPress();

@@ -13,7 +13,7 @@ import { toViewTransform } from '../../../model/geometry/viewport';
 import { getFlowCommands } from '../../../model/prototype/flowArrows';
 import { layOutFlow } from '../../../model/prototype/flowLayout';
 import { findStartFrame } from '../../../model/prototype/frames';
-import { SHADOWS, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { useMapViewport } from '../hooks/useMapViewport';
 
 function MapContent({ flow, layout, area, onOpenFrame, onShowFrameMenu }) {
@@ -54,7 +54,7 @@ function MapContent({ flow, layout, area, onOpenFrame, onShowFrameMenu }) {
       <IconButton
         icon="fit-to-screen-outline"
         label="Fit to screen"
-        background="surfaceRaised"
+        isFloating
         onPress={fitToScreen}
         style={styles.fitButton}
       />
@@ -87,5 +87,5 @@ export function FlowMap({ flow, ...handlers }) {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   nodes: { transformOrigin: 'top left' },
-  fitButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md, boxShadow: SHADOWS.card },
+  fitButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
 });
