@@ -8,12 +8,12 @@ const SCROLL_VIEW_BOTTOM = 500;
 const INITIAL_OFFSET = 100;
 
 /** Lays out a scroll view while a field that ends at `fieldBottom` has the focus. Returns its `scrollTo`. */
-function layOutScrollView({ fieldBottom, containsField = true }) {
-  const field = { getBoundingClientRect: () => ({ bottom: fieldBottom }) };
+function layOutScrollView({ fieldBottom, fieldTop = fieldBottom - 48, containsField = true }) {
+  const field = { getBoundingClientRect: () => ({ top: fieldTop, bottom: fieldBottom }) };
   const scrollElement = {
     scrollTop: INITIAL_OFFSET,
     contains: () => containsField,
-    getBoundingClientRect: () => ({ bottom: SCROLL_VIEW_BOTTOM }),
+    getBoundingClientRect: () => ({ top: 0, bottom: SCROLL_VIEW_BOTTOM }),
   };
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
   const { ref, onLayout } = renderHook(useFocusedFieldScroll).result.current;
@@ -35,6 +35,12 @@ test('a focused field below the shrunken scroll view is scrolled above its edge'
   const scrollTo = layOutScrollView({ fieldBottom: SCROLL_VIEW_BOTTOM + 200 });
 
   expect(scrollTo.mock.calls[0][0].y).toBeGreaterThan(INITIAL_OFFSET + 200);
+});
+
+test('a focused field taller than the scroll view keeps its top in view', () => {
+  const scrollTo = layOutScrollView({ fieldTop: 150, fieldBottom: 2000 });
+
+  expect(scrollTo.mock.calls[0][0].y).toBeLessThan(INITIAL_OFFSET + 150);
 });
 
 test('a focused field that is in view causes no scroll', () => {

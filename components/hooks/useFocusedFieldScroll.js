@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 import { TextInput } from 'react-native';
 
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
-/** Leaves room for the field's error message. */
-const FIELD_MARGIN = 2 * SPACING.lg;
+/** Room for a sheet's sticky header above the field, and for an error message below it. */
+const TOP_MARGIN = MIN_TOUCH_SIZE + SPACING.sm;
+const BOTTOM_MARGIN = 2 * SPACING.lg;
 
 /**
  * Returns props for a scroll view that the keyboard shrinks, which keep its focused field in view.
@@ -17,10 +18,13 @@ export function useFocusedFieldScroll() {
     const field = TextInput.State.currentlyFocusedInput();
     const scrollElement = ref.current?.getNativeScrollRef();
     if (!field || !scrollElement?.contains(field)) return;
-    const hiddenHeight =
-      field.getBoundingClientRect().bottom + FIELD_MARGIN - scrollElement.getBoundingClientRect().bottom;
-    if (hiddenHeight > 0)
-      ref.current.scrollTo({ y: scrollElement.scrollTop + hiddenHeight, animated: false });
+    const [fieldRect, viewRect] = [field, scrollElement].map((element) => element.getBoundingClientRect());
+    // A field that is taller than the view keeps its top in view.
+    const distance = Math.min(
+      fieldRect.bottom + BOTTOM_MARGIN - viewRect.bottom,
+      fieldRect.top - TOP_MARGIN - viewRect.top,
+    );
+    if (distance > 0) ref.current.scrollTo({ y: scrollElement.scrollTop + distance, animated: false });
   }
 
   return { ref, onLayout: revealFocusedField };

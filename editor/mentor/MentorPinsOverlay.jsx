@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { NoteCallout } from './NoteCallout';
 import { PinBadge } from './PinBadge';
 import { usePinnedNotes } from './useMentorNotes';
+import { usePinTip } from './usePinTip';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../context/ServicesContext';
 import { PIN_SIZE } from '../../model/items/mentorNote';
@@ -20,34 +21,27 @@ function getPinContainer(surfaceBounds, scale, area) {
   return { x: (surfaceBounds.w * scale - w) / 2, y: (surfaceBounds.h * scale - h) / 2, w, h };
 }
 
-/** Returns a worklet from the index of one of `notes` to the view point of its pin's tip. Only zooming lays pins out. */
-function useTipGetter(editor, notes, area) {
+/** Returns a shared value with each pin's offset from the surface's origin, in view points. Only zooming changes it. */
+function usePinOffsets(editor, notes, area) {
   const { viewport } = editor.view;
   const surfaceBounds = getSurfaceBounds(editor.getSurface());
   const anchors = notes.map(({ anchor }) => anchor);
   const sharedScale = useDerivedValue(() => viewport.get().scale);
-  const offsets = useDerivedValue(() => {
+  return useDerivedValue(() => {
     const scale = sharedScale.get();
     const scaledAnchors = anchors.map(({ x, y }) => ({ x: x * scale, y: y * scale }));
     return layOutPins(scaledAnchors, getPinContainer(surfaceBounds, scale, area));
   });
-
-  return function getTip(index) {
-    'worklet';
-    const { x, y, scale } = viewport.get();
-    // `offsets` follows a new note one frame later.
-    const offset = offsets.get()[index] ?? { x: anchors[index].x * scale, y: anchors[index].y * scale };
-    return { x: x + offset.x, y: y + offset.y };
-  };
 }
 
-function Pin({ editor, note, index, getTip, isExpanded }) {
+function Pin({ editor, note, index, offsets, isExpanded }) {
+  const tip = usePinTip({ editor, note, index, offsets });
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getTip(index);
+    const { x, y } = tip.get();
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
-    <Animated.View style={[styles.slot, positionStyle]}>
+    <Animated.View testID="mentor-pin" style={[styles.slot, positionStyle]}>
       <Touchable
         aria-label={`Mentor question ${note.number}: ${note.text}`}
         aria-expanded={isExpanded}
@@ -61,7 +55,7 @@ function Pin({ editor, note, index, getTip, isExpanded }) {
 }
 
 function Pins({ editor, notes, calloutNote, area }) {
-  const getTip = useTipGetter(editor, notes, area);
+  const offsets = usePinOffsets(editor, notes, area);
   return (
     <>
       {notes.map((note, index) => (
@@ -70,7 +64,7 @@ function Pins({ editor, notes, calloutNote, area }) {
           editor={editor}
           note={note}
           index={index}
-          getTip={getTip}
+          offsets={offsets}
           isExpanded={note === calloutNote}
         />
       ))}
@@ -80,7 +74,7 @@ function Pins({ editor, notes, calloutNote, area }) {
           editor={editor}
           note={calloutNote}
           index={notes.indexOf(calloutNote)}
-          getTip={getTip}
+          offsets={offsets}
           area={area}
         />
       )}

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { dismissNote, editReply, revealNote, toggleChecked } from './noteActions';
 import { QuestionText } from './QuestionText';
 import { useMentorNotes } from './useMentorNotes';
+import { usePinTip } from './usePinTip';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useHardwareBack } from '../../components/hooks/useHardwareBack';
@@ -46,13 +47,14 @@ function CalloutHeader({ editor, note }) {
   );
 }
 
-/** The question of the pin at `getTip(index)` with its actions: below the pin, or above it, and inside `area`. */
-export function NoteCallout({ editor, note, index, getTip, area }) {
+/** The question of the pin at `index` with its actions: below the pin, or above it, and inside `area`. */
+export function NoteCallout({ editor, note, index, offsets, area }) {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
   const width = Math.min(MAX_WIDTH, area.w);
+  const tip = usePinTip({ editor, note, index, offsets });
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getTip(index);
+    const { x, y } = tip.get();
     const maxTop = area.y + area.h - height;
     const top = y + SPACING.sm <= maxTop ? y + SPACING.sm : y - PIN_SIZE.h - SPACING.sm - height;
     return {
