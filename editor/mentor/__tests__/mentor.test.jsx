@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createRun, recordTap } from '../../../model/usability/runs';
 import { buildFrame, buildStroke } from '../../../test/builders';
@@ -62,6 +63,17 @@ async function openCallout(options) {
   await pressAndSettle(PIN_NAME);
   return app;
 }
+
+test('a pin follows a pan of the page', async () => {
+  const { editor } = await openSketchWithNote({ kind: 'canvas' });
+  const getPinX = () => getAnimatedStyle(screen.getByTestId('mentor-pin')).transform[0].translateX;
+  const initialX = getPinX();
+
+  act(() => editor.view.viewport.set((viewport) => ({ ...viewport, x: viewport.x + 40 })));
+  await advanceTime(SETTLE_DURATION_MS);
+
+  expect(getPinX()).toBeCloseTo(initialX + 40);
+});
 
 describe('a critique', () => {
   test.each([
