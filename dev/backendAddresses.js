@@ -4,6 +4,10 @@ const HOST = '127.0.0.1';
 /** With the `demo-` prefix, the Firebase tools never contact a real project. */
 const PROJECT_ID = 'demo-nibfolio';
 const STAND_IN_PORT = 8191;
+const DRIVE_PORT = 8195;
+const PRINTER_PORT = 8197;
+/** The browser preview calls each stand-in from a loopback port of its own. */
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 const EMULATORS = emulators;
 const AUTH_URL = `http://${HOST}:${emulators.auth.port}`;
@@ -14,9 +18,12 @@ const READY_URL = `${STAND_IN_URL}/ready`;
 
 module.exports = {
   AUTH_URL,
+  DRIVE_PORT,
   EMULATORS,
   FUNCTIONS_URL,
   HOST,
+  LOOPBACK_ORIGIN_PATTERN,
+  PRINTER_PORT,
   PROJECT_ID,
   READY_URL,
   STAND_IN_PORT,

@@ -1,15 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { closeSheet } from './support/proDriver';
 
 async function openFormulaEditor(app) {
   await app.createNotebook('canvas');
   await app.tapButton('Insert');
   await app.page.getByText('Formula', { exact: true }).tap();
   return app.page.getByRole('textbox', { name: 'LaTeX' });
-}
-
-async function closeSheetWith(app, buttonName) {
-  await app.tapButton(buttonName);
-  await expect(app.page.locator('[role=dialog]')).toHaveCount(0);
 }
 
 test('a formula is typed, graphed and studied', async ({ app, page }) => {
@@ -26,7 +22,7 @@ test('a formula is typed, graphed and studied', async ({ app, page }) => {
     await expect(
       page.getByTestId('formula-preview').getByRole('img', { name: 'f(x) = x^{3} - 3x' }),
     ).toBeVisible();
-    await closeSheetWith(app, 'Add to page');
+    await closeSheet(app, 'Add to page');
   });
 
   await test.step('show the graph on the page', async () => {
@@ -69,7 +65,7 @@ test('each kind of mistake is explained and can be corrected', async ({ app, pag
   await test.step('invalid LaTeX is saved as typed', async () => {
     await sourceField.fill('\\sqr{x}');
     await expect(page.getByRole('alert')).toContainText('Unknown command \\sqr.');
-    await closeSheetWith(app, 'Add to page');
+    await closeSheet(app, 'Add to page');
   });
 
   for (const [expectedMessage, nextSource] of [
@@ -82,7 +78,7 @@ test('each kind of mistake is explained and can be corrected', async ({ app, pag
       await expect(page.getByRole('alert')).toContainText(expectedMessage);
       await app.tapButton('Edit formula');
       await sourceField.fill(nextSource);
-      await closeSheetWith(app, 'Save');
+      await closeSheet(app, 'Save');
     });
   }
 

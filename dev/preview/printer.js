@@ -1,5 +1,4 @@
-import { HOST } from '../backendAddresses';
-import { PRINTER_PORT } from '../servers/printerPort';
+import { HOST, PRINTER_PORT } from '../backendAddresses';
 
 /** A page cannot print to a file, so `servers/startPrinterServer.js` does. */
 export const printer = {

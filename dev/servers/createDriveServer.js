@@ -3,7 +3,7 @@ const fs = require('node:fs/promises');
 const { createServer } = require('node:http');
 const path = require('node:path');
 
-const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+const { LOOPBACK_ORIGIN_PATTERN } = require('../backendAddresses');
 
 function isPlainName(segment) {
   return segment !== '..' && !/[/\\]/.test(segment);

@@ -6,7 +6,13 @@ const { once } = require('node:events');
 const { createAppStoreRouter } = require('./createAppStoreRouter');
 const { createOpenAiRouter } = require('./createOpenAiRouter');
 const { createTestAccountRouter } = require('./createTestAccountRouter');
-const { HOST, PROJECT_ID, READY_URL, STAND_IN_PORT } = require('../backendAddresses');
+const {
+  HOST,
+  LOOPBACK_ORIGIN_PATTERN,
+  PROJECT_ID,
+  READY_URL,
+  STAND_IN_PORT,
+} = require('../backendAddresses');
 
 const EMULATOR_ARGUMENTS = [
   'emulators:start',
@@ -73,8 +79,7 @@ async function startBackend({ onOutput } = {}) {
   await once(server, 'listening');
   const { ready, getLog, stopEmulators } = startEmulators(onOutput);
 
-  // The browser preview calls the control routes from its own loopback port.
-  app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }));
+  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }));
   app.use('/openai', createOpenAiRouter());
   app.use('/app-store', createAppStoreRouter());
   app.use('/test-accounts', createTestAccountRouter());

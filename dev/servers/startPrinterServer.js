@@ -3,9 +3,8 @@ const { chromium } = require('@playwright/test');
 const cors = require('cors');
 const express = require('express');
 
-const { PRINTER_PORT } = require('./printerPort');
 const { LAUNCH_OPTIONS } = require('../../e2e/support/launchOptions');
-const { HOST } = require('../backendAddresses');
+const { HOST, LOOPBACK_ORIGIN_PATTERN, PRINTER_PORT } = require('../backendAddresses');
 
 const POINTS_PER_INCH = 72;
 
@@ -22,7 +21,7 @@ async function printToPdf({ html, width, height }) {
 }
 
 express()
-  .use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }))
+  .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }))
   .post('/', express.json({ limit: '256mb' }), async (request, response) =>
     response.type('pdf').send(await printToPdf(request.body)),
   )

@@ -18,8 +18,10 @@ export async function saveBackupToDrive({ page }) {
   await page.getByText('Backed up to').waitFor();
 }
 
-export async function pickBackupFile({ page }, name, buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore from file' }).tap();
-  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+export async function pickBackupFile({ page, chooseFiles }, name, buffer) {
+  await chooseFiles(page.getByRole('button', { name: 'Restore from file' }), {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
 }

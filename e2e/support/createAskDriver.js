@@ -1,13 +1,12 @@
-import { expect } from '@playwright/test';
-
 import { recordCloudRequests, signInAs } from './cloud';
+import { closeSheet } from './proDriver';
+import { openSample } from './prototypeDriver';
 
 /** Signs `app` in as a new `planId` user, opens the calculus sample with the lasso active, and drives Ask. */
 export async function createAskDriver(app, planId) {
   const { page } = app;
   await signInAs(app, planId);
-  await app.runDevCommand('Add Calculus, week 6');
-  await app.openNotebook('Calculus, week 6');
+  await openSample(app, 'Calculus, week 6');
   await app.tapButton('Select');
   const questionField = page.getByRole('textbox', { name: /question$/ });
 
@@ -36,11 +35,7 @@ export async function createAskDriver(app, planId) {
       ]),
     giveConsent: () => app.tapButton('Send · 1 credit'),
 
-    /** Taps the button `name`, and waits until only `overlayCount` sheets and dialogs remain. */
-    async closeOverlay(name, overlayCount = 0) {
-      await app.tapButton(name);
-      await expect(page.locator('[role=dialog]')).toHaveCount(overlayCount);
-    },
+    closeOverlay: (name, overlayCount) => closeSheet(app, name, overlayCount),
 
     async openFunctionStudy() {
       await app.tapOver(page.getByRole('img', { name: /^Formula: f\(x\)/ }));

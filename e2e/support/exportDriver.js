@@ -17,7 +17,7 @@ export async function downloadExport(app, buttonName) {
   ]);
   const fileName = download.suggestedFilename();
   await download.saveAs(`build/exports/${fileName}`);
-  await app.page.locator('[role=dialog]').first().waitFor({ state: 'detached' });
+  await app.waitForOverlays();
   return { fileName, bytes: new Uint8Array(await readFile(await download.path())) };
 }
 

@@ -55,6 +55,8 @@ export async function takePicture(app) {
 
 /** Taps the button `buttonName` and answers the photo picker with the JPEG `photos`. */
 export async function pickPhotos(app, buttonName, photos) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapButton(buttonName)]);
-  await chooser.setFiles(photos.map((buffer) => ({ name: 'IMG_0001.JPG', mimeType: 'image/jpeg', buffer })));
+  await app.chooseFiles(
+    app.getButton(buttonName),
+    photos.map((buffer) => ({ name: 'IMG_0001.JPG', mimeType: 'image/jpeg', buffer })),
+  );
 }

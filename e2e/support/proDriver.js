@@ -12,9 +12,10 @@ export async function sendToCloud(app, label) {
   await app.tapButton(/^Send · \d/);
 }
 
-export async function closeSheet(app, buttonName = 'Close') {
+/** Taps `buttonName`, and waits until only `overlayCount` sheets and dialogs remain. */
+export async function closeSheet(app, buttonName = 'Close', overlayCount = 0) {
   await app.tapButton(buttonName);
-  await app.page.waitForFunction(() => !document.querySelector('[role=dialog]'));
+  await app.waitForOverlays(overlayCount);
 }
 
 export async function writeCode(app, source) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { CritiqueStatus } from './CritiqueStatus';
-import { getScopeWords } from './scopeWords';
+import { getScopeLabels } from './scopeLabels';
 import { SurfacePickerSheet } from './SurfacePickerSheet';
 import { CloudButton } from '../../components/cloud/CloudButton';
 import { useCloudAction } from '../../components/cloud/hooks/useCloudAction';
@@ -11,12 +11,12 @@ import { prepareCritique } from '../../services/mentor/prepareCritique';
 import { saveCritique } from '../../services/mentor/saveNotes';
 
 function listScopeOptions(surfaces, chosenCount) {
-  const words = getScopeWords(surfaces[0]);
+  const labels = getScopeLabels(surfaces[0]);
   return [
-    { value: 'current', label: words.current },
+    { value: 'current', label: labels.current },
     (surfaces.length > 1 || surfaces[0].isUnbounded) && {
       value: 'all',
-      label: words.getAllLabel(surfaces.length),
+      label: labels.getAllLabel(surfaces.length),
     },
     surfaces.length > 1 && { value: 'chosen', label: chosenCount > 0 ? `${chosenCount} chosen` : 'Choose…' },
   ].filter(Boolean);
@@ -26,7 +26,7 @@ function listScopeOptions(surfaces, chosenCount) {
 export function CritiqueForm({ editor, surfaces, hasNotes }) {
   const { session, services, adapters, overlays } = editor;
   const [{ isUnbounded }] = surfaces;
-  const words = getScopeWords(surfaces[0]);
+  const labels = getScopeLabels(surfaces[0]);
   const [scope, setScope] = useState(isUnbounded ? 'all' : 'current');
   const [chosenIds, setChosenIds] = useState([]);
   const action = useCloudAction('critique', (reply) =>
@@ -65,12 +65,12 @@ export function CritiqueForm({ editor, surfaces, hasNotes }) {
       )}
       <CritiqueStatus
         action={action}
-        words={words}
+        labels={labels}
         onChoose={isUnbounded ? undefined : () => changeScope('chosen')}
       />
       <CloudButton
         feature="critique"
-        label={hasNotes ? 'Critique again' : words.action}
+        label={hasNotes ? 'Critique again' : labels.action}
         disabled={action.isBusy}
         onPress={startCritique}
       />

@@ -2,7 +2,7 @@ import { Banner } from '../../components/Banner';
 import { CloudStatus } from '../../components/cloud/CloudStatus';
 
 /** `CloudStatus` with the mentor's own words for some errors. Without `onChoose`, the scope is the open canvas. */
-export function CritiqueStatus({ action, words, onChoose }) {
+export function CritiqueStatus({ action, labels, onChoose }) {
   const { code, details } = action.error ?? {};
 
   if (code === 'scope-empty') {
@@ -11,7 +11,7 @@ export function CritiqueStatus({ action, words, onChoose }) {
         icon="draw"
         color="mentorText"
         title="Nothing to critique yet"
-        message={`${words.emptyAdvice} No credits were used.`}
+        message={`${labels.emptyAdvice} No credits were used.`}
       />
     );
   }
@@ -30,7 +30,7 @@ export function CritiqueStatus({ action, words, onChoose }) {
       <Banner
         title="Too much for one critique"
         message={
-          onChoose ? `Choose fewer ${words.noun}s.` : `Zoom in on one part and choose “${words.current}”.`
+          onChoose ? `Choose fewer ${labels.noun}s.` : `Zoom in on one part and choose “${labels.current}”.`
         }
         action={onChoose && { label: 'Choose', onPress: onChoose }}
       />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getScopeWords } from './scopeWords';
+import { getScopeLabels } from './scopeLabels';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useSheetListSize } from '../../components/hooks/useSheetListSize';
@@ -23,7 +23,7 @@ const HEIGHT_FRACTION = 0.55;
 export function SurfacePickerSheet({ surfaces, initialIds, onClose }) {
   const styles = useStyles();
   const [ids, setIds] = useState(initialIds);
-  const { noun } = getScopeWords(surfaces[0]);
+  const { noun } = getScopeLabels(surfaces[0]);
   const tileSize = GRID_TILE_SIZES[surfaces[0].type];
   const columnCount = Math.floor(useSheetListSize(HEIGHT_FRACTION).width / tileSize.width);
   const exceedsLimit = surfaces.length > MAX_COUNT;

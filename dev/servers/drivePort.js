@@ -1,1 +1,0 @@
-module.exports = { DRIVE_PORT: 8195 };

@@ -1,1 +1,0 @@
-module.exports = { PRINTER_PORT: 8197 };
