@@ -1,8 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
-const { READY_URL } = require('./dev/backendAddresses');
-const { DRIVE_PORT } = require('./dev/servers/drivePort');
-const { PRINTER_PORT } = require('./dev/servers/printerPort');
+const { DRIVE_PORT, PRINTER_PORT, READY_URL } = require('./dev/backendAddresses');
 const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 
 const PREVIEW_PORT = 8190;

@@ -1,8 +1,7 @@
 import { createHttpMediaStore } from './createHttpMediaStore';
 import { faults } from './faults';
 import { withDriveFaults } from './withDriveFaults';
-import { HOST } from '../backendAddresses';
-import { DRIVE_PORT } from '../servers/drivePort';
+import { DRIVE_PORT, HOST } from '../backendAddresses';
 
 /** The `drive` adapter on the fake drive's server, which runs on the same computer as Metro. */
 export function createFakeDrive() {

@@ -2,8 +2,7 @@
 const path = require('node:path');
 
 const { createDriveServer } = require('./createDriveServer');
-const { DRIVE_PORT } = require('./drivePort');
-const { HOST } = require('../backendAddresses');
+const { DRIVE_PORT, HOST } = require('../backendAddresses');
 
 const rootDirectory = path.join(__dirname, '../../build/drive');
 const host = process.env.EXPO_PUBLIC_DRIVE_HOST ?? HOST;

@@ -1,4 +1,4 @@
-import { PRINTER_PORT } from '../../dev/servers/printerPort';
+import { PRINTER_PORT } from '../../dev/backendAddresses';
 import { openExportSheet } from '../support/exportDriver';
 import { test } from '../support/fixtures';
 

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createPointer } from './createPointer';
 
 /** Opens the preview in `page` and returns the driver that tests use it through. */
@@ -29,6 +31,15 @@ export async function openApp(page, safeAreaInsets) {
     runDevCommand: (label) =>
       page.evaluate((commandLabel) => window.nibfolioDev.runCommand(commandLabel), label),
 
+    /** Waits until only `overlayCount` sheets and dialogs remain. */
+    waitForOverlays: (overlayCount = 0) => expect(page.locator('[role=dialog]')).toHaveCount(overlayCount),
+
+    /** Taps the locator `button`, and answers the file picker that it opens with `files`. */
+    async chooseFiles(button, files) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.tap()]);
+      await chooser.setFiles(files);
+    },
+
     /** Returns window points for `[dx, dy]` offsets from the center of the editor. */
     async getEditorPoints(offsets) {
       const center = await getPointIn(page.getByTestId('editor'));
@@ -36,8 +47,8 @@ export async function openApp(page, safeAreaInsets) {
     },
 
     /** Taps the canvas over `locator`, an accessibility element that takes no touches itself. */
-    async tapOver(locator) {
-      const { x, y } = await getPointIn(locator);
+    async tapOver(locator, fractionX, fractionY) {
+      const { x, y } = await getPointIn(locator, fractionX, fractionY);
       await page.touchscreen.tap(x, y);
     },
 

@@ -19,12 +19,10 @@ export async function waitForRecordedTime(page, minimumSec) {
 }
 
 export async function tapPlayButton(app, card) {
-  const { x, y } = await app.getPointIn(card, 0.1, 0.26);
-  await app.page.touchscreen.tap(x, y);
+  await app.tapOver(card, 0.1, 0.26);
 }
 
 export async function openCard(app, card) {
-  await expect(app.page.locator('[role=dialog]')).toHaveCount(0);
-  const { x, y } = await app.getPointIn(card, 0.5, 0.75);
-  await app.page.touchscreen.tap(x, y);
+  await app.waitForOverlays();
+  await app.tapOver(card, 0.5, 0.75);
 }

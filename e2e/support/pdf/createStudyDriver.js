@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { openSample } from '../prototypeDriver';
+
 /** In pixels. A pointer exactly on the edge of a text run may be rounded off it. */
 const EDGE_INSET = 1.2;
 
 /** Drives the study screen of `app` (see `openApp`). */
 export function createStudyDriver(app) {
-  const { page } = app;
+  const { page, waitForOverlays } = app;
   const webView = page.getByTestId('pdf-pane').locator('iframe');
   const viewer = webView.contentFrame();
   const positionButton = page.getByRole('button', { name: /^PDF position/ });
@@ -15,16 +17,12 @@ export function createStudyDriver(app) {
     if (!app.isTablet) await app.tapButton(name, 'tab');
   }
 
-  async function waitForOverlays() {
-    await expect(page.locator('[role=dialog]')).toHaveCount(0);
-  }
-
   async function pickFile(name, bytes) {
-    const choosing = page.waitForEvent('filechooser');
-    await app.tapButton('Import PDF');
-    await (
-      await choosing
-    ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+    await app.chooseFiles(app.getButton('Import PDF'), {
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    });
   }
 
   return {
@@ -47,8 +45,7 @@ export function createStudyDriver(app) {
     },
 
     async openSample() {
-      await app.runDevCommand('Add Thermodynamics');
-      await app.openNotebook('Thermodynamics');
+      await openSample(app, 'Thermodynamics');
       await expect(getLine('6.2 Entropy')).toBeInViewport({ timeout: 60_000 });
     },
 
