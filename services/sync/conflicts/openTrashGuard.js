@@ -29,6 +29,13 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
     });
   }
 
+  /** Returns whether a restore, from a backup or from the Trash, is concurrent with the notebook's move there. */
+  function hasConcurrentRestore({ id }) {
+    return store.libraryPartition
+      .getSiblings(id)
+      .some(({ restoredFrom, deletedAt }) => restoredFrom && deletedAt === null);
+  }
+
   // A notebook stays open, and editable, when another device's move to the Trash arrives.
   store.subscribe(({ origin, revisions }) => {
     if (origin !== 'local' || !ledger.isInitialized()) return;
@@ -55,10 +62,15 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
 
     /** Call with the `StoreEvent` of each merge. */
     restoreEditedNotebooks({ revisions, updates }) {
+      const trashedNotebooks = updates.filter(isMoveToTrash).map(({ current }) => current);
+      store.applyChange({
+        upserts: trashedNotebooks
+          .filter(hasConcurrentRestore)
+          .map((notebook) => ({ ...notebook, deletedAt: null })),
+      });
       const remotelyEditedIds = listEditedNotebookIds(revisions).filter(locallyTrashedIds.has);
-      const locallyEditedIds = updates
-        .filter(isMoveToTrash)
-        .map(({ current }) => current.id)
+      const locallyEditedIds = trashedNotebooks
+        .map(({ id }) => id)
         .filter((id) => outbox.listScopes().includes(id));
       restoreNotebooks([...remotelyEditedIds, ...locallyEditedIds]);
     },
