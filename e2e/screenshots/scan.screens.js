@@ -47,3 +47,22 @@ test('scanner errors', async ({ app, saveScreenshot }) => {
   await pickPhotos(app, 'Photos', [Buffer.from('not an image')]);
   await saveScreenshot('scan-damaged-image');
 });
+
+test('unsaved scan', async ({ app, page, browser, saveScreenshot }) => {
+  test.slow();
+  await app.createNotebook('canvas');
+  await app.tapButton('Insert');
+  await app.tapButton('Scan');
+  await pickPhotos(app, 'Photos', [await renderSkewedPagePhoto(browser)]);
+  await app.tapButton('Done');
+  await app.getButton('Save 1 page').waitFor();
+
+  await page.reload();
+  await app.tapButton(/^Untitled canvas/);
+  await app.getButton('Review 1 unsaved scan').waitFor();
+  await saveScreenshot('scan-unsaved');
+
+  await app.tapButton('Review 1 unsaved scan');
+  await app.getButton('Save 1 page').waitFor();
+  await saveScreenshot('scan-resumed');
+});
