@@ -13,6 +13,14 @@ test('a formula is typed, graphed and studied', async ({ app, page }) => {
   const graph = page.getByRole('img', { name: /^Graph for x/ });
   const initialGraphName = 'Graph for x from −3.12 to 3.12';
 
+  await test.step('the focused field stays in view when the window shrinks below the sheet', async () => {
+    const { width, height } = page.viewportSize();
+    await sourceField.tap();
+    await page.setViewportSize({ width, height: 220 });
+    await expect(sourceField).toBeInViewport({ ratio: 0.9 });
+    await page.setViewportSize({ width, height });
+  });
+
   await test.step('type it with the keys', async () => {
     await sourceField.pressSequentially('f(x) = x');
     await app.tapButton('Power');
