@@ -42,5 +42,8 @@ module.exports = {
     '@shopify/react-native-skia/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
+  // With a cold cache, the first test of a file also transforms the modules that load on first use.
+  testTimeout: 180_000,
 };

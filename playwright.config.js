@@ -1,7 +1,8 @@
 const { defineConfig } = require('@playwright/test');
+const { availableParallelism } = require('node:os');
 
 const { DRIVE_PORT, PRINTER_PORT, READY_URL } = require('./dev/backendAddresses');
-const { LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
+const { SHELL_LAUNCH_OPTIONS } = require('./e2e/support/launchOptions');
 
 const PREVIEW_PORT = 8190;
 const DEVICES = {
@@ -40,7 +41,7 @@ module.exports = defineConfig({
   outputDir: 'build/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -49,7 +50,7 @@ module.exports = defineConfig({
     hasTouch: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: SHELL_LAUNCH_OPTIONS,
   },
   projects: [
     // Every test runs at phone size. A test tagged @tablet runs at tablet size too; @tablet-only, just there.

@@ -1,7 +1,10 @@
 import { recordCloudRequests, signInAs } from './support/cloud';
 import { expect, test } from './support/fixtures';
+import { LAUNCH_OPTIONS } from './support/launchOptions';
 import { getCard, openCard, startRecording, tapPlayButton, waitForRecordedTime } from './support/recording';
 import { LECTURE_SENTENCES } from '../dev/samples/lectureSentences';
+
+test.use({ launchOptions: LAUNCH_OPTIONS });
 
 const readPlaybackSec = (page) => page.locator('audio').evaluate((audio) => audio.currentTime);
 const readUsedCredits = (page) =>

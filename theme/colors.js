@@ -55,7 +55,7 @@ export const LIGHT_COLORS = {
   },
 };
 
-export const DARK_COLORS = {
+const DARK_COLORS = {
   ...SHARED_COLORS,
   background: '#000000',
   surface: '#141414',

@@ -1,7 +1,10 @@
 import { signInAs } from '../support/cloud';
 import { test } from '../support/fixtures';
+import { LAUNCH_OPTIONS } from '../support/launchOptions';
 import { createStudyDriver } from '../support/pdf/createStudyDriver';
 import { getCard, openCard, startRecording, waitForRecordedTime } from '../support/recording';
+
+test.use({ launchOptions: LAUNCH_OPTIONS });
 
 test.use({ permissions: ['microphone'] });
 

@@ -16,3 +16,11 @@ exports.LAUNCH_OPTIONS = {
     '--use-fake-device-for-media-stream',
   ],
 };
+
+const shellPath = which.sync('chromium-headless-shell', { nothrow: true });
+
+/** Prefers Chromium's headless shell, which takes half the CPU time but cannot grant a camera or microphone. */
+exports.SHELL_LAUNCH_OPTIONS =
+  shellPath && !process.env.CHROMIUM_PATH
+    ? { args: exports.LAUNCH_OPTIONS.args, executablePath: shellPath }
+    : exports.LAUNCH_OPTIONS;

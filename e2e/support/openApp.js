@@ -7,11 +7,19 @@ export async function openApp(page, safeAreaInsets) {
   const devTools = await page.context().newCDPSession(page);
   if (safeAreaInsets) await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   const waitForStartup = () => page.waitForFunction(() => window.nibfolioDev, null, { timeout: 90_000 });
+  await page.addInitScript("window.clickCount = 0; addEventListener('click', () => clickCount++, true);");
   await page.goto('/');
   await waitForStartup();
 
   function getButton(name, role = 'button') {
     return page.getByRole(role, { name, exact: true });
+  }
+
+  /** Chromium sends a tap's click after the touch has been acknowledged, so this also waits for the click. */
+  async function tapButton(name, role) {
+    const clickCount = await page.evaluate(() => window.clickCount);
+    await getButton(name, role).tap();
+    await page.waitForFunction((previousCount) => window.clickCount > previousCount, clickCount);
   }
 
   async function getPointIn(locator, fractionX = 0.5, fractionY = 0.5) {
@@ -27,7 +35,7 @@ export async function openApp(page, safeAreaInsets) {
     getButton,
     /** Returns the window point at the given fractions of the element's width and height. */
     getPointIn,
-    tapButton: (name, role) => getButton(name, role).tap(),
+    tapButton,
     runDevCommand: (label) =>
       page.evaluate((commandLabel) => window.nibfolioDev.runCommand(commandLabel), label),
 

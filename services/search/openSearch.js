@@ -5,9 +5,9 @@ import { createJobQueue } from './createJobQueue';
 import { createPdfSource } from './createPdfSource';
 import { createSourceIndexer } from './createSourceIndexer';
 import { itemSource } from './itemSource';
-import { INK_IMAGE_DIRECTORY } from './recognizeInkRegion';
 import { removeOrphanedRecognitions } from './removeOrphanedRecognitions';
 import { createSearchIndex } from '../../model/search/createSearchIndex';
+import { RECOGNITION_DIRECTORY } from '../scan/recognizeImage';
 
 const CLEANUP_DELAY_MS = 500;
 const RECONCILE_DELAY_MS = 5000;
@@ -80,7 +80,7 @@ export async function openSearch(adapters, { store, library, sessions, renderer,
     scheduleStatusUpdate();
   });
   setTimeout(() => indexers.forEach((indexer) => indexer.reconcileFiles()), RECONCILE_DELAY_MS);
-  await cacheStore.remove(INK_IMAGE_DIRECTORY);
+  await cacheStore.remove(RECOGNITION_DIRECTORY);
 
   return {
     /**

@@ -7,8 +7,8 @@ import { createId } from '../../utils/createId';
 import { runWithTimeout } from '../../utils/runWithTimeout';
 import { drawItems } from '../rendering/drawSurface';
 import { renderPng } from '../rendering/skiaCanvas';
+import { RECOGNITION_DIRECTORY } from '../scan/recognizeImage';
 
-export const INK_IMAGE_DIRECTORY = 'search-ink';
 const MARGIN = 24;
 const PIXELS_PER_POINT = 2;
 const RECOGNITION_TIMEOUT = {
@@ -40,7 +40,7 @@ export async function recognizeInkRegion(region, { cacheStore, textRecognizer, r
     assertNotAborted(job.signal);
   });
 
-  const imagePath = `${INK_IMAGE_DIRECTORY}/${createId()}.png`;
+  const imagePath = `${RECOGNITION_DIRECTORY}/${createId()}.png`;
   try {
     await cacheStore.write(imagePath, bytes);
     const recognition = textRecognizer.recognizeText(await cacheStore.getUri(imagePath));
