@@ -10,6 +10,8 @@ const LIMITS = {
   nameLength: 200,
   remarkLength: 2000,
   textLength: 50_000,
+  /** Holds the transcript of the longest recording. */
+  regionTextLength: 300_000,
   imageCount: 10,
   pageCount: 30,
   historyCount: 20,
@@ -42,7 +44,7 @@ const askSchema = z.strictObject({
     LIMITS.imageCount,
   ),
   /** The typed and recognized text inside the circled area. */
-  text: textSchema.default(''),
+  text: z.string().max(LIMITS.regionTextLength).default(''),
   /** PDF passages or whole pages. `label` is the printed page label, such as "xii". */
   pages: buildListSchema(
     z.strictObject({ pageNumber: pageNumberSchema, label: nameSchema, text: textSchema }),

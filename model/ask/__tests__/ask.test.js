@@ -1,3 +1,4 @@
+import { parsePayload } from '../../../functions/contract/payloads';
 import { findAdjacentBounds } from '../../geometry/findAdjacentBounds';
 import { buildDeviceMessages } from '../buildDeviceMessages';
 import { readRegionText } from '../regionText';
@@ -10,6 +11,15 @@ describe('readRegionText', () => {
     const items = [buildTextBox('Second', 50), buildTextBox('First', 10)];
 
     expect(readRegionText({ items, polygon: null }).text).toBe('First\n\nSecond');
+  });
+
+  test('gives a sendable text for the transcript of a 4-hour recording', () => {
+    const transcript = 'spoken '.repeat(4 * 60 * 160);
+    const recording = { type: 'recording', title: 'Lecture', transcript, bounds: { x: 0, y: 0, w: 9, h: 9 } };
+
+    const { text } = readRegionText({ items: [recording], polygon: null });
+
+    expect(parsePayload('ask', { question: 'Why?', text }).failure).toBeUndefined();
   });
 
   test('omits an item whose corners are inside a concave lasso but whose middle is not', () => {
