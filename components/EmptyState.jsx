@@ -57,5 +57,5 @@ const useStyles = createStylesHook((colors) => ({
   text: { gap: 6 },
   centered: { textAlign: 'center' },
   actions: { width: '100%', maxWidth: 400, gap: 10 },
-  sideActions: { width: '48%' },
+  sideActions: { width: '55%' },
 }));

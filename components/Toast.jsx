@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: 25,
   },
   inert: { pointerEvents: 'none' },
-  message: { flexShrink: 1, maxWidth: 420, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, maxWidth: 420, marginVertical: SPACING.md },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

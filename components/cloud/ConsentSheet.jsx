@@ -19,7 +19,9 @@ const MAX_CONTENT_FRACTION = 0.5;
  * in credits, and `children` appear above the groups.
  */
 export function ConsentSheet({ groups, cost, onClose, children }) {
-  const { height } = useLayout();
+  const { height, isLandscapePhone } = useLayout();
+  // A landscape phone has no room for a nested list, which would hide rows, so the whole sheet scrolls.
+  const maxHeight = isLandscapePhone ? undefined : height * MAX_CONTENT_FRACTION;
   return (
     <Sheet
       title="Send this to the cloud?"
@@ -30,7 +32,7 @@ export function ConsentSheet({ groups, cost, onClose, children }) {
         nestedScrollEnabled
         persistentScrollbar
         alwaysBounceVertical={false}
-        style={[styles.scrollView, { maxHeight: height * MAX_CONTENT_FRACTION }]}
+        style={[styles.scrollView, { maxHeight }]}
         contentContainerStyle={styles.groups}
       >
         {children}

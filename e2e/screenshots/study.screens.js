@@ -18,7 +18,7 @@ test('study notebook: marking', async ({ app, page, saveScreenshot }) => {
   ]);
   await app.tapButton('Link to note');
   await page.getByText('Tap where the link should go').waitFor();
-  await app.dragFinger([await app.getPointIn(study.getChip('p. 142 · Entropy'), 0.06, 4.6)]);
+  await app.dragFinger([await app.getPointIn(page.getByTestId('editor'), 0.12, 0.55)]);
   await saveScreenshot('study-notes');
 
   await app.tapButton('Page 1 of 2');

@@ -53,8 +53,11 @@ function SurfaceOverlays({ editor, area }) {
   );
 }
 
-/** The drawing surface and toolbar of `editor` (see `useEditor`). It fills its parent. */
-export function EditorView({ editor }) {
+/**
+ * The drawing surface and toolbar of `editor` (see `useEditor`). It fills its parent. `children` lie over the
+ * surface, below callouts and selection actions.
+ */
+export function EditorView({ editor, children }) {
   const [size, setSize] = useState(null);
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isToolbarVertical = useLayout().isLandscapePhone;
@@ -78,6 +81,7 @@ export function EditorView({ editor }) {
   return (
     <View testID="editor" onLayout={handleLayout} style={styles.container}>
       <TouchableCanvas editor={editor} />
+      {children}
       {area && <SurfaceOverlays editor={editor} area={area} />}
       <PlayerOverlay editor={editor} />
       {size && <Toolbar editor={editor} size={size} isVertical={isToolbarVertical} />}

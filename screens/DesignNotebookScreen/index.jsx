@@ -98,8 +98,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
               />
             </FrameStrip>
           )}
-          <View style={styles.body}>
-            <EditorView editor={editor} />
+          <EditorView editor={editor}>
             {!isStripVertical && (
               <>
                 <MentorButton isFloating editor={editor} style={styles.mentorButton} />
@@ -116,7 +115,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
                 </View>
               </>
             )}
-          </View>
+          </EditorView>
         </View>
       ) : (
         <EmptyState

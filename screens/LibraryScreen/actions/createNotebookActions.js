@@ -3,6 +3,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { promptNotebookTitle } from '../../../components/promptNotebookTitle';
 import { runWithProgress } from '../../../components/runWithProgress';
 import { showNotebookFailures } from '../../../components/showNotebookFailures';
+import { quoteTitle } from '../../../model/library/quoteTitle';
 import { processNotebooks } from '../../../services/library/processNotebooks';
 import { formatCount } from '../../../utils/formatting';
 import { AssignTagsSheet } from '../components/AssignTagsSheet';
@@ -12,7 +13,7 @@ function listIds(notebooks) {
 }
 
 export function describeNotebooks(notebooks) {
-  return notebooks.length === 1 ? `“${notebooks[0].title}”` : formatCount(notebooks.length, 'notebook');
+  return notebooks.length === 1 ? quoteTitle(notebooks[0].title) : formatCount(notebooks.length, 'notebook');
 }
 
 /** An action that takes a list of notebooks serves both a card's menu and the selection bar. */
@@ -71,7 +72,7 @@ export function createNotebookActions(context) {
 
   function toggleIndexed({ id, title, indexed }) {
     library.updateRecord(id, { indexed: !indexed });
-    overlays.showToast(`“${title}” ${indexed ? 'left out of' : 'allowed in'} system search`);
+    overlays.showToast(`${quoteTitle(title)} ${indexed ? 'left out of' : 'allowed in'} system search`);
   }
 
   function showNotebookMenu(notebook) {

@@ -20,7 +20,7 @@ import { useEditTimes } from '../hooks/useEditTimes';
 
 /** Everything that scrolls under the search field: tag chips, folders and the grid of notebooks. */
 export function LibraryList({ view, filter, results, selection, actions }) {
-  const { width, isTablet } = useLayout();
+  const { width, isTablet, isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
   const editTimes = useEditTimes();
   const now = useNow();
@@ -83,7 +83,7 @@ export function LibraryList({ view, filter, results, selection, actions }) {
           <FolderTiles
             view={view}
             folders={results.folders}
-            columnCount={columnCount}
+            columnCount={isLandscapePhone ? columnCount - 1 : columnCount}
             onOpen={openFolder}
             onShowMenu={actions.showFolderMenu}
           />

@@ -3,6 +3,7 @@ import { runWithProgress } from '../../../components/runWithProgress';
 import { showNotebookFailures } from '../../../components/showNotebookFailures';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
+import { quoteTitle } from '../../../model/library/quoteTitle';
 import { formatCount } from '../../../utils/formatting';
 
 export function useTrashActions() {
@@ -28,7 +29,7 @@ export function useTrashActions() {
     restoreNotebook(notebook) {
       library.restoreFromTrash(notebook.id);
       const folderName = library.getRecord(notebook.folderId)?.name ?? 'Library';
-      overlays.showToast(`“${notebook.title}” restored to ${folderName}`);
+      overlays.showToast(`${quoteTitle(notebook.title)} restored to ${folderName}`);
     },
 
     deleteNotebook: (notebook) =>
