@@ -6,14 +6,14 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../context/ThemeContext';
-import { RADII, SPACING } from '../../theme/metrics';
+import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 
 /** A grid of tiles for `actions` (`[{label, icon, onPress}]`). The sheet closes before the chosen one runs. */
 export function InsertSheet({ actions, onClose }) {
   const styles = useStyles();
-  const { isTablet, isLandscape } = useLayout();
-  const columnCount = Math.min(actions.length, isTablet || isLandscape ? 4 : 3);
+  const { width } = useLayout();
+  const columnCount = Math.min(actions.length, width >= MAX_SHEET_WIDTH ? 5 : 3);
 
   function runAction(action) {
     if (onClose()) action.onPress();
