@@ -80,7 +80,12 @@ export class File extends Entry {
   }
 
   async bytes() {
-    return new Uint8Array(fs.readFileSync(this.path));
+    const handle = this.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(this.size);
+    } finally {
+      handle.close();
+    }
   }
 
   async copy(destination) {
@@ -101,7 +106,7 @@ export class File extends Entry {
         const bytes = new Uint8Array(length);
         const byteCount = fs.readSync(descriptor, bytes, 0, length, this.offset);
         this.offset += byteCount;
-        return bytes.slice(0, byteCount);
+        return byteCount === length ? bytes : bytes.slice(0, byteCount);
       },
       writeBytes(bytes) {
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);

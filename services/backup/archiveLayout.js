@@ -6,6 +6,8 @@ export const LIBRARY_RECORDS_PATH = 'records/library.jsonl';
 export const RESTORED_ENTRY_PATTERN =
   /^(records\/(?:library|[0-9a-fA-F-]{36})\.jsonl|media\/[0-9a-f-]{36}\.[a-z0-9]{2,4})(?:\.(\d{3,}))?$/;
 
+/** JSZip opens a volume in one task that visits every byte, so the volumes of a set are smaller. */
+const MULTI_VOLUME_BYTE_COUNT = 16_000_000;
 /** Allows for an entry's headers and manifest row. It also keeps a volume under zip's 65,535 entries. */
 const ENTRY_OVERHEAD_BYTE_COUNT = 1024;
 
@@ -32,11 +34,7 @@ function splitFile(file, maxPartSize) {
   }));
 }
 
-/**
- * Distributes `files` (`{path, sourcePath, size}`) over volumes, and returns each volume's entries: the same
- * fields and an `offset` in the source. Only a file that exceeds a whole volume is split.
- */
-export function planVolumes(files, volumeByteCount) {
+function distributeFiles(files, volumeByteCount) {
   const volumes = [];
   for (const entry of files.flatMap((file) => splitFile(file, volumeByteCount - ENTRY_OVERHEAD_BYTE_COUNT))) {
     const byteCount = entry.size + ENTRY_OVERHEAD_BYTE_COUNT;
@@ -49,4 +47,14 @@ export function planVolumes(files, volumeByteCount) {
     volume.freeByteCount -= byteCount;
   }
   return volumes.map(({ entries }) => entries);
+}
+
+/**
+ * Distributes `files` (`{path, sourcePath, size}`) over volumes, and returns each volume's entries: the same
+ * fields and an `offset` in the source. Only a file that exceeds a whole volume is split.
+ */
+export function planVolumes(files, volumeByteCount) {
+  const volumes = distributeFiles(files, volumeByteCount);
+  if (volumes.length === 1) return volumes;
+  return distributeFiles(files, Math.min(volumeByteCount, MULTI_VOLUME_BYTE_COUNT));
 }

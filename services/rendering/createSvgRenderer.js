@@ -4,8 +4,8 @@ import { buildRectanglePath } from '../../model/geometry/pathData';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
-/** Only a progress dialog is on screen, so a slice may take a whole frame. */
-const SLICE_MS = 16;
+/** Half a frame, because a slice overruns by its last command, and a first text layout is slow. */
+const SLICE_MS = 8;
 
 function getMissingImageCommands({ x, y, w, h }) {
   const fontSize = Math.min(14, w / 12, h / 2);
