@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -12,6 +13,7 @@ import { FONT_ASSETS } from '../theme/fontAssets';
 preventAutoHideAsync();
 
 // Android remounts the root component when it recreates the activity. Storage must still have one writer.
+// For the same reason a retry reloads the app: services that opened before the failure are still running.
 const openingsByAdapters = new WeakMap();
 
 async function openServicesOnce(adapters) {
@@ -20,7 +22,6 @@ async function openServicesOnce(adapters) {
     return { services: await openingsByAdapters.get(adapters) };
   } catch (error) {
     console.warn('openServices failed', error);
-    openingsByAdapters.delete(adapters);
     return { error };
   }
 }
@@ -33,8 +34,8 @@ export function StartupGate({ children }) {
   const isReady = result !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (result === null) openServicesOnce(adapters).then(setResult);
-  }, [adapters, result]);
+    openServicesOnce(adapters).then(setResult);
+  }, [adapters]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -44,7 +45,7 @@ export function StartupGate({ children }) {
   if (result.error) {
     return (
       <Screen>
-        <OpenErrorState error={result.error} subject="your library" onRetry={() => setResult(null)} />
+        <OpenErrorState error={result.error} subject="your library" onRetry={reloadAppAsync} />
       </Screen>
     );
   }

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 
 import { createTestAdapters } from '../../test/createTestAdapters';
+import { openTestNotebook } from '../../test/openTestNotebook';
 import { pressButton, renderApp } from '../../test/renderApp';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -17,14 +21,14 @@ test('a library saved by a newer version asks for an update', async () => {
   expect(screen.getByText('Update the app to open this')).toBeOnTheScreen();
 });
 
-test('"Try again" opens the library after storage could not be read', async () => {
+test('"Try again" reloads the app after storage could not be read', async () => {
   const adapters = createTestAdapters();
   jest.spyOn(adapters.fileStore, 'list').mockRejectedValueOnce(new Error('EIO'));
   await renderApp({ adapters });
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('Create your first notebook')).toBeOnTheScreen();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a screen that crashes offers the way back to the Library', async () => {
@@ -35,6 +39,19 @@ test('a screen that crashes offers the way back to the Library', async () => {
   await pressButton('New canvas notebook');
 
   await pressButton('Back to Library');
+
+  expect(screen.getAllByTestId('notebook-card')).toHaveLength(1);
+});
+
+test('the library opens on a full disk', async () => {
+  const { fileStore } = await openTestNotebook();
+  const adapters = createTestAdapters({ fileStore });
+  const rejectWrite = () => Promise.reject(new Error('ENOSPC'));
+  for (const store of [fileStore, adapters.cacheStore])
+    Object.assign(store, { write: rejectWrite, append: rejectWrite });
+  adapters.keyValueStore.setItem = rejectWrite;
+
+  await renderApp({ adapters });
 
   expect(screen.getAllByTestId('notebook-card')).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
 import { includeConflictVersions } from './includeConflictVersions';
 import { findTagByName, parseTagName } from '../../model/library/tags';
+import { createDraftChange } from '../../model/records/createDraftChange';
 import { AppError } from '../../utils/AppError';
 import { createId } from '../../utils/createId';
 
@@ -30,7 +31,14 @@ export function createTagOperations({ store, getRecord, getView, updateRecords }
       return getRecord(id);
     },
 
-    renameTag: (tagId, name) => updateRecords(getRecordIds(tagId), { name: parseUniqueName(name, tagId) }),
+    /** `baseRecord` is the tag's record as the user saw it. A rename that arrived since becomes a conflict. */
+    renameTag(tagId, text, baseRecord = getRecord(tagId)) {
+      const fields = { name: parseUniqueName(text, tagId) };
+      const mergedIds = getRecordIds(tagId).filter((id) => id !== tagId);
+      const presentRecord = getRecord(tagId);
+      if (presentRecord) store.applyChange(createDraftChange({ baseRecord, presentRecord, fields }));
+      updateRecords(mergedIds, fields);
+    },
 
     /** Notebooks keep the id, which is hidden on read. Returns a function that reverts the deletion. */
     deleteTag(tagId) {

@@ -27,8 +27,9 @@ export function createTagActions({ services: { library }, overlays }) {
   }
 
   async function renameTag(tag) {
+    const baseRecord = library.getRecord(tag.id);
     const name = await promptTagName({ title: 'Rename tag', tag });
-    if (name && name !== tag.name) library.renameTag(tag.id, name);
+    if (name && name !== tag.name) library.renameTag(tag.id, name, baseRecord);
   }
 
   function deleteTag(tag) {

@@ -117,6 +117,21 @@ describe('tags', () => {
     expect(() => library.createTag(name)).toThrow(`a tag has the name "${name}"`);
   });
 
+  test('a rename keeps, as a conflict, a rename that arrived while its dialog was open', async () => {
+    const { store, library } = await openTestNotebook();
+    const baseRecord = library.getRecord(library.createTag('exam').id);
+    await store.mergeRevisions([
+      { ...baseRecord, name: 'remote', versionVector: { ...baseRecord.versionVector, b: 1 } },
+    ]);
+
+    library.renameTag(baseRecord.id, 'local', baseRecord);
+
+    expect(store.libraryPartition.getSiblings(baseRecord.id).map(({ name }) => name)).toEqual([
+      'local',
+      'remote',
+    ]);
+  });
+
   test.each(['finals', 'Exam'])('renaming to %j renames every merged record', async (name) => {
     const { library, tag, getAssignedNames } = await openMergedTag();
 
