@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useLayout } from '../../components/hooks/useLayout';
 import { OpenErrorState } from '../../components/OpenErrorState';
-import { CAPSULE_CLEARANCE, SPACING } from '../../theme/metrics';
+import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { PlayerOverlay } from '../recording/PlayerOverlay';
 import { SURFACE_OVERLAYS } from '../registry';
 import { EditorCanvas } from './EditorCanvas';
@@ -15,6 +15,7 @@ import { SelectionOverlay } from './SelectionOverlay';
 import { Toolbar } from './Toolbar';
 
 const MIN_AREA_LENGTH = 80;
+const BUTTON_ROW_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 
 function getUncoveredArea({ w, h }, bottomInset, isToolbarVertical) {
   const toolbarSize = isToolbarVertical ? { w: CAPSULE_CLEARANCE, h: 0 } : { w: 0, h: CAPSULE_CLEARANCE };
@@ -38,15 +39,19 @@ function TouchableCanvas({ editor }) {
   );
 }
 
-function SurfaceOverlays({ editor, area }) {
+function SurfaceOverlays({ editor, area, topInset }) {
   const surfaceId = useStore(editor.state, (state) => state.scene?.surfaceId);
   const selection = useStore(editor.state, (state) => state.selection);
+  const overlayArea = useMemo(
+    () => ({ ...area, y: area.y + topInset, h: area.h - topInset }),
+    [area, topInset],
+  );
   if (!surfaceId) return null;
   return (
     <>
       <ItemAccessibilityLayer editor={editor} surfaceId={surfaceId} />
       {SURFACE_OVERLAYS.map((Overlay, index) => (
-        <Overlay key={index} editor={editor} surfaceId={surfaceId} area={area} />
+        <Overlay key={index} editor={editor} surfaceId={surfaceId} area={overlayArea} />
       ))}
       {selection && <SelectionOverlay editor={editor} selection={selection} area={area} />}
     </>
@@ -54,8 +59,8 @@ function SurfaceOverlays({ editor, area }) {
 }
 
 /**
- * The drawing surface and toolbar of `editor` (see `useEditor`). It fills its parent. `children` lie over the
- * surface, below callouts and selection actions.
+ * The drawing surface and toolbar of `editor` (see `useEditor`). It fills its parent. `children` are buttons
+ * that float along the top edge; callouts stay clear of them.
  */
 export function EditorView({ editor, children }) {
   const [size, setSize] = useState(null);
@@ -82,7 +87,7 @@ export function EditorView({ editor, children }) {
     <View testID="editor" onLayout={handleLayout} style={styles.container}>
       <TouchableCanvas editor={editor} />
       {children}
-      {area && <SurfaceOverlays editor={editor} area={area} />}
+      {area && <SurfaceOverlays editor={editor} area={area} topInset={children ? BUTTON_ROW_HEIGHT : 0} />}
       <PlayerOverlay editor={editor} />
       {size && <Toolbar editor={editor} size={size} isVertical={isToolbarVertical} />}
     </View>

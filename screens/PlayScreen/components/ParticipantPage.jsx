@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { FadeView } from '../../../components/FadeView';
+import { useLayout } from '../../../components/hooks/useLayout';
 import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -11,6 +12,7 @@ import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../../theme/metrics';
 
 /** A page that the participant reads before or after a run. `children` are its buttons. */
 export function ParticipantPage({ icon, caption, title, message, children }) {
+  const { isLandscapePhone } = useLayout();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -18,9 +20,11 @@ export function ParticipantPage({ icon, caption, title, message, children }) {
       <StackHeader />
       <FadeView style={[styles.page, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.iconTile}>
-            <Icon name={icon} size={32} color="accentText" />
-          </View>
+          {!isLandscapePhone && (
+            <View style={styles.iconTile}>
+              <Icon name={icon} size={32} color="accentText" />
+            </View>
+          )}
           <AppText variant="label" color="accentText">
             {caption}
           </AppText>
