@@ -51,7 +51,7 @@ module.exports = defineConfig([
     // Without this, the import rules parse every dependency.
     settings: { 'import/ignore': ['node_modules', '\\.(json|html|png)$'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...screenZones, ...entryZones] }],
       'import/order': [
         'error',

@@ -19,15 +19,13 @@ async function commitPlan(session, { frameId, change }) {
 test('a duplicate has the strokes and hotspots of its source', async () => {
   const { session, frame } = await openFlow({ Home: ['Detail', 'back'], Detail: [] });
   const listContents = ({ id }) =>
-    session
-      .getItems(id)
-      .map(({ type, points, bounds, targetFrameId, transition }) => ({
-        type,
-        points,
-        bounds,
-        targetFrameId,
-        transition,
-      }));
+    session.getItems(id).map(({ type, points, bounds, targetFrameId, transition }) => ({
+      type,
+      points,
+      bounds,
+      targetFrameId,
+      transition,
+    }));
 
   const copy = await commitPlan(session, planFrameDuplication(session, frame));
 
