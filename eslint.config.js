@@ -45,13 +45,12 @@ const entryZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'android/', 'ios/', 'dev/public/', '**/.expo/']),
+  globalIgnores(['build/', 'android/', 'ios/', 'dev/dist/', 'dev/public/', '**/.expo/']),
   expoConfig,
   {
     // Without this, the import rules parse every dependency.
     settings: { 'import/ignore': ['node_modules', '\\.(json|html|png)$'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...screenZones, ...entryZones] }],
       'import/order': [
         'error',

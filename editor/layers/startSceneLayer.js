@@ -4,7 +4,7 @@ import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createSceneCompositor } from '../../services/rendering/createSceneCompositor';
 
 const MOVING_VIEW_BUDGET_MS = 3;
-const STILL_VIEW_BUDGET_MS = 6;
+const STILL_VIEW_BUDGET_MS = 4;
 /** A surface of ordinary size appears whole instead of tile by tile. */
 const FIRST_PAINT_BUDGET_MS = 120;
 
@@ -64,6 +64,7 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
     setItemOpacities: compositor.setItemOpacities,
     drawItems: compositor.drawItems,
     isViewComplete: compositor.isViewComplete,
+    isViewCovered: compositor.isViewCovered,
 
     setView(visibleBounds, scale) {
       compositor.setView(

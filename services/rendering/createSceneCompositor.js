@@ -9,6 +9,8 @@ const DETAIL_LEVELS = [
   { minScale: 0.2, tileSize: 512, bitmapScale: 0.75 },
   { minScale: 0, tileSize: 512, bitmapScale: 0.375 },
 ];
+/** An unbuilt vector tile this close to the view, in surface units, first gets a draft. */
+const DRAFT_DISTANCE = 128;
 /** Tiles within this many tile sizes of the view stay cached. */
 const RETAINED_TILE_DISTANCE = 6;
 
@@ -39,6 +41,9 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
   const grids = DETAIL_LEVELS.map((level, index) =>
     createTileGrid({ scene, ...level, drawableCache: drawableCaches[index] }),
   );
+  /** Vector tiles with coarse ink. They cost a third as much, so they keep up with a fast pan over dense ink. */
+  const draftGrid = createTileGrid({ scene, tileSize: grids[0].tileSize, drawableCache: drawableCaches[1] });
+  const allGrids = [...grids, draftGrid];
   let activeGrid = grids[0];
   /** Tiles of the previous detail level. They fill in for tiles that are not built yet. */
   let fallbackTiles = [];
@@ -49,19 +54,29 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
 
   function invalidateItems({ itemIds, dirtyBounds }) {
     drawableCaches.forEach((cache) => itemIds.forEach(cache.evictItem));
-    grids.forEach((grid) => dirtyBounds.forEach(grid.invalidateBounds));
+    allGrids.forEach((grid) => dirtyBounds.forEach(grid.invalidateBounds));
     onInvalidate();
   }
 
   function drawFallbackTile(canvas, { bounds, picture }) {
-    const missingTiles = activeGrid.getTiles(expandBounds(bounds, -1)).filter((tile) => !tile.isBuilt);
+    const missingTiles = activeGrid
+      .getTiles(expandBounds(bounds, -1))
+      .filter((tile) => !tile.isBuilt && !getDraftTiles([tile])[0]?.isBuilt);
     missingTiles.forEach((tile) => drawClipped(canvas, tile.bounds, () => canvas.drawPicture(picture)));
   }
 
-  function buildStaleTiles(tiles, deadline) {
+  /** Returns the draft for each of `tiles` that is an unbuilt vector tile. */
+  function getDraftTiles(tiles) {
+    if (activeGrid !== grids[0]) return [];
+    return tiles
+      .filter((tile) => !tile.isBuilt)
+      .flatMap((tile) => draftGrid.getTiles(expandBounds(tile.bounds, -1)));
+  }
+
+  function buildStaleTiles(tiles, deadline, grid = activeGrid) {
     for (const tile of tiles) {
       if (!tile.isStale) continue;
-      if (performance.now() > deadline || !activeGrid.buildTile(tile, deadline)) return false;
+      if (performance.now() > deadline || !grid.buildTile(tile, deadline)) return false;
       isPictureStale = true;
     }
     return true;
@@ -79,6 +94,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
       if (tiles[0] !== nearbyTiles[0] || tiles.at(-1) !== nearbyTiles.at(-1)) {
         isPictureStale = true;
         grid.evictTiles(expandBounds(bounds, RETAINED_TILE_DISTANCE * grid.tileSize));
+        draftGrid.evictTiles(expandBounds(bounds, draftGrid.tileSize));
       }
       viewBounds = bounds;
       nearbyTiles = tiles;
@@ -102,7 +118,11 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
       staleTiles.sort(
         (first, second) => getGap(first.bounds, viewBounds) - getGap(second.bounds, viewBounds),
       );
-      return buildStaleTiles(staleTiles, deadline);
+      const imminentTiles = staleTiles.filter((tile) => getGap(tile.bounds, viewBounds) < DRAFT_DISTANCE);
+      return (
+        buildStaleTiles(getDraftTiles(imminentTiles), deadline, draftGrid) &&
+        buildStaleTiles(staleTiles, deadline)
+      );
     },
 
     /** Returns a new picture, which the caller disposes, or null if the last one is still current. */
@@ -111,12 +131,16 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
       isPictureStale = false;
       if (nearbyTiles.every((tile) => tile.isBuilt)) fallbackTiles = [];
       return recordPicture((canvas) => {
-        nearbyTiles.forEach(({ picture }) => picture && canvas.drawPicture(picture));
+        [...nearbyTiles, ...getDraftTiles(nearbyTiles)].forEach(
+          ({ picture }) => picture && canvas.drawPicture(picture),
+        );
         fallbackTiles.forEach((tile) => drawFallbackTile(canvas, tile));
       });
     },
 
     isViewComplete: () => visibleTiles.every((tile) => !tile.isStale),
+    /** Whether every visible tile shows its items, if only as a draft. */
+    isViewCovered: () => getDraftTiles(visibleTiles).every((tile) => tile.isBuilt),
 
     /** Draws `items` as the tiles show them, reusing their cached drawables. */
     drawItems(canvas, items) {
@@ -136,7 +160,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
 
     dispose() {
       unsubscribe();
-      grids.forEach((grid) => grid.evictTiles());
+      allGrids.forEach((grid) => grid.evictTiles());
       drawableCaches.forEach((cache) => cache.dispose());
     },
   };

@@ -87,3 +87,30 @@ test('bitmap tiles show ink at its position', async () => {
   const { getAlpha } = rasterizeScene();
   expect([getAlpha(220, 100) > 0, getAlpha(220, 130) > 0]).toEqual([true, false]);
 });
+
+test('a pan that outruns the tiles shows a draft of the ink', async () => {
+  const { session, surface, compositor } = await openCompositor();
+  session.commitChange({
+    upserts: [
+      buildStroke(surface, {
+        positions: [
+          [5050, 100],
+          [5100, 100],
+        ],
+      }),
+    ],
+  });
+  compositor.setView({ ...VIEW_BOUNDS, x: 5000 }, 1);
+  let time = 0;
+  const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (time += 1));
+
+  while (!compositor.isViewCovered()) compositor.buildTiles(2);
+  clockSpy.mockRestore();
+
+  const { getAlpha } = rasterizeDrawing((canvas) => {
+    canvas.translate(-5000, 0);
+    canvas.drawPicture(compositor.composePicture());
+  });
+  expect(compositor.isViewComplete()).toBe(false);
+  expect(getAlpha(75, 100)).toBe(255);
+});
