@@ -13,6 +13,7 @@ const EMULATORS = emulators;
 const AUTH_URL = `http://${HOST}:${emulators.auth.port}`;
 const FUNCTIONS_URL = `http://${HOST}:${emulators.functions.port}/${PROJECT_ID}/us-central1`;
 const STAND_IN_URL = `http://${HOST}:${STAND_IN_PORT}`;
+const REVOCATION_URL = `${STAND_IN_URL}/revoke-token`;
 /** Answers 200 once the emulators accept calls. */
 const READY_URL = `${STAND_IN_URL}/ready`;
 
@@ -26,6 +27,7 @@ module.exports = {
   PRINTER_PORT,
   PROJECT_ID,
   READY_URL,
+  REVOCATION_URL,
   STAND_IN_PORT,
   STAND_IN_URL,
 };

@@ -21,7 +21,7 @@ const STATUSES_BY_CODE = {
   'request-cancelled': 'cancelled',
   'request-timeout': 'deadline-exceeded',
 };
-const APPLE_RESPONSE_FIELDS = ['state', 'id_token', 'error'];
+const APPLE_RESPONSE_FIELDS = ['state', 'id_token', 'code', 'error'];
 
 function toHttpsError(callableName, error) {
   if (error instanceof ServerError) {

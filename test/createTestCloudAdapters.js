@@ -1,3 +1,4 @@
+import { buildAppleCredential } from '../dev/fakes/buildAppleCredential';
 import { createFakeStoreKit } from '../dev/fakes/createFakeStoreKit';
 import { buildAppleAuth } from '../dev/servers/buildAppleAuth';
 import { createFakeAppStore } from '../dev/servers/createFakeAppStore';
@@ -6,6 +7,8 @@ import { EMPTY_ACCOUNT } from '../functions/accounts/account';
 import { handleCall } from '../functions/handlers/handleCall';
 import { createBilling } from '../platform/cloud/createBilling';
 import { AppError } from '../utils/AppError';
+
+const APPLE_SUBJECT = 'test-subject';
 
 function buildNote({ id, name, bounds }) {
   return {
@@ -66,7 +69,9 @@ export function createTestCloudAdapters({ clock, keyValueStore, network }) {
   const firebase = {
     isConfigured: true,
     server,
-    signInWithApple: jest.fn(async () => (auth = buildAppleAuth('test-subject')).uid),
+    signInWithApple: jest.fn(async () => (auth = buildAppleAuth(APPLE_SUBJECT)).uid),
+    getAppleSubject: async () => APPLE_SUBJECT,
+    revokeAppleAuthorization: jest.fn(async () => {}),
     signOut: jest.fn(async () => (auth = undefined)),
     callFunction: jest.fn(async (name, data) => {
       if (!(await network.isOnline())) throw new AppError('no-connection', `cannot send ${name}`);
@@ -82,7 +87,7 @@ export function createTestCloudAdapters({ clock, keyValueStore, network }) {
     showManageSubscriptions: jest.fn(),
   };
   return {
-    appleCredentials: { requestCredential: jest.fn(async () => ({ idToken: 'token', rawNonce: 'nonce' })) },
+    appleCredentials: { requestCredential: jest.fn(async () => buildAppleCredential(APPLE_SUBJECT)) },
     billing: { ...createBilling({ storeKit, firebase }), storeKit },
     firebase,
   };

@@ -1,5 +1,7 @@
 import { buildCallData } from './cloudPayloads';
+import { REVOCATION_URL } from '../dev/backendAddresses';
 import { connectToEmulators } from '../dev/connectToEmulators';
+import { buildAppleCredential } from '../dev/fakes/buildAppleCredential';
 import { createDevServer } from '../dev/functions/createDevServer';
 import { postToStandIn } from '../dev/postToStandIn';
 import { buildAppleAuth } from '../dev/servers/buildAppleAuth';
@@ -39,12 +41,16 @@ async function createUser({ appleSubject, callFunction, planId }) {
 
 /** A new 'free', 'plus', 'pro' or 'trial' user who calls the emulators through the app's Firebase adapter. */
 export async function createEmulatorUser(planId, appleSubject = createId()) {
-  const firebase = createFirebase({ createClients: () => connectToEmulators({ appName: createId() }) });
-  const uid = await firebase.signInWithApple({
-    idToken: JSON.stringify({ sub: appleSubject }),
-    rawNonce: 'nonce',
+  const firebase = createFirebase({
+    createClients: () => connectToEmulators({ appName: createId() }),
+    revocationUrl: REVOCATION_URL,
   });
-  return { uid, ...(await createUser({ appleSubject, callFunction: firebase.callFunction, planId })) };
+  const uid = await firebase.signInWithApple(buildAppleCredential(appleSubject));
+  return {
+    uid,
+    firebase,
+    ...(await createUser({ appleSubject, callFunction: firebase.callFunction, planId })),
+  };
 }
 
 /** The same, with the server's code in this process, so that `advanceTime` can move its clock. */

@@ -50,6 +50,10 @@ const DESCRIPTIONS_BY_CODE = {
     retryLabel: 'Sign in',
   },
   'sign-in-failed': { title: 'Couldn’t sign in', message: 'Apple sign-in did not finish. Try again.' },
+  'apple-account-mismatch': {
+    title: 'That’s a different Apple account',
+    message: 'Nothing was deleted. Use the Apple account that you signed in to Nibfolio with.',
+  },
   'plan-required': {
     icon: 'lock-outline',
     title: 'Not in your plan',

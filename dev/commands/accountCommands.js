@@ -56,7 +56,7 @@ export const commands = [
     label: `Purchases: ${purchaseOutcome ?? 'normal'}`,
     run: () => faults.setState({ purchaseOutcome }),
   })),
-  ...[undefined, 'cancelled', 'failed'].map((signInOutcome) => ({
+  ...[undefined, 'cancelled', 'failed', 'expired code'].map((signInOutcome) => ({
     label: `Sign-in: ${signInOutcome ?? 'normal'}`,
     run: () => faults.setState({ signInOutcome }),
   })),

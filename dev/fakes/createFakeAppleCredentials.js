@@ -1,10 +1,11 @@
+import { buildAppleCredential } from './buildAppleCredential';
 import { faults } from './faults';
 import { AppError } from '../../utils/AppError';
 import { createId } from '../../utils/createId';
 
 const STORAGE_KEY = 'fakeAppleSubject';
 
-/** Signs in as this install's test Apple account. The Auth emulator accepts plain JSON as the identity token. */
+/** Signs in as this install's test Apple account. */
 export function createFakeAppleCredentials(keyValueStore) {
   async function switchToNewSubject() {
     const subject = createId();
@@ -19,7 +20,8 @@ export function createFakeAppleCredentials(keyValueStore) {
     if (signInOutcome === 'cancelled') return null;
     if (signInOutcome === 'failed')
       throw new AppError('sign-in-failed', 'the signInOutcome fault is "failed"');
-    return { idToken: JSON.stringify({ sub: await getSubject() }), rawNonce: createId() };
+    const credential = buildAppleCredential(await getSubject());
+    return signInOutcome === 'expired code' ? { ...credential, authorizationCode: 'expired' } : credential;
   }
 
   return { requestCredential, getSubject, switchToNewSubject };

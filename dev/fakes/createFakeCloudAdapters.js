@@ -3,6 +3,7 @@ import { createFakeStoreKit } from './createFakeStoreKit';
 import { faults } from './faults';
 import { createBilling } from '../../platform/cloud/createBilling';
 import { createFirebase } from '../../platform/cloud/createFirebase';
+import { REVOCATION_URL } from '../backendAddresses';
 import { postToStandIn } from '../postToStandIn';
 
 /** The real Firebase and Billing adapters, on the emulators and on a fake StoreKit and Apple sign-in. */
@@ -10,6 +11,7 @@ export function createFakeCloudAdapters({ keyValueStore }) {
   const firebase = createFirebase({
     isConfigured: true,
     createClients: () => require('../connectToEmulators').connectToEmulators({ keyValueStore }),
+    revocationUrl: REVOCATION_URL,
   });
   const storeKit = createFakeStoreKit({
     keyValueStore,

@@ -5,6 +5,7 @@ const { once } = require('node:events');
 
 const { createAppStoreRouter } = require('./createAppStoreRouter');
 const { createOpenAiRouter } = require('./createOpenAiRouter');
+const { createRevocationRouter } = require('./createRevocationRouter');
 const { createTestAccountRouter } = require('./createTestAccountRouter');
 const {
   HOST,
@@ -82,6 +83,7 @@ async function startBackend({ onOutput } = {}) {
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }));
   app.use('/openai', createOpenAiRouter());
   app.use('/app-store', createAppStoreRouter());
+  app.use('/revoke-token', createRevocationRouter());
   app.use('/test-accounts', createTestAccountRouter());
   app.get('/ready', (request, response) => ready.then(() => response.end()));
   app.get('/emulator-log', (request, response) => response.type('text').send(getLog()));

@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { FUNCTIONS_URL, STAND_IN_URL } from '../../dev/backendAddresses';
+import { buildAppleCredential } from '../../dev/fakes/buildAppleCredential';
 import { firebaseApp } from '../../dev/functions/firebaseApp';
 import { buildCallData, buildPayloads } from '../../test/cloudPayloads';
 import { createEmulatorUser } from '../../test/serverDriver';
@@ -68,6 +69,20 @@ test('a second trial is refused', async () => {
   const user = await createEmulatorUser('trial');
 
   await expect(user.callFunction('startTrial')).rejects.toMatchObject({ code: 'trial-used' });
+});
+
+test('the signed-in user has the Apple subject of the credential', async () => {
+  const { appleSubject, firebase } = await createEmulatorUser('free');
+
+  expect(await firebase.getAppleSubject()).toBe(appleSubject);
+});
+
+test('a signed-in user can revoke the Apple authorization', async () => {
+  const { appleSubject, firebase } = await createEmulatorUser('free');
+
+  await expect(
+    firebase.revokeAppleAuthorization(buildAppleCredential(appleSubject)),
+  ).resolves.toBeUndefined();
 });
 
 describe('after account deletion', () => {
@@ -142,9 +157,16 @@ test('content reaches neither Firestore nor the logs, whether a call succeeds or
 test("Apple's answer is redirected to the app's fixed URL, with only the known fields", async () => {
   const response = await fetch(`${FUNCTIONS_URL}/redirectAppleSignIn`, {
     method: 'POST',
-    body: new URLSearchParams({ state: 'a&b', id_token: 'token', redirect_uri: 'other-app://' }),
+    body: new URLSearchParams({
+      state: 'a&b',
+      id_token: 'token',
+      code: 'grant',
+      redirect_uri: 'other-app://',
+    }),
     redirect: 'manual',
   });
 
-  expect(response.headers.get('Location')).toBe('nibfolio://apple-sign-in?state=a%26b&id_token=token');
+  expect(response.headers.get('Location')).toBe(
+    'nibfolio://apple-sign-in?state=a%26b&id_token=token&code=grant',
+  );
 });

@@ -23,6 +23,7 @@ export function createCloudAdapters() {
   const firebase = createFirebase({
     isConfigured: Boolean(API_KEY && PROJECT_ID && APPLE_SERVICES_ID),
     createClients: connectToProject,
+    revocationUrl: `https://identitytoolkit.googleapis.com/v2/accounts:revokeToken?key=${API_KEY}`,
   });
   return {
     appleCredentials: createAppleCredentials({

@@ -25,9 +25,9 @@ async function mapErrors(promise, defaultCode) {
 /**
  * Firebase Authentication and the callable functions. Methods reject with an `AppError`, whose code is the
  * server's if the server answered. `createClients()` returns the SDK's `{auth, functions}`; it runs on
- * first use, which keeps the SDK out of start-up.
+ * first use, which keeps the SDK out of start-up. `revocationUrl` is Identity Toolkit's `accounts:revokeToken`.
  */
-export function createFirebase({ isConfigured, createClients }) {
+export function createFirebase({ isConfigured, createClients, revocationUrl }) {
   let clients;
 
   async function loadClients() {
@@ -36,11 +36,20 @@ export function createFirebase({ isConfigured, createClients }) {
     return clients;
   }
 
+  async function getCurrentUser() {
+    const { currentUser } = (await loadClients()).auth;
+    if (!currentUser) throw new AppError('sign-in-required', 'auth.currentUser is null');
+    return currentUser;
+  }
+
+  async function getIdToken({ shouldRefreshToken }) {
+    return mapErrors((await getCurrentUser()).getIdToken(shouldRefreshToken), 'sign-in-required');
+  }
+
   async function callOnce(name, data, { shouldRefreshToken }) {
-    const { auth, functions } = await loadClients();
-    if (!auth.currentUser) throw new AppError('sign-in-required', `cannot call ${name} without a user`);
+    const { functions } = await loadClients();
     // The Functions SDK hides a failed refresh and calls without a token, so offline would look signed out.
-    await mapErrors(auth.currentUser.getIdToken(shouldRefreshToken), 'sign-in-required');
+    await getIdToken({ shouldRefreshToken });
     const { httpsCallable } = require('./firebaseSdk');
     const callable = httpsCallable(functions, name, { timeout: CLIENT_TIMEOUT_MS });
     return (await mapErrors(callable(data), 'server-error')).data;
@@ -56,6 +65,27 @@ export function createFirebase({ isConfigured, createClients }) {
       const { OAuthProvider, signInWithCredential } = require('./firebaseSdk');
       const credential = new OAuthProvider('apple.com').credential({ idToken, rawNonce });
       return (await mapErrors(signInWithCredential(auth, credential), 'sign-in-failed')).user.uid;
+    },
+
+    /** Resolves to the `subject` of the `AppleCredential` that the user signed in with. */
+    getAppleSubject: async () => (await getCurrentUser()).providerData[0].uid,
+
+    /**
+     * Removes the app from the user's Sign in with Apple list. The SDK's `revokeAccessToken` cannot: it takes
+     * only an access token, which Apple's sign-in page does not return.
+     */
+    async revokeAppleAuthorization({ authorizationCode, redirectUrl }) {
+      const body = JSON.stringify({
+        providerId: 'apple.com',
+        tokenType: 'CODE',
+        token: authorizationCode,
+        redirectUri: redirectUrl,
+        idToken: await getIdToken({ shouldRefreshToken: false }),
+      });
+      const headers = { 'Content-Type': 'application/json' };
+      const request = { method: 'POST', headers, body, signal: AbortSignal.timeout(CLIENT_TIMEOUT_MS) };
+      const { ok, status } = await mapErrors(fetch(revocationUrl, request), 'no-connection');
+      if (!ok) throw new AppError('revocation-failed', `accounts:revokeToken answered with status ${status}`);
     },
 
     async signOut() {

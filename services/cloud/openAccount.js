@@ -63,6 +63,15 @@ export async function openAccount({ appleCredentials, billing, clock, firebase, 
     await firebase.signOut();
   }
 
+  async function deleteServerAccount(credential) {
+    if (credential.subject !== (await firebase.getAppleSubject()))
+      throw new AppError('apple-account-mismatch', 'credential.subject is not that of the signed-in user');
+    // Revocation needs the Firebase user, so it comes first. Apple requires the deletion even if it fails.
+    const [revocation] = await Promise.allSettled([firebase.revokeAppleAuthorization(credential)]);
+    await firebase.callFunction('deleteAccount');
+    return { isAuthorizationRevoked: revocation.status === 'fulfilled' };
+  }
+
   billing.addTransactionListener(refreshEntitlement);
 
   return {
@@ -91,9 +100,14 @@ export async function openAccount({ appleCredentials, billing, clock, firebase, 
       return true;
     },
 
+    /** Resolves to `{isAuthorizationRevoked}`, or to null if the user cancels Apple's sign-in page. */
     async deleteAccount() {
-      await callServer(() => firebase.callFunction('deleteAccount'));
+      await assertOnline();
+      const credential = await appleCredentials.requestCredential();
+      if (!credential) return null;
+      const result = await callServer(() => deleteServerAccount(credential));
       await signOut();
+      return result;
     },
 
     /** Resolves to 'purchased', 'pending' or 'cancelled'. */

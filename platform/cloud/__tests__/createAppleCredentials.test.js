@@ -1,4 +1,5 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
 
 import { createAppleCredentials } from '../createAppleCredentials';
@@ -14,6 +15,7 @@ jest.mock('expo-crypto', () => {
 });
 
 const REDIRECT_URL = 'https://functions.example/redirectAppleSignIn';
+const ID_TOKEN = `header.${Buffer.from('{"sub":"001234.ab?>"}').toString('base64url')}.signature`;
 const { requestCredential } = createAppleCredentials({
   servicesId: 'app.nibfolio.signin',
   redirectUrl: REDIRECT_URL,
@@ -28,7 +30,7 @@ function answerWith(fields) {
   }));
 }
 
-beforeEach(() => answerWith({ id_token: 'identity-token' }));
+beforeEach(() => answerWith({ id_token: ID_TOKEN }));
 
 test("asks Apple to post to the https address, and waits for the app's own URL", async () => {
   await requestCredential();
@@ -47,8 +49,21 @@ test("asks Apple to post to the https address, and waits for the app's own URL",
 test('sends Apple the SHA-256 of the nonce that it returns with the token', async () => {
   const { idToken, rawNonce } = await requestCredential();
 
-  expect(idToken).toBe('identity-token');
+  expect(idToken).toBe(ID_TOKEN);
   expect(getLastQuery().nonce).toBe(createHash('sha256').update(rawNonce).digest('hex'));
+});
+
+test('returns the authorization code with the address that it was issued for', async () => {
+  answerWith({ id_token: ID_TOKEN, code: 'apple-code' });
+
+  expect(await requestCredential()).toMatchObject({
+    authorizationCode: 'apple-code',
+    redirectUrl: REDIRECT_URL,
+  });
+});
+
+test("reads the subject from the token's unpadded base64url payload", async () => {
+  expect((await requestCredential()).subject).toBe('001234.ab?>');
 });
 
 test('uses a new nonce each time', async () => {
@@ -68,7 +83,7 @@ test("resolves to null when the user cancels on Apple's page", async () => {
 });
 
 test('rejects an answer with another state', async () => {
-  answerWith({ id_token: 'identity-token', state: 'other' });
+  answerWith({ id_token: ID_TOKEN, state: 'other' });
 
   await expect(requestCredential()).rejects.toMatchObject({ code: 'sign-in-failed' });
 });

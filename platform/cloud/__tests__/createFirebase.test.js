@@ -2,7 +2,13 @@
 import { createMemoryKeyValueStore } from '../../../test/createTestAdapters';
 import { createFirebase } from '../createFirebase';
 
-const CREDENTIAL = { idToken: 'identity-token', rawNonce: 'raw-nonce' };
+const CREDENTIAL = {
+  idToken: 'identity-token',
+  rawNonce: 'raw-nonce',
+  authorizationCode: 'apple-code',
+  redirectUrl: 'https://functions.example/redirectAppleSignIn',
+};
+const REVOCATION_URL = 'https://auth.example/v2/accounts:revokeToken';
 const UNAUTHENTICATED = [401, { error: { status: 'UNAUTHENTICATED' } }];
 
 let endpoints;
@@ -19,7 +25,10 @@ function launchFirebase() {
   } = require('../firebaseSdk');
   const app = initializeApp({ apiKey: 'key', projectId: 'demo-test' });
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(keyValueStore) });
-  return createFirebase({ createClients: () => ({ auth, functions: getFunctions(app) }) });
+  return createFirebase({
+    createClients: () => ({ auth, functions: getFunctions(app) }),
+    revocationUrl: REVOCATION_URL,
+  });
 }
 
 async function launchSignedIn() {
@@ -39,6 +48,7 @@ beforeEach(() => {
       { localId: 'uid-1', idToken: 'first', refreshToken: 'refresh', expiresIn: '3600' },
     ]),
     'accounts:lookup': () => [200, { users: [{ localId: 'uid-1' }] }],
+    'accounts:revokeToken': jest.fn(() => [200, {}]),
     token: jest.fn(() => [200, { access_token: 'second', refresh_token: 'refresh', expires_in: '3600' }]),
     ask: jest.fn(() => [200, { result: 'answer' }]),
   };
@@ -58,6 +68,27 @@ test("signs in with Apple's token and the raw nonce", async () => {
     providerId: 'apple.com',
     id_token: 'identity-token',
     nonce: 'raw-nonce',
+  });
+});
+
+test("revokes the Apple authorization with its code and the user's ID token", async () => {
+  await (await launchSignedIn()).revokeAppleAuthorization(CREDENTIAL);
+
+  expect(JSON.parse(endpoints['accounts:revokeToken'].mock.lastCall[0].body)).toEqual({
+    providerId: 'apple.com',
+    tokenType: 'CODE',
+    token: 'apple-code',
+    redirectUri: CREDENTIAL.redirectUrl,
+    idToken: 'first',
+  });
+});
+
+test('reports a refused revocation', async () => {
+  const firebase = await launchSignedIn();
+  endpoints['accounts:revokeToken'].mockReturnValue([400, {}]);
+
+  await expect(firebase.revokeAppleAuthorization(CREDENTIAL)).rejects.toMatchObject({
+    code: 'revocation-failed',
   });
 });
 

@@ -77,6 +77,45 @@ describe('Settings', () => {
     expect(services.library.getRecords('notebook')).toHaveLength(1);
   });
 
+  test('deleting the account revokes the Apple authorization while the user still exists', async () => {
+    const { firebase } = (await renderSettings({ planId: 'free' })).adapters;
+
+    await deleteAccount();
+
+    const [revocationOrder] = firebase.revokeAppleAuthorization.mock.invocationCallOrder;
+    expect(revocationOrder).toBeLessThan(firebase.server.deleteUser.mock.invocationCallOrder[0]);
+  });
+
+  test("cancelling Apple's page keeps the account", async () => {
+    const { adapters, services } = await renderSettings({ planId: 'free' });
+    adapters.appleCredentials.requestCredential.mockResolvedValue(null);
+
+    await deleteAccount();
+
+    expect(adapters.firebase.server.deleteUser).not.toHaveBeenCalled();
+    expect(services.account.isSignedIn()).toBe(true);
+  });
+
+  test('another Apple account cannot delete the account', async () => {
+    const { appleCredentials, firebase } = (await renderSettings({ planId: 'free' })).adapters;
+    appleCredentials.requestCredential.mockResolvedValue({ subject: 'other-subject' });
+
+    await deleteAccount();
+
+    expect(screen.getByText('That’s a different Apple account')).toBeOnTheScreen();
+    expect(firebase.server.deleteUser).not.toHaveBeenCalled();
+  });
+
+  test('a failed revocation still deletes the account, and says how to remove the app at Apple', async () => {
+    const { firebase } = (await renderSettings({ planId: 'free' })).adapters;
+    firebase.revokeAppleAuthorization.mockRejectedValue(new AppError('revocation-failed', 'status 400'));
+
+    await deleteAccount();
+
+    expect(firebase.server.deleteUser).toHaveBeenCalled();
+    expect(screen.getByText(/remove it at account\.apple\.com/)).toBeOnTheScreen();
+  });
+
   test('deleting the account offline says so and keeps the session', async () => {
     const { adapters, services } = await renderSettings({ planId: 'plus' });
     await act(async () => adapters.network.setIsOnline(false));

@@ -14,8 +14,10 @@ import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 
 const DELETION_MESSAGE =
-  'Your sign-in and plan are removed from our server. A used trial can’t be started again. Your notebooks stay as they are.';
+  'Your sign-in and plan are removed from our server. A used trial can’t be started again. Your notebooks stay as they are. Apple will ask you to sign in once more.';
 const RENEWAL_WARNING = 'This does not cancel your subscription. Cancel it in the App Store first.';
+const REVOCATION_MESSAGE =
+  'Apple may still list Nibfolio among your apps. You can remove it at account.apple.com, under Sign in with Apple.';
 
 function getTitle({ isSignedIn, isExpired }) {
   if (isExpired) return 'Sign in again';
@@ -51,8 +53,10 @@ export function AccountGroup() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await account.deleteAccount();
-    showToast('Account deleted');
+    const result = await account.deleteAccount();
+    if (!result) return;
+    if (result.isAuthorizationRevoked) showToast('Account deleted');
+    else showOverlay(MessageDialog, { title: 'Account deleted', message: REVOCATION_MESSAGE });
   }
 
   function showMenu() {
