@@ -7,7 +7,7 @@ import {
 } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
-import { AUTH_URL, EMULATORS, HOST, PROJECT_ID } from './backendAddresses';
+import { AUTH_URL, CLIENT_HOST, EMULATORS, PROJECT_ID } from './backendAddresses';
 
 /** Returns the Firebase SDK's `{auth, functions}`, connected to the local emulators. */
 export function connectToEmulators({ keyValueStore, appName }) {
@@ -17,6 +17,6 @@ export function connectToEmulators({ keyValueStore, appName }) {
   const auth = initializeAuth(app, { persistence });
   const functions = getFunctions(app);
   connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true });
-  connectFunctionsEmulator(functions, HOST, EMULATORS.functions.port);
+  connectFunctionsEmulator(functions, CLIENT_HOST, EMULATORS.functions.port);
   return { auth, functions };
 }

@@ -1,11 +1,10 @@
 import { createHttpMediaStore } from './createHttpMediaStore';
 import { faults } from './faults';
 import { withDriveFaults } from './withDriveFaults';
-import { DRIVE_PORT, HOST } from '../backendAddresses';
+import { CLIENT_HOST, DRIVE_PORT } from '../backendAddresses';
 
 /** The `drive` adapter on the fake drive's server, which runs on the same computer as Metro. */
 export function createFakeDrive() {
-  const host = process.env.EXPO_PUBLIC_DRIVE_HOST ?? HOST;
   const mediaStoresById = new Map();
   let pickedLocation = { id: 'nibfolio', name: 'Nibfolio' };
 
@@ -19,7 +18,7 @@ export function createFakeDrive() {
 
     openMediaStore({ id }) {
       if (!mediaStoresById.has(id)) {
-        const mediaStore = createHttpMediaStore(`http://${host}:${DRIVE_PORT}/${id}`);
+        const mediaStore = createHttpMediaStore(`http://${CLIENT_HOST}:${DRIVE_PORT}/${id}`);
         mediaStoresById.set(
           id,
           withDriveFaults(mediaStore, () => faults.getState().driveFault),

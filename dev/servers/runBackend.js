@@ -5,6 +5,8 @@ const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 
 const { startBackend } = require('./startBackend');
+const { startLanProxy } = require('./startLanProxy');
+const { LAN_HOST } = require('../backendAddresses');
 
 async function runCommand([executable, ...commandArguments]) {
   const child = spawn(executable, commandArguments, { stdio: 'inherit' });
@@ -30,6 +32,7 @@ async function runBesideBackend(command) {
   if (command.length > 0) await runCommand(command).finally(async () => (await starting)?.stopBackend());
 }
 
+if (LAN_HOST) startLanProxy(LAN_HOST);
 const commandLine = process.argv.slice(2);
 if (commandLine[0] === '--wait') runAfterBackend(commandLine.slice(1));
 else runBesideBackend(commandLine);

@@ -15,6 +15,15 @@ import { AppError } from '../../utils/AppError';
  */
 
 const INPUT_PATH = 'transcription/input.m4a';
+/** The recognizers' names for some tags of `LANGUAGE_NAMES`. */
+const SYSTEM_TAGS_BY_PLATFORM = {
+  ios: { 'no-NO': 'nb-NO' },
+  android: { 'no-NO': 'nb-NO', 'zh-CN': 'cmn-Hans-CN', 'zh-TW': 'cmn-Hant-TW' },
+};
+
+function toSystemTag(language) {
+  return SYSTEM_TAGS_BY_PLATFORM[Platform.OS][language] ?? language;
+}
 
 /** Resolves to iOS 26's SpeechAnalyzer, with the model of `language` installed, or to null. */
 async function prepareSpeechAnalyzer(language) {
@@ -44,15 +53,16 @@ async function analyzeSpeech(speechAnalyzer, { m4aBytes, language }) {
 export function createTranscriber(cacheStore) {
   return {
     supportsLanguage: async (language) =>
-      (await getLanguageState(language)) !== 'unsupported' ||
-      (await prepareSpeechAnalyzer(language)) !== null,
+      (await getLanguageState(toSystemTag(language))) !== 'unsupported' ||
+      (await prepareSpeechAnalyzer(toSystemTag(language))) !== null,
 
-    async transcribeAudio(input) {
-      const speechAnalyzer = await prepareSpeechAnalyzer(input.language);
-      if (speechAnalyzer) return analyzeSpeech(speechAnalyzer, input);
-      await cacheStore.write(INPUT_PATH, input.m4aBytes);
+    async transcribeAudio({ m4aBytes, language }) {
+      const systemTag = toSystemTag(language);
+      const speechAnalyzer = await prepareSpeechAnalyzer(systemTag);
+      if (speechAnalyzer) return analyzeSpeech(speechAnalyzer, { m4aBytes, language: systemTag });
+      await cacheStore.write(INPUT_PATH, m4aBytes);
       try {
-        return await recognizeFile(await cacheStore.getUri(INPUT_PATH), input.language);
+        return await recognizeFile(await cacheStore.getUri(INPUT_PATH), systemTag);
       } finally {
         await cacheStore.remove(INPUT_PATH);
       }

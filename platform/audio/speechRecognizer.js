@@ -29,16 +29,17 @@ async function prepareRecognizer(language) {
     throw new AppError('speech-denied', 'the recognizer needs the microphone permission, even for a file');
 }
 
-/** Android gives word times from version 14 on. */
+/** Android lists words from version 14 on, with times of 0 if the recognizer does not measure them. */
 function convertToPhrase({ transcript, segments }) {
   const text = transcript.trim();
-  if (segments.length === 0) return { text };
+  if (segments.every(({ endTimeMillis }) => endTimeMillis <= 0)) return { text };
   return { text, startSec: segments[0].startTimeMillis / 1000, endSec: segments.at(-1).endTimeMillis / 1000 };
 }
 
 function mergePhrases(phrases) {
   if (phrases.some((phrase) => phrase.startSec === undefined))
     return [{ text: phrases.map((phrase) => phrase.text).join(' ') }];
+  if (Platform.OS === 'android') return phrases;
   // iOS may report an utterance again in its final result.
   return phrases.filter(({ startSec }, index) =>
     phrases.slice(index + 1).every((later) => later.startSec > startSec),
@@ -57,7 +58,7 @@ export async function recognizeFile(uri, language) {
       // Before iOS 18, an utterance that ends at a pause is not final, but unlike a partial one it has a confidence.
       result({ isFinal, results: [result] }) {
         const isComplete = isFinal || (Platform.OS === 'ios' && result?.confidence > 0);
-        if (result && isComplete) phrases.push(convertToPhrase(result));
+        if (isComplete && result?.transcript.trim()) phrases.push(convertToPhrase(result));
       },
       error({ error, message }) {
         if (!SILENCE_ERRORS.includes(error))

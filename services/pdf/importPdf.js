@@ -15,7 +15,7 @@ function createCancellation() {
 
 async function copyFile({ fileStore, file, onProgress }, stagingPath) {
   const timer = setInterval(async () => {
-    onProgress((COPY_FRACTION * (await fileStore.getSize(stagingPath))) / file.size);
+    if (file.size) onProgress((COPY_FRACTION * (await fileStore.getSize(stagingPath))) / file.size);
   }, PROGRESS_INTERVAL_MS);
   try {
     await fileStore.importFile(file.uri, stagingPath);

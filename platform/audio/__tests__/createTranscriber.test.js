@@ -83,6 +83,37 @@ test('results without word times become one untimed phrase', async () => {
   expect(await transcribeIn('en-GB')).toEqual([{ text: 'Good morning. Sit down.' }]);
 });
 
+test('Android results whose word times are all 0 keep their text', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const segments = [{ startTimeMillis: 0, endTimeMillis: 0 }];
+  setRecognizerEvents(
+    ['Good morning.', 'Sit down.'].map((transcript) => [
+      'result',
+      { isFinal: true, results: [{ transcript, segments }] },
+    ]),
+  );
+
+  expect(await transcribeIn('en-GB')).toEqual([{ text: 'Good morning. Sit down.' }]);
+});
+
+test('an empty result does not cost the others their times', async () => {
+  setRecognizerEvents([buildResultEvent('Good morning.', { startSec: 1 }), buildResultEvent('')]);
+
+  expect(await transcribeIn('en-GB')).toEqual([{ text: 'Good morning.', startSec: 1, endSec: 1.5 }]);
+});
+
+test.each([
+  ['ios', 'no-NO', 'nb-NO'],
+  ['android', 'zh-CN', 'cmn-Hans-CN'],
+])('on %s, %s uses the model named %s', async (platformName, language, systemTag) => {
+  jest.replaceProperty(Platform, 'OS', platformName);
+  recognizer.getSupportedLocales = async () => ({ locales: [systemTag], installedLocales: [systemTag] });
+
+  await transcribeIn(language);
+
+  expect(recognizer.start).toHaveBeenCalledWith(expect.objectContaining({ lang: systemTag }));
+});
+
 test('a silent minute has no phrases and is no failure', async () => {
   setRecognizerEvents([['error', { error: 'no-speech' }]]);
 

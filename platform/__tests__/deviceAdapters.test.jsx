@@ -1,0 +1,88 @@
+import { render } from '@testing-library/react-native';
+import { Camera, CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { addEventListener } from 'expo-linking';
+import { getNetworkStateAsync } from 'expo-network';
+import { setItemAsync } from 'expo-secure-store';
+import { createRef } from 'react';
+
+import { camera } from '../camera';
+import { linking } from '../linking';
+import { network } from '../network';
+import { printer } from '../printer';
+import { secureStore } from '../secureStore';
+
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  CameraView: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: async () => ({ uri: 'file:///Print/1.pdf' }) }));
+jest.mock('expo-secure-store', () => ({
+  setItemAsync: jest.fn(),
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this-device',
+}));
+
+describe('camera', () => {
+  test('reports a refused permission as false', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+    expect(await camera.requestPermission()).toBe(false);
+  });
+
+  test("takePicture works detached from the viewfinder's ref", async () => {
+    const picture = { uri: 'file:///Camera/1.jpg', width: 3024, height: 4032 };
+    const viewfinderRef = createRef();
+    render(<camera.Viewfinder ref={viewfinderRef} />);
+    CameraView.mock.lastCall[0].ref.current = { takePictureAsync: async () => picture };
+
+    const { takePicture } = viewfinderRef.current;
+
+    expect(await takePicture()).toEqual(picture);
+  });
+});
+
+describe('network', () => {
+  test.each([
+    [{ isConnected: true, isInternetReachable: true }, true],
+    [{ isConnected: true, isInternetReachable: false }, false],
+    [{ isConnected: false }, false],
+    [{}, true],
+  ])('isOnline for %j is %s', async (state, expected) => {
+    getNetworkStateAsync.mockResolvedValue(state);
+
+    expect(await network.isOnline()).toBe(expected);
+  });
+});
+
+describe('printer', () => {
+  test('removes the printed file even if it cannot be read', async () => {
+    const file = { bytes: () => Promise.reject(new Error('EIO')), delete: jest.fn() };
+    File.mockImplementation(() => file);
+
+    await expect(printer.printToPdf({ html: '', width: 595, height: 842 })).rejects.toThrow('EIO');
+
+    expect(file.delete).toHaveBeenCalled();
+  });
+});
+
+describe('linking', () => {
+  test('passes a listener the URL of each event', () => {
+    const listener = jest.fn();
+    linking.subscribe(listener);
+
+    addEventListener.mock.lastCall[1]({ url: 'nibfolio://notebook/1' });
+
+    expect(listener).toHaveBeenCalledWith('nibfolio://notebook/1');
+  });
+});
+
+describe('secureStore', () => {
+  test('keeps a secret out of backups to other devices', async () => {
+    await secureStore.setItem('password', 'secret');
+
+    expect(setItemAsync).toHaveBeenCalledWith('password', 'secret', { keychainAccessible: 'this-device' });
+  });
+});
