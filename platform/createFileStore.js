@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /**
@@ -25,6 +26,13 @@ function withFileHandle(file, mode, callback) {
   } finally {
     handle.close();
   }
+}
+
+function copyFile(sourceUri, targetFile) {
+  // expo-file-system writes an empty file when an Android provider serves its content through a pipe.
+  if (sourceUri.startsWith('content:'))
+    return requireNativeModule('ContentUri').copyToFile(sourceUri, targetFile.uri);
+  return new File(sourceUri).copy(targetFile);
 }
 
 /** @returns {FileStore} */
@@ -62,7 +70,7 @@ export function createFileStore(rootDirectory) {
       withFileHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
     },
     rename: async (sourcePath, targetPath) => getFile(sourcePath).move(prepareFile(targetPath)),
-    importFile: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path)),
+    importFile: async (sourceUri, path) => copyFile(sourceUri, prepareFile(path)),
     remove: async (path) => findEntry(path)?.delete(),
     list: async (path) =>
       findEntry(path)

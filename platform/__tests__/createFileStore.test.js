@@ -7,6 +7,9 @@ import { pathToFileURL } from 'node:url';
 import { createMemoryFileStore } from '../../test/createMemoryFileStore';
 import { createFileStore } from '../createFileStore';
 
+const mockCopyToFile = jest.fn();
+
+jest.mock('expo', () => ({ requireNativeModule: () => ({ copyToFile: mockCopyToFile }) }));
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemOnNode'));
 
 let temporaryDirectory;
@@ -90,4 +93,15 @@ test('a file whose name has URI delimiters is stored under that name, and its UR
 
   expect(await store.list('exports')).toEqual([fileName]);
   expect(await store.getUri(`exports/${fileName}`)).not.toMatch(/[[\]^# ]/);
+});
+
+test('an Android content URI is imported by the local module', async () => {
+  const store = openStore();
+
+  await store.importFile('content://mail/attachment/7', 'staging/1.pdf');
+
+  expect(mockCopyToFile).toHaveBeenCalledWith(
+    'content://mail/attachment/7',
+    await store.getUri('staging/1.pdf'),
+  );
 });
