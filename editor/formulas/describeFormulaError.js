@@ -31,6 +31,23 @@ const MESSAGES_BY_ERROR = {
     message:
       'Use powers, roots, logarithms, trigonometry, absolute values and cases. Sums, integrals, limits and factorials can only be typeset.',
   },
+  nonPositiveBase: {
+    title: 'The base must be positive',
+    message:
+      'A variable exponent needs a base above 0. For the negative of a power, write −2^x without brackets.',
+  },
+  ambiguousArgument: {
+    title: 'Is the division inside the function?',
+    message: 'Add brackets, as in sin(x/2) or sin(x)/2.',
+  },
+  ambiguousExponent: {
+    title: 'Where does the power end?',
+    message: 'Add brackets, as in e^(2x), e^(2)x or x^(1/2), or use the power key.',
+  },
+  ambiguousPower: {
+    title: 'Is that number a power?',
+    message: 'Pasting can turn x² into x2. Write x^2 for a power, or 2x for a product.',
+  },
   ambiguousDivision: {
     title: 'Where does the division end?',
     message: 'Add brackets, as in x/(2π) or (x/2)π, or use the fraction key.',

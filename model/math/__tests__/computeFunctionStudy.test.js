@@ -32,6 +32,10 @@ describe('an answer that is not certain says so', () => {
     expect(getAnswers('\\ln x - 1000').roots).toBe('None found (There may be some.)');
   });
 
+  test('two roots that rounding in the expansion hides are not reported as one', () => {
+    expect(getAnswers('(x-1000)^6 - \\sqrt x').roots).toBe('None found (There may be some.)');
+  });
+
   test('a root within rounding of √2 is not written as √2', () => {
     expect(getAnswers('x^2 - 2.0000000000001').roots).toBe('≈ −1.4142, ≈ 1.4142');
   });

@@ -28,6 +28,24 @@ test.each([
   ['\\lfloor 3x \\rfloor', 2],
   ['\\left\\{\\begin{array}{ll} 1, & x < 0 \\\\ x, & x \\geq 0. \\end{array}\\right.', X],
   ['x, x \\in [0,1)', X],
+  ['2×x ÷ 3', (2 * X) / 3],
+  ['|x^2 - 4|x| + 3|', Math.abs(X ** 2 - 4 * X + 3)],
+  ['|x - 1|x|x - 2|', (1 - X) * X * (2 - X)],
+  ['log_10(x)', Math.log10(X)],
+  ['log_0.5 x', -Math.log2(X)],
+  ['log_(1/2) x', -Math.log2(X)],
+  ['log₂x', Math.log2(X)],
+  ['ln x/ln 2', Math.log2(X)],
+  ['\\ln{(x)}^2', Math.log(X) ** 2],
+  ['x2^x', X * 2 ** X],
+  ['e^-(x + 1)', Math.exp(-X - 1)],
+  ['e^-|x - 1|', Math.exp(X - 1)],
+  ['1 + ³√x', 1 + Math.cbrt(X)],
+  ['Sqrt(PI x)', Math.sqrt(Math.PI * X)],
+  ['{\\displaystyle f(x)={\\frac {1}{x}}.}', 1 / X],
+  ['\\begin{aligned} f(x) &= x^2 \\end{aligned}', X ** 2],
+  ['\\begin{cases} x & if x != 1 \\\\ 2 & otherwise \\end{cases}', X],
+  ['x, x \\in \\mathbb{R}, x > 0', X],
 ])('reads %s', (source, expectedValue) => {
   expect(evaluateTree(parseFunction(source).tree, X)).toBeCloseTo(expectedValue, 12);
 });
@@ -51,6 +69,18 @@ test.each([
   ['1,500x', 'ambiguousNumber'],
   ['x + 1e-3', 'ambiguousNumber'],
   ['log2(x)', 'ambiguousLogarithm'],
+  ['log2 x', 'ambiguousLogarithm'],
+  ['1,234x', 'ambiguousNumber'],
+  ['2e-3x', 'ambiguousNumber'],
+  ['100e^-0.2t', 'ambiguousExponent'],
+  ['x^1/2', 'ambiguousExponent'],
+  ['x3 - 3x2 + 1', 'ambiguousPower'],
+  ['(x + 1)2', 'ambiguousPower'],
+  ['sin x/2', 'ambiguousArgument'],
+  ['ln 1/x', 'ambiguousArgument'],
+  ['(-2)^x', 'nonPositiveBase'],
+  ['0^x', 'nonPositiveBase'],
+  ['x, x \\in \\mathbb{R}^+', 'unsupported'],
 ])('refuses "%s" as %s', (source, expectedError) => {
   expect(computeFunctionStudy(source).error).toBe(expectedError);
 });

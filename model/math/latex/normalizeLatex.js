@@ -3,20 +3,36 @@ import { AppError } from '../../../utils/AppError';
 import { FUNCTION_NAMES } from '../parsing/namedFunctions';
 
 const MATH_DELIMITER_PATTERN = /^(?:\$\$?|\\[([])([^$]*?)(?:\$\$?|\\[)\]])[.,]?$/;
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ˣⁿ';
-const SUPERSCRIPT_VALUES = '0123456789+-xn';
+const toPlainCharacters = (text) => text.normalize('NFKC');
+
+/** `[pattern, replacement]` pairs, applied in order. */
 const REPLACEMENTS = [
+  // A superscript that has no base is the index of the root.
+  [/((?:^|[=+\-−(/])\s*)³√/g, '$1∛'],
+  [/[⁰¹²³⁴-⁹⁺⁻ˣⁿᵗ]+/g, (run) => `^{${toPlainCharacters(run)}}`],
+  [/[₀-₉]+/g, (run) => `_{${toPlainCharacters(run)}}`],
+  [/[¼-¾⅐-⅞]/g, (fraction) => ` ${toPlainCharacters(fraction)} `],
+  // Wide spaces, full-width forms and the italic letters that word processors paste.
+  [
+    /[\u00a0\u2000-\u200a\u202f\uff01-\uff5eℎℯⅇ\u{1d434}-\u{1d49b}\u{1d6fc}-\u{1d714}\u{1d7ce}-\u{1d7d7}]/gu,
+    toPlainCharacters,
+  ],
   [/[\u200b-\u200f\u2061\u2062\ufeff]/g, ''],
   [/[−–—‐‑]/g, '-'],
   [/[’′]/g, "'"],
   [/(\d+)⁄(\d+)/g, '\\frac{$1}{$2}'],
-  [/\*\*/g, '^'],
+  [/[⁄∕]/g, '/'],
+  [/\*\*|ˆ/g, '^'],
   [/[·⋅∙]/g, '\\cdot '],
   [/([^^_{])\*(?![{}])/g, '$1\\cdot '],
   [/<=/g, '\\le '],
   [/>=/g, '\\ge '],
+  // Without the space, this is a factorial: 5!=120.
+  [/ !=/g, ' \\ne '],
   [/√/g, '\\sqrt '],
   [/∛/g, '\\sqrt[3] '],
+  [/∜/g, '\\sqrt[4] '],
+  [/\\?%/g, '\\%'],
 ];
 
 const BUILT_IN_FUNCTION_PATTERN =
@@ -31,6 +47,7 @@ const COMMANDS_BY_WORD = {
   pi: '\\pi ',
   theta: '\\theta ',
 };
+const CONDITION_WORDS = ['if', 'for', 'when', 'where', 'otherwise', 'else', 'and', 'or'];
 const WORDS = Object.keys(COMMANDS_BY_WORD)
   .sort((first, second) => second.length - first.length)
   .join('|');
@@ -39,37 +56,38 @@ const WORD_PATTERN = new RegExp(WORDS, 'g');
 const LETTERS_PATTERN =
   /\\(?:text[a-z]*|mbox|math[a-z]+|operatorname|begin|end)\s*\{[^{}]*\}|\\\\|\\?[a-zA-Z]+/g;
 
-/** Rewrites `sin`, `xlnx` and commands that LaTeX lacks, such as `\sgn`. Other words stay as typed. */
+/** Rewrites `sin`, `xlnx`, `if` and commands that LaTeX lacks, such as `\sgn`. Other words stay as typed. */
 function addCommands(letters) {
   if (letters.startsWith('\\'))
     return FUNCTION_NAMES.includes(letters.slice(1)) ? COMMANDS_BY_WORD[letters.slice(1)] : letters;
-  if (FUNCTION_NAMES.includes(letters.toLowerCase())) return COMMANDS_BY_WORD[letters.toLowerCase()];
+  if (CONDITION_WORDS.includes(letters)) return `\\text{ ${letters} }`;
+  if (Object.keys(COMMANDS_BY_WORD).includes(letters.toLowerCase()))
+    return COMMANDS_BY_WORD[letters.toLowerCase()];
   const hasOnlyVariablesBetween = letters.split(WORD_PATTERN).every((rest) => rest.length <= 1);
   return hasOnlyVariablesBetween ? letters.replace(WORD_PATTERN, (word) => COMMANDS_BY_WORD[word]) : letters;
 }
 
-/** Rewrites `^(…)` and `\sqrt(…)` with braces. */
+function getArgumentDelimiters(command) {
+  if (!command) return ['(', ')'];
+  return command === '^-' ? ['^{-(', ')}'] : [`${command}{`, '}'];
+}
+
+/** Rewrites `^(…)`, `^-(…)`, `\sqrt(…)` and `\log_(…)` with braces. */
 function replaceArgumentParentheses(latex) {
   const closers = [];
-  return latex.replace(/(\^|\\sqrt(?:\[\d+\])?)\s*\(|[()]/g, (match, command) => {
+  return latex.replace(/(\^-?|\\sqrt(?:\[\d+\])?|\\log _)\s*\(|[()]/g, (match, command) => {
     if (match === ')') return closers.pop() ?? match;
-    closers.push(command ? '}' : ')');
-    return command ? `${command}{` : match;
+    const [opener, closer] = getArgumentDelimiters(command);
+    closers.push(closer);
+    return opener;
   });
 }
 
-function replaceUnicode(text) {
-  const convertSuperscripts = (run) =>
-    `^{${[...run].map((character) => SUPERSCRIPT_VALUES[SUPERSCRIPTS.indexOf(character)]).join('')}}`;
-  return (
-    text
-      .replace(new RegExp(`[${SUPERSCRIPTS}]+`, 'g'), convertSuperscripts)
-      .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')} `)
-      // Wide spaces, full-width forms and the italic letters that word processors paste.
-      .replace(
-        /[\u00a0\u2000-\u200a\u202f\uff01-\uff5e\u{1d434}-\u{1d467}\u{1d6fc}-\u{1d714}]/gu,
-        (character) => character.normalize('NFKC'),
-      )
+/** Without braces, LaTeX takes only the first character of `x^10`, `e^-x`, `\sqrt|x|` or `\log_10`. */
+function addArgumentBraces(latex) {
+  return latex.replace(
+    /(\^|\\sqrt(?:\[\d+\])?|\\log _)\s*(-?\d+(?:\.\d+)?|-[a-zA-Z]|-?\|[^|]+\|)/g,
+    '$1{$2}',
   );
 }
 
@@ -80,9 +98,7 @@ export function normalizeLatex(source) {
     throw new AppError('tooLong', `source.length (${trimmedSource.length}) exceeds ${MAX_LATEX_LENGTH}`);
   const latex = REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    replaceUnicode(trimmedSource.replace(MATH_DELIMITER_PATTERN, '$1')),
+    trimmedSource.replace(MATH_DELIMITER_PATTERN, '$1'),
   );
-  return replaceArgumentParentheses(latex.replace(LETTERS_PATTERN, addCommands))
-    .replace(/(\^|\\sqrt(?:\[\d+\])?)\s*(-?\d+(?:\.\d+)?|-[a-zA-Z])/g, '$1{$2}')
-    .replace(/\\?%/g, '\\%');
+  return addArgumentBraces(replaceArgumentParentheses(latex.replace(LETTERS_PATTERN, addCommands)));
 }

@@ -95,6 +95,8 @@ function raiseToRational(base, exponent) {
 export function raiseNode(base, exponent) {
   if (base.kind === 'exp') return createNode('exp', [multiplyNodes(base.operands[0], exponent)]);
   if (isNumber(exponent)) return raiseToRational(base, exponent.value);
+  if (exponent.hasVariable && isNumber(base) && base.floatValue <= 0)
+    throw new AppError('nonPositiveBase', `base (${base.floatValue}) has a variable exponent`);
   const power = createNode('exp', [multiplyNodes(exponent, createNode('ln', [base]))]);
   if (exponent.hasVariable) return power;
   const isZeroToPositivePower = [

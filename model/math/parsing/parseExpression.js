@@ -1,5 +1,5 @@
-// A recursive descent parser. `input` is `{tokens, index, variables}`: the tokens, the index of the next
-// one, and the set that collects the names of the variables met.
+// A recursive descent parser. `input` is `{tokens, index, variables, closer?}`: the tokens, the index of the
+// next one, the set that collects the names of the variables met, and the bracket that ends the open group.
 import { applyNamedFunction, createLogarithm, findInverseName, FUNCTION_NAMES } from './namedFunctions';
 import {
   addNodes,
@@ -25,7 +25,7 @@ const BRACKETS = new Map([
   ['⌈', { closer: '⌉', functionName: 'ceil' }],
 ]);
 
-const peekToken = (input) => input.tokens[input.index];
+const peekToken = (input, offset = 0) => input.tokens[input.index + offset];
 const isFunctionName = (token) => FUNCTION_NAMES.includes(token.text);
 
 /** Consumes and returns the next token if its `field` is one of `values`. */
@@ -41,10 +41,22 @@ function throwUnexpected(token) {
   );
 }
 
+/** The second bar of |x² − 4|x| + 3| opens a pair, because the third one can only close. */
+function isAtInnerOpeningBar({ tokens, index }) {
+  const nextBarIndex = tokens.findIndex(({ text }, tokenIndex) => tokenIndex > index && text === '|');
+  if (tokens[index].text !== '|' || nextBarIndex === -1) return false;
+  const [firstToken, lastToken] = [tokens[index + 1], tokens[nextBarIndex - 1]];
+  return (
+    (firstToken.kind !== 'operator' || firstToken.text === '(') &&
+    (lastToken.kind !== 'operator' || lastToken.text === ')') &&
+    ['+', '-', '|'].includes(tokens[nextBarIndex + 1]?.text)
+  );
+}
+
 function isAtFactor(input) {
   const token = peekToken(input);
   if (token?.kind !== 'operator') return Boolean(token);
-  return BRACKETS.has(token.text) && token.text !== input.closer;
+  return BRACKETS.has(token.text) && (token.text !== input.closer || isAtInnerOpeningBar(input));
 }
 
 function parseBrackets(input, { closer, functionName }) {
@@ -55,11 +67,36 @@ function parseBrackets(input, { closer, functionName }) {
   return functionName ? applyNamedFunction(functionName, content) : content;
 }
 
+/** A pasted x² often arrives as x2, so a number after a letter or a bracket is not taken as a factor. */
+function parseImplicitFactor(input) {
+  const [previousToken, token, nextToken] = [-1, 0, 1].map((offset) => peekToken(input, offset));
+  const canTakePower = previousToken.kind === 'name' || previousToken.text === ')';
+  if (canTakePower && token.kind === 'number' && nextToken?.kind !== 'superscript')
+    throw new AppError('ambiguousPower', `the number ${token.text} may be a power or a factor`);
+  return parseFactor(input);
+}
+
+/** sin x/x and ln x/ln 2 are quotients. In sin x/2 and sin 1/x, the division may belong to `argument`. */
+function assertArgumentEnded(input, argument) {
+  const [lastToken, operator, divisor] = [-1, 0, 1].map((offset) => peekToken(input, offset));
+  if (operator?.text !== '/' || lastToken.text === '|' || !divisor || isFunctionName(divisor)) return;
+  if (!argument.hasVariable || divisor.kind === 'number')
+    throw new AppError('ambiguousArgument', 'a division follows an argument without brackets');
+}
+
+function isAtBracketedArgument(input) {
+  const token = peekToken(input);
+  return token?.kind === 'group'
+    ? /^\(.*\)$/.test(joinTokens(token.parts[0]))
+    : ['(', '['].includes(token?.text);
+}
+
 /** An argument without brackets ends with its first factor that has the variable: sin 2x, sin x · eˣ. */
 function parseBareArgument(input) {
   let argument = parseFactor(input);
   while (!argument.hasVariable && isAtFactor(input) && !isFunctionName(peekToken(input)))
-    argument = multiplyNodes(argument, parseFactor(input));
+    argument = multiplyNodes(argument, parseImplicitFactor(input));
+  assertArgumentEnded(input, argument);
   return argument;
 }
 
@@ -71,8 +108,7 @@ function parseCall(input, name) {
   if (base && name !== 'log') throw new AppError('unsupported', `function ${name} has a subscript`);
   if (!base && name === 'log' && /^\d+\($/.test(joinTokens(input.tokens.slice(input.index, input.index + 2))))
     throw new AppError('ambiguousLogarithm', 'the number after log may be a base or a factor');
-  const hasBrackets = ['(', '['].includes(peekToken(input)?.text);
-  const argument = hasBrackets ? parsePrimary(input) : parseBareArgument(input);
+  const argument = isAtBracketedArgument(input) ? parsePrimary(input) : parseBareArgument(input);
   const inverseName = exponent?.floatValue === -1 && findInverseName(name);
   if (inverseName) return applyNamedFunction(inverseName, argument);
   const call = base ? createLogarithm(argument, base) : applyNamedFunction(name, argument);
@@ -147,8 +183,8 @@ function parseProduct(input) {
   let product = parseFactor(input);
   for (;;) {
     if (acceptToken(input, 'text', '/')) product = parseQuotient(input, product);
-    else if (acceptToken(input, 'text', '*') || isAtFactor(input))
-      product = multiplyNodes(product, parseFactor(input));
+    else if (acceptToken(input, 'text', '*')) product = multiplyNodes(product, parseFactor(input));
+    else if (isAtFactor(input)) product = multiplyNodes(product, parseImplicitFactor(input));
     else return product;
   }
 }

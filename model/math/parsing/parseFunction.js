@@ -9,28 +9,56 @@ import { normalizeLatex } from '../latex/normalizeLatex';
 const HEAD_PATTERN = /^(\p{L}(?:_[\p{L}\d]+)?)(?:\^[′″‴]+)?(?:\((\p{L}(?:_\w+)?(?:,\p{L}(?:_\w+)?)*)\))?$/u;
 const MEMBERSHIP_PATTERN =
   /(\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\left)?([[(\]])([^,;]+)[,;]([^\])[]+?)(?:\\right)?([\])[])/g;
+const REAL_MEMBERSHIP_PATTERN =
+  /(?:\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\mathbb\s*(?:R|\{R\})|ℝ)(?=\s*(?:[,;.]|$))/g;
 
-/** 1,500 may have a decimal or a thousands comma, and 1e-3 may mean e − 3 or 0.001. */
+/** 1,500 may have a decimal or a thousands comma, and 2e-3 may mean 2e − 3 or 0.002. */
 const AMBIGUOUS_NUMBER_PATTERNS = [
-  /(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d\d0(?!\d)/,
-  /\de\d|(?:\b1|\.\d+)e[-+]\d/,
+  /(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d{3}(?!\d)/,
+  /\de-?\d|(?:\b1|\.\d+)e\+\d/,
+];
+/** `[errorCode, pattern]` pairs. They test the source as typed, because normalization picks one reading. */
+const AMBIGUOUS_SOURCE_PATTERNS = [
+  // e^2x and 2^-0.5t
+  ['ambiguousExponent', /[e\d](?:\^|\*\*)[-−]?\d+(?:\.\d+)?[a-df-z]/],
+  // x^1/2 and x^0,5
+  ['ambiguousExponent', /(?:\^|\*\*)[-−]?[01](?:\/|,\d)/],
+  // log2 x
+  ['ambiguousLogarithm', /(?:^|[^\\])log\d+\s+[a-z|]/i],
 ];
 /** Refuses, before MathJax reads it, a formula that would exceed the limit on nodes. */
 const MAX_SYMBOL_COUNT = 800;
 
-/** Rewrites `x \in [a, b)` as `a ≤ x < b`, so that its comma is not read as a decimal one. */
+function assertUnambiguous(source) {
+  for (const [errorCode, pattern] of AMBIGUOUS_SOURCE_PATTERNS) {
+    const [match] = source.match(pattern) ?? [];
+    if (match) throw new AppError(errorCode, `"${match}" has two readings`);
+  }
+}
+
+/** Drops `x \in ℝ`, and rewrites `x \in [a, b)` as `a ≤ x < b`, so that its comma is not read as a decimal one. */
 function replaceMemberships(latex) {
-  return latex.replace(MEMBERSHIP_PATTERN, (match, variable, opener, min, max, closer) => {
-    const lowerBound = /infty|∞/.test(min) ? '' : `${min} ${opener === '[' ? '≤' : '<'}`;
-    const upperBound = /infty|∞/.test(max) ? '' : `${closer === ']' ? '≤' : '<'} ${max}`;
-    return ` ${lowerBound} ${variable} ${upperBound}`;
-  });
+  return latex
+    .replace(REAL_MEMBERSHIP_PATTERN, '')
+    .replace(MEMBERSHIP_PATTERN, (match, variable, opener, min, max, closer) => {
+      const lowerBound = /infty|∞/.test(min) ? '' : `${min} ${opener === '[' ? '≤' : '<'}`;
+      const upperBound = /infty|∞/.test(max) ? '' : `${closer === ']' ? '≤' : '<'} ${max}`;
+      return ` ${lowerBound} ${variable} ${upperBound}`;
+    });
 }
 
 function replaceNumberSeparators(latex) {
   const pattern = AMBIGUOUS_NUMBER_PATTERNS.find((candidate) => candidate.test(latex));
   if (pattern) throw new AppError('ambiguousNumber', `"${latex.match(pattern)[0]}" has two readings`);
   return latex.replace(/(\d)(?:,|\{,\})(?=\d)/g, '$1.').replace(/(\d)(?:\\,| )(?=\d{3}(?!\d))/g, '$1');
+}
+
+/** Removes the braces or the one-line `aligned` environment around a pasted definition. */
+function unwrapTokens(tokens) {
+  if (tokens.length !== 1) return tokens;
+  const [{ kind, parts, rows }] = tokens;
+  if (kind === 'group') return parts[0];
+  return kind === 'table' && rows.length === 1 ? rows[0].flat() : tokens;
 }
 
 /** Returns the `name` and `parameters` that the `tokens` before an equals sign declare. */
@@ -47,10 +75,11 @@ function parseHead(tokens) {
  */
 export function parseFunction(source) {
   const latex = replaceNumberSeparators(replaceMemberships(normalizeLatex(source)));
+  assertUnambiguous(source);
   const symbolCount = latex.match(/\\[a-zA-Z]+|[\d.]+|[^\s{}()]/g)?.length;
   if (symbolCount > MAX_SYMBOL_COUNT)
     throw new AppError('tooComplex', `symbolCount (${symbolCount}) exceeds ${MAX_SYMBOL_COUNT}`);
-  const tokens = readTokens(convertLatexToMathMl(latex));
+  const tokens = unwrapTokens(readTokens(convertLatexToMathMl(latex)));
   const [definition] = splitTokens(tokens, isConditionPrefix).parts;
   const restriction = tokens.slice(definition.length);
   const { parts, separators } = splitTokens(definition, isRelation);

@@ -23,8 +23,9 @@ function readLeaf(node) {
     .replace(/[\u2061\u2062]/g, '')
     .trim();
   if (!text) return [];
-  const kind = KINDS_BY_TAG[node.kind];
-  return [{ kind, text: kind === 'operator' ? (OPERATOR_SPELLINGS[text] ?? text) : text }];
+  // MathJax tags a typed × or ÷ as a name.
+  if (Object.hasOwn(OPERATOR_SPELLINGS, text)) return [{ kind: 'operator', text: OPERATOR_SPELLINGS[text] }];
+  return [{ kind: KINDS_BY_TAG[node.kind], text }];
 }
 
 function readChildren(node) {

@@ -3,14 +3,17 @@ import { findOscillatingRoots } from './findOscillatingRoots';
 import { findPolynomialRoots } from './findPolynomialRoots';
 import { findSeparatedRoots } from './findSeparatedRoots';
 import { convertToPolynomial } from './polynomials';
-import { isZeroOnInterval, listSignFactors } from './signs';
+import { getEquationSign, isZeroOnInterval, listSignFactors } from './signs';
 import { distributeProduct, subtractSums } from '../algebra/arithmetic';
 import { differentiateSum } from '../algebra/differentiateSum';
 import { createQuantity } from '../algebra/quantities';
 import { createSum, createTerm, isOscillating, listFactors, listNestedFactors } from '../algebra/sums';
-import { isInside } from '../floats';
+import { isInside, sortDistinct, splitInterval } from '../floats';
 import { findEventualSign } from '../limits/findLimit';
 import { memoizeBySum, throwUnresolved } from '../workBudget';
+
+/** How far, relative to its size, a reported zero may lie from the true one. */
+const ZERO_TOLERANCE = 1e-7;
 
 const findAllPolynomialRoots = memoizeBySum((equation) => findPolynomialRoots(convertToPolynomial(equation)));
 
@@ -44,6 +47,13 @@ function chooseDivisor(equation) {
   );
 }
 
+function findEndSigns(equation, { min, max }) {
+  return [
+    findEventualSign(equation, { position: createQuantity(min), side: 1 }),
+    findEventualSign(equation, { position: createQuantity(max), side: -1 }),
+  ];
+}
+
 /** By Rolle's theorem, `equation` / divisor has at most one root between its poles and critical points. */
 function findRootsByRolle(equation, interval) {
   const divisor = chooseDivisor(equation);
@@ -52,13 +62,15 @@ function findRootsByRolle(equation, interval) {
     distributeProduct(differentiateSum(equation), divisor),
     distributeProduct(equation, differentiateSum(divisor)),
   );
-  const separators = [divisor, derivativeNumerator].flatMap((sum) =>
+  const [poles, criticalPoints] = [divisor, derivativeNumerator].map((sum) =>
     findZeros(sum, interval).zeros.map(({ x }) => x),
   );
-  return findSeparatedRoots(equation, interval, separators, [
-    findEventualSign(equation, { position: createQuantity(interval.min), side: 1 }),
-    findEventualSign(equation, { position: createQuantity(interval.max), side: -1 }),
-  ]);
+  // A root that the divisor shares need not be one of the quotient, so another root may lie next to it.
+  const sharedRoots = sortDistinct(poles.filter((x) => getEquationSign(equation, x) === 0));
+  const otherRoots = splitInterval(interval, sharedRoots).flatMap((section) =>
+    findSeparatedRoots(equation, section, [...poles, ...criticalPoints], findEndSigns(equation, section)),
+  );
+  return [...sharedRoots, ...otherRoots];
 }
 
 function solveEquation(equation, interval) {
@@ -68,6 +80,14 @@ function solveEquation(equation, interval) {
   if (listNestedFactors(equation).some(({ atom }) => isOscillating(atom)))
     return findOscillatingRoots(equation, interval);
   return { roots: findRootsByRolle(equation, interval) };
+}
+
+/** Equations are expanded, and rounding in the terms of (x − 1000)⁶ − √x gives a root that `sum` lacks. */
+function assertZeroOfSum(sum, { x, equation }) {
+  if (equation === sum || convertToPolynomial(equation)) return;
+  const margin = ZERO_TOLERANCE * Math.abs(x);
+  if (excludesZero(sum, { min: x - margin, max: x + margin }))
+    throwUnresolved(`the root ${x} of the expanded equation is not a zero of sum`);
 }
 
 /**
@@ -80,8 +100,10 @@ export function findZeros(sum, interval) {
   const solutions = factors
     .filter(({ equation, canVanish }) => canVanish && !equation.isConstant)
     .map((factor) => ({ ...factor, ...solveEquation(factor.equation, interval) }));
+  const zeros = solutions.flatMap(({ equation, roots }) => roots.map((x) => ({ x, equation })));
+  zeros.forEach((zero) => assertZeroOfSum(sum, zero));
   return {
-    zeros: solutions.flatMap(({ equation, roots }) => roots.map((x) => ({ x, equation }))),
+    zeros,
     omitsZeros: solutions.some(({ isRestricted }) => isRestricted),
     omitsSignChanges: solutions.some(
       ({ isRestricted, isOdd, keepsSign }) => isRestricted && isOdd && !keepsSign,
