@@ -9,7 +9,7 @@ import { OverlayHost } from './components/OverlayHost';
 import { BackgroundPdfViewers } from './components/pdf/BackgroundPdfViewers';
 import { IncomingPdfHandler } from './components/pdf/IncomingPdfHandler';
 import { StartupGate } from './components/StartupGate';
-import { StorageBanner } from './components/StorageBanner';
+import { StorageNoticeHost } from './components/StorageNoticeHost';
 import { AdaptersContext } from './context/AdaptersContext';
 import { OverlaysProvider } from './context/OverlaysContext';
 import { ThemeProvider } from './context/ThemeContext';
@@ -33,9 +33,10 @@ export function App({ adapters, children }) {
                     <NavigationRoot>
                       <OverlayHost>
                         <RecorderHost>
-                          <RootStack />
+                          <StorageNoticeHost>
+                            <RootStack />
+                          </StorageNoticeHost>
                         </RecorderHost>
-                        <StorageBanner />
                         <EntitlementRefresher />
                         <BackgroundPdfViewers />
                         <IncomingPdfHandler />

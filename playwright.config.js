@@ -59,6 +59,11 @@ module.exports = defineConfig({
     { name: 'screenshots-phone', testMatch: '*.screens.js', use: DEVICES.smallPhone },
     { name: 'screenshots-landscape', testMatch: '*.screens.js', use: DEVICES.landscapePhone },
     { name: 'screenshots-tablet', testMatch: '*.screens.js', use: DEVICES.tablet },
+    {
+      name: 'screenshots-large-text',
+      testMatch: '*.screens.js',
+      use: { ...DEVICES.smallPhone, fontScale: 2 },
+    },
   ],
   webServer: [DRIVE_SERVER, PRINTER_SERVER, ...(previewUrl ? [] : PREVIEW_SERVERS)],
 });

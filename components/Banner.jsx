@@ -5,14 +5,21 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { createStylesHook } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
+import { useLayout } from './hooks/useLayout';
 
 /** A notice with an optional `action` of `{label, onPress}`. `color` tints the icon. */
 export function Banner({ icon = 'alert-circle-outline', color = 'danger', title, message, action, style }) {
+  const { isLargeText } = useLayout();
+  const styles = useStyles();
+  const button = action && (
+    <Button isCompact={!isLargeText} variant="secondary" label={action.label} onPress={action.onPress} />
+  );
   return (
-    <View role="alert" style={[useStyles().banner, style]}>
+    <View role="alert" style={[styles.banner, style]}>
       <ListRow leading={<Icon name={icon} size={24} color={color} />} title={title} detail={message}>
-        {action && <Button isCompact variant="secondary" label={action.label} onPress={action.onPress} />}
+        {!isLargeText && button}
       </ListRow>
+      {isLargeText && button && <View style={styles.buttonRow}>{button}</View>}
     </View>
   );
 }
@@ -25,4 +32,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceRaised,
   },
+  buttonRow: { paddingHorizontal: 14, paddingBottom: SPACING.sm },
 }));

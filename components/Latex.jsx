@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { SvgDrawing } from './SvgDrawing';
 import { useTheme } from '../context/ThemeContext';
 import { typesetLatex } from '../model/math/latex/typesetLatex';
-import { FONT_FAMILIES } from '../theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '../theme/typography';
 
 /** Italic glyphs reach a little beyond their box. */
 const OVERHANG = 2;
@@ -29,7 +29,7 @@ export const Latex = memo(function Latex({
   isInText,
   fontSize = 17,
   color = 'text',
-  maxFontSizeMultiplier = 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
 }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();

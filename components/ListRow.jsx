@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { SPACING } from '../theme/metrics';
+import { useLayout } from './hooks/useLayout';
 
 /** A row of a `ListGroup`. `children` are its trailing content; `leading` replaces the icon. */
 export function ListRow({
@@ -18,6 +19,7 @@ export function ListRow({
   children,
   ...containerProps
 }) {
+  const { isLargeText } = useLayout();
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={color} />)}
@@ -30,8 +32,9 @@ export function ListRow({
             {detail}
           </AppText>
         )}
+        {Boolean(value) && isLargeText && <AppText color="secondaryText">{value}</AppText>}
       </View>
-      {Boolean(value) && (
+      {Boolean(value) && !isLargeText && (
         <AppText color="secondaryText" style={styles.value}>
           {value}
         </AppText>

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 
 /** A search input with a button that clears it. `label` is read by screen readers. */
 export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
@@ -22,7 +22,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
         returnKeyType="search"
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         {...inputProps}
         value={value}

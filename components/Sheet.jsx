@@ -1,35 +1,46 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
 import { useCurrentOverlay } from '../context/OverlaysContext';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
-import { DURATIONS_MS, MAX_SHEET_WIDTH, RADII, SPACING } from '../theme/metrics';
-import { useFocusedFieldScroll } from './hooks/useFocusedFieldScroll';
+import { DURATIONS_MS, RADII, SPACING } from '../theme/metrics';
 import { useHardwareBack } from './hooks/useHardwareBack';
 import { useLayout } from './hooks/useLayout';
-import { IconButton } from './IconButton';
+import { useSheetWidth } from './hooks/useSheetWidth';
+import { SheetBody } from './SheetBody';
 
 export const IsInSheetContext = createContext(false);
 
 const ANIMATION = { duration: DURATIONS_MS.medium, easing: Easing.out(Easing.cubic) };
 
+// The library's own background and handle are two stops for a screen reader, which do nothing.
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 /**
  * A bottom sheet as tall as its content, which scrolls when that exceeds the window. Render it from a
  * component passed to `showOverlay`. With `onRequestClose`, dragging does not close the sheet, and the
  * backdrop, the close button and the back button call that function instead, to protect typed text.
+ *
+ * It shows `title`, `subtitle` and `children`. The buttons `action` and `secondaryAction` stay in view while
+ * those scroll, and must hold no state, because they remount when the layout changes. Each new truthy
+ * `endKey` scrolls to the end, to show a result or an error there.
  */
-export function Sheet({ title, subtitle, onRequestClose, isContentDraggable = true, children }) {
+export function Sheet({ onRequestClose, isContentDraggable = true, ...bodyProps }) {
   const { close, isClosing } = useCurrentOverlay();
   const { colors } = useTheme();
   const { width } = useLayout();
+  const sheetWidth = useSheetWidth();
   const insets = useSafeAreaInsets();
-  const styles = useStyles();
   const sheetRef = useRef(null);
-  const scrollProps = useFocusedFieldScroll();
   const requestClose = onRequestClose ?? (() => close());
 
   useHardwareBack(requestClose, !isClosing);
@@ -56,6 +67,8 @@ export function Sheet({ title, subtitle, onRequestClose, isContentDraggable = tr
     <BottomSheet
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       animationConfigs={ANIMATION}
       backdropComponent={renderBackdrop}
       enablePanDownToClose={!onRequestClose}
@@ -63,46 +76,31 @@ export function Sheet({ title, subtitle, onRequestClose, isContentDraggable = tr
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
       onClose={() => close()}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      style={{ marginHorizontal: (width - sheetWidth) / 2 }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
-      <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-        <View>
-          <View style={styles.header}>
-            <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={requestClose} />
-          </View>
-        </View>
-        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
-          {Boolean(subtitle) && <AppText color="secondaryText">{subtitle}</AppText>}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <IsInSheetContext value>
+        <SheetBody {...bodyProps} onClose={requestClose} />
+      </IsInSheetContext>
     </BottomSheet>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   background: {
-    borderRadius: RADII.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surfaceRaised,
+    pointerEvents: 'none',
   },
-  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  handleIndicator: { width: 36, height: 5, backgroundColor: colors.control },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingBottom: SPACING.xs,
-    backgroundColor: colors.surfaceRaised,
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.control,
   },
-  title: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
 }));

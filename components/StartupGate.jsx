@@ -8,7 +8,7 @@ import { Screen } from './Screen';
 import { useAdapters } from '../context/AdaptersContext';
 import { ServicesContext } from '../context/ServicesContext';
 import { openServices } from '../services/openServices';
-import { FONT_ASSETS } from '../theme/fontAssets';
+import { INTERFACE_FONT_ASSETS } from '../theme/fontAssets';
 
 preventAutoHideAsync();
 
@@ -29,7 +29,7 @@ async function openServicesOnce(adapters) {
 /** Keeps the splash screen up until fonts and services are ready, then provides the services. */
 export function StartupGate({ children }) {
   const adapters = useAdapters();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);
   const [result, setResult] = useState(null);
   const isReady = result !== null && (areFontsLoaded || fontError !== null);
 

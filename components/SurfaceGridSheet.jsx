@@ -5,14 +5,19 @@ import { useRecords } from '../context/ServicesContext';
 import { createReorderChange } from '../model/records/ordering';
 
 /**
- * Shows the frames or pages (`type`) of `session` in a `SurfaceGrid`, above `children`. Each move is one
+ * Shows the frames or pages (`type`) of `session` in a `SurfaceGrid`, above the button `action`. Each move is one
  * undo step. Closes with the id of a tapped surface.
  */
-export function SurfaceGridSheet({ title, session, type, getTileProps, onClose, children }) {
+export function SurfaceGridSheet({ title, session, type, getTileProps, action, onClose }) {
   const surfaces = useRecords(session, type);
   const listSize = useSheetListSize(0.62);
   return (
-    <Sheet title={title} subtitle="Tap to open. Hold and drag to reorder." isContentDraggable={false}>
+    <Sheet
+      title={title}
+      subtitle="Tap to open. Hold and drag to reorder."
+      isContentDraggable={false}
+      action={action}
+    >
       <SurfaceGrid
         {...listSize}
         type={type}
@@ -23,7 +28,6 @@ export function SurfaceGridSheet({ title, session, type, getTileProps, onClose, 
           session.commitChange(createReorderChange(surfaces, fromIndex, toIndex))
         }
       />
-      {children}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { IsInSheetContext } from './Sheet';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { formatLengthLimit } from '../utils/formatting';
 
 /** Returns the message for `text` that exceeds `lengthLimit`, or null if it fits. */
@@ -40,7 +40,7 @@ export function TextField({ label, value, error, lengthLimit, showsCounter, styl
       <Input
         aria-label={label}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accent}
         {...inputProps}

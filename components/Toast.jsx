@@ -8,6 +8,7 @@ import { FadeView } from './FadeView';
 import { Touchable } from './Touchable';
 import { useOverlays } from '../context/OverlaysContext';
 import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -32,12 +33,18 @@ export function Toast({ message, action, isAtTop }) {
   return (
     <FadeView style={[styles.container, position]}>
       <Capsule role="status" style={[styles.toast, !action && styles.inert]}>
-        <AppText variant="label" color="capsuleText" numberOfLines={4} style={styles.message}>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="capsuleText"
+          numberOfLines={4}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable onPress={runAction} hitSlop={SPACING.sm} style={styles.action}>
-            <AppText variant="label" color="capsuleAccent">
+            <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="capsuleAccent">
               {action.label}
             </AppText>
           </Touchable>

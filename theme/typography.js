@@ -1,9 +1,11 @@
-/** React Native does not synthesize weights for bundled fonts, so each weight is its own family. */
+/** React Native does not synthesize weights or italics for bundled fonts, so each face is its own family. */
 export const FONT_FAMILIES = {
   regular: 'Figtree_400Regular',
   medium: 'Figtree_500Medium',
   semibold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',
+  italic: 'Figtree_400Regular_Italic',
+  boldItalic: 'Figtree_700Bold_Italic',
   monospace: 'JetBrainsMono_400Regular',
   handwriting: 'Caveat_600SemiBold',
 };
@@ -18,5 +20,8 @@ export const TEXT_STYLES = {
   badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 18, letterSpacing: 0.4 },
 };
 
-/** Font scale limit for text in bars of fixed height. */
+export const MAX_FONT_SCALE = 2;
+/** Titles grow less than body text, as the system's own do. */
+export const MAX_TITLE_FONT_SCALES = { largeTitle: 1.3, title: 1.6 };
+/** Font scale limit for text in bars of fixed height, and in capsules that cover the page. */
 export const MAX_BAR_FONT_SCALE = 1.3;

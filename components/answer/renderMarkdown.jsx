@@ -23,8 +23,8 @@ import { Latex } from '../Latex';
 
 const styles = StyleSheet.create({
   strong: { fontFamily: FONT_FAMILIES.bold },
-  // No italic face is bundled, and iOS does not synthesize one.
-  emphasis: { fontFamily: FONT_FAMILIES.medium, fontStyle: 'italic' },
+  emphasis: { fontFamily: FONT_FAMILIES.italic },
+  strongEmphasis: { fontFamily: FONT_FAMILIES.boldItalic },
   code: { fontFamily: FONT_FAMILIES.monospace },
 });
 
@@ -42,6 +42,15 @@ function createRule(Component, getProps) {
 function getProseProps(node, [parent]) {
   if (parent.type.startsWith('heading')) return { variant: 'headline' };
   return { variant: parent.type === 'th' ? 'label' : 'body' };
+}
+
+function getStrongProps(node, parents) {
+  return { style: hasParents(parents, 'em') ? styles.strongEmphasis : styles.strong };
+}
+
+function getEmphasisProps(node, parents) {
+  const isBold = parents.some(({ type }) => type === 'strong' || type === 'th' || type.startsWith('heading'));
+  return { style: isBold ? styles.strongEmphasis : styles.emphasis };
 }
 
 function getListItemProps({ index }, [list]) {
@@ -82,8 +91,8 @@ const RULES = {
   softbreak: ({ index }, children, [parent]) =>
     index > 0 && index < parent.children.length - 1 ? '\n' : null,
   hardbreak: (node, children, parents) => (hasParents(parents, 'textgroup') ? '\n' : null),
-  strong: createRule(Text, () => ({ style: styles.strong })),
-  em: createRule(Text, () => ({ style: styles.emphasis })),
+  strong: createRule(Text, getStrongProps),
+  em: createRule(Text, getEmphasisProps),
   code_inline: ({ key, content }) => (
     <Text key={key} style={styles.code}>
       {content}

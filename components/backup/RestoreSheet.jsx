@@ -34,7 +34,20 @@ export function RestoreSheet({ plan, onClose }) {
   const restoredCount = returningNotebooks.length + copyIds.length;
 
   return (
-    <Sheet title="Restore from a backup">
+    <Sheet
+      title="Restore from a backup"
+      action={
+        hasChanges ? (
+          <Button
+            label={restoredCount > 0 ? `Restore ${formatCount(restoredCount, 'notebook')}` : 'Restore'}
+            disabled={!hasReturns && copyIds.length === 0}
+            onPress={() => onClose({ copyIds })}
+          />
+        ) : (
+          <Button label="Done" onPress={onClose} />
+        )
+      }
+    >
       <ListGroup>
         <ListRow
           leading={<Icon name="check-decagram-outline" color="success" />}
@@ -62,15 +75,6 @@ export function RestoreSheet({ plan, onClose }) {
       <AppText variant={hasChanges ? 'caption' : 'body'} color="secondaryText">
         {describeRemainder(plan, hasChanges)}
       </AppText>
-      {hasChanges ? (
-        <Button
-          label={restoredCount > 0 ? `Restore ${formatCount(restoredCount, 'notebook')}` : 'Restore'}
-          disabled={!hasReturns && copyIds.length === 0}
-          onPress={() => onClose({ copyIds })}
-        />
-      ) : (
-        <Button label="Done" onPress={onClose} />
-      )}
     </Sheet>
   );
 }

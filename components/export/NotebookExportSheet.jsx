@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
-import { ExportButton } from './ExportButton';
 import { ExportOptionFields } from './ExportOptionFields';
+import { ExportSheet } from './ExportSheet';
 import { FORMAT_PRESENTATIONS } from './FormatPicker';
 import { PageStrip } from './PageStrip';
 import { usePageRange } from './usePageRange';
 import { useServices } from '../../context/ServicesContext';
 import { DEFAULT_EXPORT_OPTIONS } from '../../services/export/exportFormats';
 import { readNotebookContents } from '../../services/export/readNotebookContents';
-import { Sheet } from '../Sheet';
 import { showNotebookFailures } from '../showNotebookFailures';
 import { TextField } from '../TextField';
 
@@ -21,7 +20,13 @@ function NotebookExportSheet({ notebook, contents, onClose }) {
   const pageNumbers = range.text.trim() ? range.pageNumbers : undefined;
 
   return (
-    <Sheet title={`Export “${notebook.title}”`}>
+    <ExportSheet
+      title={`Export “${notebook.title}”`}
+      label={`Export as ${FORMAT_PRESENTATIONS[options.format].label}`}
+      disabled={Boolean(range.error)}
+      createExport={(progress) => exporter.exportNotebook(notebook, { ...options, pageNumbers }, progress)}
+      onShared={onClose}
+    >
       <ExportOptionFields contents={contents} options={options} onChange={setOptions} />
       {surfaces.length > 1 && (
         <>
@@ -38,13 +43,7 @@ function NotebookExportSheet({ notebook, contents, onClose }) {
           <PageStrip surfaces={surfaces} pageNumbers={range.pageNumbers} onToggle={range.togglePage} />
         </>
       )}
-      <ExportButton
-        label={`Export as ${FORMAT_PRESENTATIONS[options.format].label}`}
-        disabled={Boolean(range.error)}
-        createExport={(progress) => exporter.exportNotebook(notebook, { ...options, pageNumbers }, progress)}
-        onShared={onClose}
-      />
-    </Sheet>
+    </ExportSheet>
   );
 }
 

@@ -32,6 +32,7 @@ export function SyncSetupSheet({ onClose }) {
     <Sheet
       title="Set up sync"
       subtitle="Keep the same notebooks on all your devices, and carry on working offline."
+      action={<Button icon="folder-outline" label="Choose folder" onPress={() => onClose(true)} />}
     >
       <ListGroup>
         {STATEMENTS.map(({ icon, title, detail }) => (
@@ -43,7 +44,6 @@ export function SyncSetupSheet({ onClose }) {
           />
         ))}
       </ListGroup>
-      <Button icon="folder-outline" label="Choose folder" onPress={() => onClose(true)} />
     </Sheet>
   );
 }

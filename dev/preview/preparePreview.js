@@ -1,5 +1,7 @@
 import { TextInput } from 'react-native';
 
+import { emulateFontScale } from './emulateFontScale';
+import { findReactProp } from './findReactProp';
 import { loadScript } from './loadScript';
 import { LIGHT_COLORS } from '../../theme/colors';
 
@@ -16,6 +18,11 @@ export async function preparePreview() {
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
+
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
+  // The screenshots' accessibility audit reads `hitSlop` with this.
+  globalThis.findReactProp = findReactProp;
 
   await loadScript('/canvaskit/canvaskit.js');
   globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (name) => `/canvaskit/${name}` });

@@ -5,7 +5,7 @@ const SAMPLE_LATEX = "f'(x) = 3x^2 - 3 \\quad \\text{(sample)}";
 const SAMPLE_TRANSCRIPT =
   'Sample transcript. We set the derivative to zero and look at each side. The slope changes sign here, and that is what makes it a maximum.';
 
-const REGION_ANSWER = `These are the **critical points**: the only places where the curve can turn.
+const REGION_ANSWER = `These are the **critical points**: the only places where the curve *can* turn.
 
 $$f'(x) = 3x^2 - 3 = 3(x - 1)(x + 1)$$
 

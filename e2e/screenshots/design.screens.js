@@ -16,6 +16,10 @@ test('design notebook', async ({ app, saveScreenshot }) => {
     ]),
   );
   await saveScreenshot('design-selection');
+  await app.tapButton('Colour');
+  await saveScreenshot('design-recolor');
+  await app.tapButton('Close');
+  await app.waitForOverlays();
 
   await app.tapButton('Link');
   await app.dragFinger(
@@ -28,6 +32,7 @@ test('design notebook', async ({ app, saveScreenshot }) => {
   await app.tapButton('Close');
 
   await app.tapButton('Home, start frame');
+  await saveScreenshot('design-frame-menu');
   await app.tapButton('Delete frame');
   await saveScreenshot('design-delete-frame');
 });

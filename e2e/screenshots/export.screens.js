@@ -37,4 +37,11 @@ test('export', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Settings', 'tab');
   await page.getByText('Export', { exact: true }).tap();
   await saveScreenshot('export-library');
+  await page.route(
+    ({ port }) => Number(port) === PRINTER_PORT,
+    () => {},
+  );
+  await app.tapButton('Export 3 notebooks');
+  await app.getButton('Stop').waitFor();
+  await saveScreenshot('export-progress');
 });

@@ -34,6 +34,9 @@ test('formulas', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('formulas-editor');
   await page.getByRole('textbox', { name: 'LaTeX' }).fill('f(x) = \\sqr{x} + 1');
   await saveScreenshot('formulas-editor-invalid');
+  await app.tapButton('Close');
+  await saveScreenshot('formulas-discard');
+  await app.tapButton('Keep editing');
   await app.tapButton('Save');
   await app.tapButton('Study');
   await saveScreenshot('formulas-study-invalid');

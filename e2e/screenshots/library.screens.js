@@ -19,6 +19,8 @@ test('library', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('library-folder');
   await app.tapButton(/^Archive, folder/);
   await saveScreenshot('library-folder-empty');
+  await app.tapButton('Folder options');
+  await saveScreenshot('library-folder-menu');
 });
 
 test('library sheets', async ({ app, saveScreenshot }) => {
@@ -28,6 +30,7 @@ test('library sheets', async ({ app, saveScreenshot }) => {
     'library-card-menu': ['Options for Linear algebra'],
     'library-move': ['Options for Linear algebra', 'Move'],
     'library-assign-tags': ['Options for Linear algebra', 'Tags'],
+    'library-sort': ['Sort by: Last edited'],
     'library-edit-tags': ['Edit tags'],
   };
   for (const [screenshotName, buttonNames] of Object.entries(buttonNamesByScreenshot)) {
@@ -35,6 +38,15 @@ test('library sheets', async ({ app, saveScreenshot }) => {
     await saveScreenshot(screenshotName);
     await app.tapButton('Close');
   }
+
+  await app.tapButton('New');
+  await app.tapButton('New tag');
+  await app.page.getByLabel('Tag name').fill('exam');
+  await saveScreenshot('library-tag-error');
+  await app.tapButton('Cancel');
+  await app.tapButton('Options for Linear algebra');
+  await app.tapButton('Delete');
+  await saveScreenshot('library-undo');
 });
 
 test('trash and settings', async ({ app, saveScreenshot }) => {
@@ -47,6 +59,9 @@ test('trash and settings', async ({ app, saveScreenshot }) => {
   await app.tapButton('Cancel');
   await app.tapButton('Settings', 'tab');
   await saveScreenshot('settings');
+  await app.getButton('Privacy').hover();
+  await app.page.mouse.wheel(0, 1000);
+  await saveScreenshot('settings-end');
   await app.tapButton('Privacy');
   await saveScreenshot('settings-privacy');
 });

@@ -37,6 +37,7 @@ test('flow map checks', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Back');
 
   await app.tapButton('Add frame');
+  await saveScreenshot('prototype-add-frame');
   await page.getByRole('button', { name: /Tablet/ }).tap();
   await app.tapButton('Flow map');
   await page.getByRole('button', { name: /no way out/ }).tap();

@@ -20,6 +20,9 @@ test('recording and playback', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('recording-playback');
   await app.tapButton('Transcript');
   await saveScreenshot('recording-transcript');
+  await app.tapButton('Recording options');
+  await saveScreenshot('recording-options');
+  await app.tapButton('Close');
   await app.tapButton('Correct this line');
   await saveScreenshot('recording-correction');
   await app.tapButton('Cancel');

@@ -32,6 +32,9 @@ test('scanner', async ({ app, page, browser, saveScreenshot }) => {
   await app.tapButton('Retry');
   await app.getButton('Copy text').waitFor({ timeout: 60_000 });
   await saveScreenshot('scan-text');
+  await app.tapButton('Correct');
+  await saveScreenshot('scan-correction');
+  await app.tapButton('Cancel');
 
   await app.tapButton('Close');
   await saveScreenshot('scan-on-page');

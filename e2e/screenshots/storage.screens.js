@@ -40,3 +40,30 @@ test('data from a newer version', async ({ app, page, saveScreenshot }) => {
   await page.getByText('Update the app to open this').waitFor();
   await saveScreenshot('storage-newer-library');
 });
+
+test('unreadable storage', async ({ app, page, saveScreenshot }) => {
+  await app.runDevCommand('Add Plant care app');
+  await page.evaluate(() => {
+    window.nibfolioDev.services.sessions.acquireSession = () => ({
+      opening: Promise.reject(new Error('EIO: input/output error')),
+      release() {},
+    });
+  });
+  await app.tapButton(/^Plant care app/);
+  await page.getByText('Couldn’t open this notebook').waitFor();
+  await saveScreenshot('storage-unreadable-notebook');
+
+  await page.addInitScript('delete IDBObjectStore.prototype.getAllKeys');
+  await page.reload();
+  await page.getByText('Couldn’t open your library').waitFor();
+  await saveScreenshot('storage-unreadable-library');
+});
+
+test('a crash while rendering', async ({ app, page, saveScreenshot }) => {
+  await page.evaluate(() => {
+    window.nibfolioDev.services.library.getView = null;
+  });
+  await app.tapButton('Trash', 'tab');
+  await page.getByText('Something went wrong').waitFor();
+  await saveScreenshot('crash');
+});

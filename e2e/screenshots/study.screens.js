@@ -39,6 +39,8 @@ test('study notebook: reading', async ({ app, page, saveScreenshot }) => {
   await page.getByLabel('Text to find').fill('temperatures');
   await study.positionButton.tap();
   await saveScreenshot('study-find');
+  await app.tapButton('Go to page');
+  await saveScreenshot('study-go-to-page');
 });
 
 test('study notebook: import', async ({ app, page, saveScreenshot }) => {
@@ -51,4 +53,39 @@ test('study notebook: import', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Unlock');
   await page.getByText('That password is wrong').waitFor();
   await saveScreenshot('study-password');
+});
+
+test('study notebook: a PDF that cannot be shown', async ({ app, page, saveScreenshot }) => {
+  await app.runDevCommand('Add Thermodynamics');
+  const [{ fileUri }] = await app.readRecords('pdfDoc');
+  const states = [
+    { name: 'locked', title: 'This PDF is locked', bytes: [...(await generateProtectedPdf('secret'))] },
+    { name: 'damaged', title: 'Couldn’t show this PDF', bytes: [1, 2, 3] },
+    { name: 'downloading', title: 'Downloading PDF', bytes: null },
+  ];
+  for (const { name, title, bytes } of states) {
+    await page.evaluate(
+      ([path, contents]) => {
+        const { fileStore } = window.nibfolioDev.adapters;
+        return contents ? fileStore.write(path, new Uint8Array(contents)) : fileStore.remove(path);
+      },
+      [fileUri, bytes],
+    );
+    await app.openNotebook('Thermodynamics');
+    await page.getByText(title).waitFor();
+    await saveScreenshot(`study-${name}`);
+    await app.tapButton('Back');
+  }
+
+  await page.evaluate(
+    (contents) => {
+      const uri = URL.createObjectURL(new Blob([new Uint8Array(contents)]));
+      window.nibfolioDev.adapters.linking.receiveUrl(`${uri}#Problem sheet 6.pdf`);
+    },
+    [...(await generateProtectedPdf('secret'))],
+  );
+  await page.getByLabel('Password').fill('secret');
+  await app.tapButton('Unlock');
+  await page.getByText('Add PDF to…').waitFor();
+  await saveScreenshot('study-incoming');
 });

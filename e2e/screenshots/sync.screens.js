@@ -13,6 +13,9 @@ test('sync set-up, details and conflicts', async ({ app, page, saveScreenshot })
   await saveScreenshot('sync-settings');
   await app.tapButton('Sync details');
   await saveScreenshot('sync-details');
+  await app.tapButton('Change folder');
+  await saveScreenshot('sync-change-folder');
+  await app.tapButton('Cancel');
 
   await app.runDevCommand('Simulate conflicts');
   await app.tapButton('Review');

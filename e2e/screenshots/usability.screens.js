@@ -12,6 +12,7 @@ test('usability test', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('New test');
   await page.getByLabel('Task', { exact: true }).fill('Find out how long the tacos take to make');
   await page.getByRole('button', { name: /Goal frame/ }).tap();
+  await saveScreenshot('usability-goal');
   await app.tapButton('Tacos');
   await saveScreenshot('usability-setup');
 

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { listAccessibilityViolations } from './listAccessibilityViolations';
 import { openApp } from './openApp';
 
 /** Long enough for a sheet to finish opening, and for a stale thumbnail to be requested again. */
@@ -22,16 +23,20 @@ async function waitForThumbnails(page) {
 
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
+  fontScale: [null, { option: true }],
 
   /** A fresh install. The test fails if the page throws an uncaught error. */
-  async app({ page, safeAreaInsets }, use) {
+  async app({ page, safeAreaInsets, fontScale }, use) {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    await use(await openApp(page, safeAreaInsets));
+    await use(await openApp(page, safeAreaInsets, fontScale));
     expect(pageErrors).toEqual([]);
   },
 
-  /** `saveScreenshot(name, prepare?)` saves the screen in light and dark, running `prepare` before each. */
+  /**
+   * `saveScreenshot(name, prepare?)` saves the screen in light and dark, running `prepare` before each.
+   * An accessibility violation fails the test, which still saves its remaining screenshots.
+   */
   async saveScreenshot({ page }, use, testInfo) {
     const device = testInfo.project.name.replace('screenshots-', '');
     await use(async (name, prepare) => {
@@ -40,7 +45,9 @@ export const test = baseTest.extend({
         await page.waitForTimeout(SCREENSHOT_DELAY_MS);
         await waitForThumbnails(page);
         await prepare?.();
-        await page.screenshot({ path: `build/screenshots/${name}-${device}-${colorScheme}.png` });
+        const path = `build/screenshots/${name}-${device}-${colorScheme}.png`;
+        await page.screenshot({ path });
+        expect.soft(await listAccessibilityViolations(page), path).toEqual([]);
       }
     });
   },

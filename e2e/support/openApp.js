@@ -3,12 +3,12 @@ import { expect } from '@playwright/test';
 import { createPointer } from './createPointer';
 
 /** Opens the preview in `page` and returns the driver that tests use it through. */
-export async function openApp(page, safeAreaInsets) {
+export async function openApp(page, safeAreaInsets, fontScale) {
   const devTools = await page.context().newCDPSession(page);
   if (safeAreaInsets) await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   const waitForStartup = () => page.waitForFunction(() => window.nibfolioDev, null, { timeout: 90_000 });
   await page.addInitScript("window.clickCount = 0; addEventListener('click', () => clickCount++, true);");
-  await page.goto('/');
+  await page.goto(fontScale ? `/?fontScale=${fontScale}` : '/');
   await waitForStartup();
 
   function getButton(name, role = 'button') {

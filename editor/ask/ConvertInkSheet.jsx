@@ -13,15 +13,18 @@ export function ConvertInkSheet({ image, onClose }) {
     <Sheet
       title="Handwriting to LaTeX"
       subtitle="You can check and edit the formula before it goes on the page."
+      endKey={action.status !== 'idle' && action.status}
+      action={
+        <CloudButton
+          feature="latexFromInk"
+          label="Convert"
+          isBusy={action.isBusy}
+          onPress={action.status === 'failed' ? action.retry : () => action.run({ image })}
+        />
+      }
     >
       <ImagePreview image={image} label="Your handwriting" height={IMAGE_HEIGHT} />
       <CloudStatus action={action} />
-      <CloudButton
-        feature="latexFromInk"
-        label="Convert"
-        isBusy={action.isBusy}
-        onPress={action.status === 'failed' ? action.retry : () => action.run({ image })}
-      />
     </Sheet>
   );
 }

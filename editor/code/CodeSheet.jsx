@@ -9,7 +9,6 @@ import { SourceField } from './SourceField';
 import { useCodeInput, VERBATIM_INPUT_PROPS } from './useCodeInput';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { CloudButton } from '../../components/cloud/CloudButton';
 import { CloudStatus } from '../../components/cloud/CloudStatus';
 import { useCloudAction } from '../../components/cloud/hooks/useCloudAction';
@@ -70,7 +69,21 @@ export function CodeSheet({ block, startsRun, onSave, onClose }) {
   }
 
   return (
-    <Sheet title="Code" isContentDraggable={false} onRequestClose={requestClose}>
+    <Sheet
+      title="Code"
+      isContentDraggable={false}
+      onRequestClose={requestClose}
+      endKey={action.status === 'idle' ? lastRun !== block.lastRun && lastRun : action.status}
+      secondaryAction={<Button variant="secondary" label="Done" onPress={requestClose} />}
+      action={
+        <CloudButton
+          feature="runCode"
+          label="Run"
+          disabled={action.isBusy || !isSavable || source.trim() === ''}
+          onPress={runProgram}
+        />
+      }
+    >
       <SegmentedControl options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
       <SourceField
         {...inputProps}
@@ -100,15 +113,6 @@ export function CodeSheet({ block, startsRun, onSave, onClose }) {
       />
       {lastRun && !action.isBusy && <RunOutput run={lastRun} isStale={isRunStale(lastRun, program)} />}
       <CloudStatus action={action} />
-      <ButtonRow>
-        <Button variant="secondary" label="Done" onPress={requestClose} />
-        <CloudButton
-          feature="runCode"
-          label="Run"
-          disabled={action.isBusy || !isSavable || source.trim() === ''}
-          onPress={runProgram}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

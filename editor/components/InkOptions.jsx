@@ -60,16 +60,20 @@ function ColorSwatch({ color, palette = 'ink', size = 22, ...optionProps }) {
 /** Three choices of `options.width`, from `widths`. */
 export function WidthOptions({ widths, options, onChange }) {
   const { colors } = useTheme();
-  return widths.map((width, index) => (
-    <OptionButton
-      key={width}
-      label={WIDTH_PRESENTATIONS[index].label}
-      isSelected={width === options.width}
-      onPress={() => onChange({ width })}
-    >
-      <Dot size={WIDTH_PRESENTATIONS[index].dotSize} color={colors.capsuleIcon} />
-    </OptionButton>
-  ));
+  return (
+    <View style={styles.row}>
+      {widths.map((width, index) => (
+        <OptionButton
+          key={width}
+          label={WIDTH_PRESENTATIONS[index].label}
+          isSelected={width === options.width}
+          onPress={() => onChange({ width })}
+        >
+          <Dot size={WIDTH_PRESENTATIONS[index].dotSize} color={colors.capsuleIcon} />
+        </OptionButton>
+      ))}
+    </View>
+  );
 }
 
 /** The choices of `options.color`, from the keys `colors` of a `palette`: 'ink' by default, or 'sticky'. */
@@ -97,6 +101,7 @@ export function InkOptions({ colors, widths, options, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   option: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

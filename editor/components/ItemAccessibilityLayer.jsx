@@ -1,45 +1,71 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getBoundsStyle, SurfaceLayer } from './SurfaceLayer';
-import { getCenter } from '../../model/geometry/bounds';
+import { ItemStepper } from './ItemStepper';
+import { getActivationProps } from '../../components/getActivationProps';
+import { getBoundsStyle } from '../../components/getBoundsStyle';
+import { getCenter, uniteBounds } from '../../model/geometry/bounds';
+import { toViewTransform } from '../../model/geometry/viewport';
 import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
 import { getRecordType } from '../../model/records/recordTypes';
 import { useNonInkItems } from '../hooks/useNonInkItems';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+function createEntry(editor, item) {
+  const { getBounds, getAccessibilityLabel } = getRecordType(item.type);
+  const bounds = getBounds(item, editor.session.getRecord);
+  const label = getAccessibilityLabel(item, editor.session.getRecord);
 
-/** Gives screen readers one element for each item that the canvas draws, other than ink. */
-export function ItemAccessibilityLayer({ editor, surfaceId }) {
-  const { session } = editor;
-  const items = useNonInkItems(session, surfaceId);
-
-  function activateItem(item, bounds) {
+  function activateItem() {
     const onTap = editor.itemBehaviors[item.type]?.onTap;
     if (onTap) onTap(editor, item, getCenter(bounds));
     else editor.selectItems([item.id]);
   }
 
+  return { id: item.id, bounds, label: item.conflict ? `${label} ${CONFLICT_LABEL}` : label, activateItem };
+}
+
+/** Pans and zooms with the surface. It encloses all `entries`: TalkBack finds no view outside its parent by touch. */
+function EntryLayer({ viewport, entries }) {
+  const { x, y, w, h } = uniteBounds(entries.map(({ bounds }) => bounds));
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: [...toViewTransform(viewport.get()), { translateX: x }, { translateY: y }],
+  }));
+
   return (
-    <SurfaceLayer editor={editor}>
-      {items.map((item) => {
-        const { getBounds, getAccessibilityLabel, isSelectable } = getRecordType(item.type);
-        if (!isSelectable) return null;
-        const bounds = getBounds(item, session.getRecord);
-        const label = getAccessibilityLabel(item, session.getRecord);
-        return (
-          <View
-            key={item.id}
-            accessible
-            role="img"
-            aria-label={item.conflict ? `${label} ${CONFLICT_LABEL}` : label}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={() => activateItem(item, bounds)}
-            style={[styles.item, getBoundsStyle(bounds)]}
-          />
-        );
-      })}
-    </SurfaceLayer>
+    <Animated.View
+      testID="item-layer"
+      pointerEvents="box-none"
+      style={[styles.layer, { width: w, height: h }, transformStyle]}
+    >
+      {entries.map(({ id, bounds, label, activateItem }) => (
+        <View
+          key={id}
+          role="img"
+          aria-label={label}
+          {...getActivationProps(activateItem)}
+          style={[styles.entry, getBoundsStyle({ ...bounds, x: bounds.x - x, y: bounds.y - y })]}
+        />
+      ))}
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ item: { pointerEvents: 'none' } });
+/** Gives screen readers one element for each item that the canvas draws, other than ink. */
+export function ItemAccessibilityLayer({ editor, surfaceId }) {
+  const entries = useNonInkItems(editor.session, surfaceId)
+    .filter((item) => getRecordType(item.type).isSelectable)
+    .map((item) => createEntry(editor, item));
+  if (entries.length === 0) return null;
+
+  return (
+    <>
+      <ItemStepper entries={entries} onReveal={editor.view.revealBounds} />
+      <EntryLayer viewport={editor.view.viewport} entries={entries} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  entry: { pointerEvents: 'none' },
+});

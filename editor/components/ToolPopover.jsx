@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Capsule } from '../../components/Capsule';
 import { FadeView } from '../../components/FadeView';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useActiveTool } from '../hooks/useActiveTool';
 
 /** The active tool's options or hint, above the toolbar. */
@@ -25,7 +26,12 @@ export function ToolPopover({ editor }) {
   return (
     <FadeView key="hint" style={[styles.container, styles.inert]}>
       <Capsule style={styles.hint}>
-        <AppText variant="caption" color="capsuleText" style={styles.hintText}>
+        <AppText
+          variant="caption"
+          color="capsuleText"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.hintText}
+        >
           {tool.hint}
         </AppText>
       </Capsule>

@@ -10,13 +10,19 @@ import { useHardwareBack } from '../../components/hooks/useHardwareBack';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { CAPSULE_CLEARANCE, CAPSULE_HEIGHT, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 
 export function PointRequestBar({ message, onCancel }) {
   useHardwareBack(onCancel);
   return (
     <Capsule role="status" style={styles.request}>
       <Icon name="gesture-tap" color="capsuleLink" />
-      <AppText variant="label" color="capsuleText" style={styles.requestText}>
+      <AppText
+        variant="label"
+        color="capsuleText"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.requestText}
+      >
         {message}
       </AppText>
       <IconButton icon="close" label="Cancel" color="capsuleText" onPress={onCancel} />

@@ -43,7 +43,7 @@ function FormulaKeys({ input }) {
 
 /**
  * Closes with the LaTeX that the user confirms, which may be invalid. Closing it otherwise needs confirmation if
- * the text differs from `savedLatex`. `header` goes above the preview, and `children` above the button.
+ * the text differs from `savedLatex`. `header` goes above the preview, and `children` below the keys.
  */
 export function FormulaEditorSheet({
   title,
@@ -70,7 +70,18 @@ export function FormulaEditorSheet({
   }
 
   return (
-    <Sheet title={title} isContentDraggable={false} onRequestClose={requestClose}>
+    <Sheet
+      title={title}
+      isContentDraggable={false}
+      onRequestClose={requestClose}
+      action={
+        <Button
+          label={confirmLabel}
+          disabled={!latex || latex.length > MAX_LATEX_LENGTH}
+          onPress={() => onClose(latex)}
+        />
+      }
+    >
       {header}
       <FormulaPreview source={latex} />
       <TextField
@@ -89,11 +100,6 @@ export function FormulaEditorSheet({
       />
       <FormulaKeys input={input} />
       {children}
-      <Button
-        label={confirmLabel}
-        disabled={!latex || latex.length > MAX_LATEX_LENGTH}
-        onPress={() => onClose(latex)}
-      />
     </Sheet>
   );
 }

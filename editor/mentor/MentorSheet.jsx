@@ -1,4 +1,4 @@
-import { CritiqueForm } from './CritiqueForm';
+import { CritiqueSheet } from './CritiqueSheet';
 import { MentorIntro } from './MentorIntro';
 import { revealNote } from './noteActions';
 import { describeOpenCount } from './OpenCountBadge';
@@ -25,8 +25,16 @@ export function MentorSheet({ editor, onClose }) {
     revealNote(editor, note);
   }
 
+  if (surfaces.length === 0) {
+    return (
+      <Sheet title="Mentor">
+        <MentorIntro />
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet title={getTitle(notes)} isContentDraggable={false}>
+    <CritiqueSheet title={getTitle(notes)} editor={editor} surfaces={surfaces} hasNotes={notes.length > 0}>
       {notes.length === 0 ? (
         <MentorIntro />
       ) : (
@@ -37,9 +45,6 @@ export function MentorSheet({ editor, onClose }) {
           </ListGroup>
         </>
       )}
-      {surfaces.length > 0 && (
-        <CritiqueForm editor={editor} surfaces={surfaces} hasNotes={notes.length > 0} />
-      )}
-    </Sheet>
+    </CritiqueSheet>
   );
 }

@@ -10,7 +10,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { groupBy } from '../../utils/collections';
 import { formatCount } from '../../utils/formatting';
 
-/** A longer list scrolls by itself, so that the critique button stays in view. */
+/** A longer list scrolls by itself, so that the controls below it stay in view. */
 const HEIGHT_FRACTION = 0.45;
 
 export function QuestionList({ editor, surfaces, notes, onOpen }) {

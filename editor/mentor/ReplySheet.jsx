@@ -20,7 +20,18 @@ export function ReplySheet({ note, onClose }) {
   }
 
   return (
-    <Sheet title={`Question ${note.number}`} subtitle={note.text} onRequestClose={requestClose}>
+    <Sheet
+      title={`Question ${note.number}`}
+      subtitle={note.text}
+      onRequestClose={requestClose}
+      action={
+        <Button
+          label="Save reply"
+          disabled={isUnchanged || reply.length > MAX_REPLY_LENGTH}
+          onPress={() => onClose(reply)}
+        />
+      }
+    >
       <TextField
         autoFocus
         multiline
@@ -29,11 +40,6 @@ export function ReplySheet({ note, onClose }) {
         lengthLimit={MAX_REPLY_LENGTH}
         value={text}
         onChangeText={setText}
-      />
-      <Button
-        label="Save reply"
-        disabled={isUnchanged || reply.length > MAX_REPLY_LENGTH}
-        onPress={() => onClose(reply)}
       />
     </Sheet>
   );

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { getScopeLabels } from './scopeLabels';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { useSheetListSize } from '../../components/hooks/useSheetListSize';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
@@ -58,6 +57,24 @@ export function SurfacePickerSheet({ surfaces, initialIds, onClose }) {
         exceedsLimit && `The mentor reads up to ${MAX_COUNT} of your ${surfaces.length} ${noun}s at a time.`
       }
       isContentDraggable={false}
+      secondaryAction={
+        ids.length > 0 ? (
+          <Button variant="secondary" label="Clear" onPress={() => setIds([])} />
+        ) : (
+          <Button
+            variant="secondary"
+            label={exceedsLimit ? `Select first ${MAX_COUNT}` : 'Select all'}
+            onPress={() => setIds(surfaces.slice(0, MAX_COUNT).map(({ id }) => id))}
+          />
+        )
+      }
+      action={
+        <Button
+          label={`Use ${formatCount(ids.length, noun)}`}
+          disabled={ids.length === 0}
+          onPress={() => onClose(ids)}
+        />
+      }
     >
       <SheetList
         data={surfaces}
@@ -67,22 +84,6 @@ export function SurfacePickerSheet({ surfaces, initialIds, onClose }) {
         keyExtractor={({ id }) => id}
         renderItem={renderTile}
       />
-      <ButtonRow>
-        {ids.length > 0 ? (
-          <Button variant="secondary" label="Clear" onPress={() => setIds([])} />
-        ) : (
-          <Button
-            variant="secondary"
-            label={exceedsLimit ? `Select first ${MAX_COUNT}` : 'Select all'}
-            onPress={() => setIds(surfaces.slice(0, MAX_COUNT).map(({ id }) => id))}
-          />
-        )}
-        <Button
-          label={`Use ${formatCount(ids.length, noun)}`}
-          disabled={ids.length === 0}
-          onPress={() => onClose(ids)}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -51,7 +51,19 @@ export function TestSetupSheet({ session, onClose }) {
   }
 
   return (
-    <Sheet title="Run a test" subtitle="Set a task, then see where people tap." onRequestClose={requestClose}>
+    <Sheet
+      title="Run a test"
+      subtitle="Set a task, then see where people tap."
+      onRequestClose={requestClose}
+      action={
+        <Button
+          icon="play"
+          label="Start test"
+          disabled={!startFrame || text === '' || Boolean(getLengthError(text, MAX_TASK_LENGTH))}
+          onPress={() => onClose(task)}
+        />
+      }
+    >
       <TextField
         multiline
         label="Task"
@@ -86,12 +98,6 @@ export function TestSetupSheet({ session, onClose }) {
         />
       )}
       <IconCaption icon="gesture-tap-hold" text="To end a run yourself, hold the close button." />
-      <Button
-        icon="play"
-        label="Start test"
-        disabled={!startFrame || text === '' || Boolean(getLengthError(text, MAX_TASK_LENGTH))}
-        onPress={() => onClose(task)}
-      />
     </Sheet>
   );
 }

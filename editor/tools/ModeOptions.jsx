@@ -43,5 +43,5 @@ export function ModeOptions({ modes, selectedValue, onSelect }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: 6 },
   option: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pill: { height: 32, justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADII.pill },
+  pill: { height: 32, justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADII.pill },
 });

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { FONT_FAMILIES } from '../../../theme/typography';
 import { DisplayMath } from '../AnswerBlocks';
 import { AnswerText } from '../AnswerText';
 
@@ -64,4 +65,14 @@ test('numbers a list from its first number, also inside a bullet list', () => {
   renderAnswer('- Steps\n\n  3. Factorise\n  4. Solve');
 
   expect(screen.getAllByText(/^\d\.$/).map((marker) => marker.props.children)).toEqual(['3.', '4.']);
+});
+
+test.each([
+  ['*word*', FONT_FAMILIES.italic],
+  ['***word***', FONT_FAMILIES.boldItalic],
+  ['**a *word***', FONT_FAMILIES.boldItalic],
+])('sets %j in %s', (markdown, expectedFamily) => {
+  renderAnswer(`See ${markdown}.`);
+
+  expect(screen.getByText('word')).toHaveStyle({ fontFamily: expectedFamily });
 });

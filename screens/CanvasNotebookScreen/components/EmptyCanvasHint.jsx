@@ -16,7 +16,7 @@ function Hint({ scene }) {
         Write anywhere
       </AppText>
       <AppText color="secondaryText" style={styles.message}>
-        Tap + for sticky notes and more. Use two fingers to move and zoom.
+        Tap + for sticky notes and more.{'\n'}Use two fingers to move and zoom.
       </AppText>
     </View>
   );
@@ -30,5 +30,5 @@ export function EmptyCanvasHint({ editor }) {
 
 const styles = StyleSheet.create({
   hint: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, pointerEvents: 'none' },
-  message: { maxWidth: 260, textAlign: 'center' },
+  message: { marginHorizontal: SPACING.xl, textAlign: 'center' },
 });

@@ -14,6 +14,7 @@ export function ZoomLabel({ viewport }) {
   return (
     <AnimatedTextInput
       readOnly
+      accessible={false}
       testID="zoom-label"
       tabIndex={-1}
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

@@ -5,9 +5,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ArrowCanvas } from './ArrowCanvas';
 import { FlowNode } from './FlowNode';
+import { getActivationProps } from '../../../components/getActivationProps';
+import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
-import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { intersectsBounds } from '../../../model/geometry/bounds';
 import { toViewTransform } from '../../../model/geometry/viewport';
 import { getFlowCommands } from '../../../model/prototype/flowArrows';
@@ -43,8 +44,7 @@ function MapContent({ flow, layout, area, onOpenFrame, onShowFrameMenu }) {
                 hasProblem={problemFrameIds.has(frame.id)}
                 onPress={() => wasPanned() || onOpenFrame(frame.id)}
                 onLongPress={() => onShowFrameMenu(frame)}
-                accessibilityActions={[{ name: 'activate' }]}
-                onAccessibilityAction={() => onOpenFrame(frame.id)}
+                {...getActivationProps(() => onOpenFrame(frame.id))}
               />
             ))}
           </Animated.View>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { Icon } from '../../../components/Icon';
 import { SurfaceThumbnail } from '../../../components/SurfaceThumbnail';
 import { Touchable } from '../../../components/Touchable';
-import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { COLUMN_GAP, NODE_LABEL_HEIGHT } from '../../../model/prototype/flowLayout';
 import { SPACING } from '../../../theme/metrics';
 

@@ -15,18 +15,18 @@ import { useNow } from '../../../components/hooks/useNow';
 import { getEditTime } from '../../../services/library/openEditTimes';
 import { GRID_PADDING } from '../../../theme/grid';
 import { CAPSULE_CLEARANCE, SPACING } from '../../../theme/metrics';
-import { SIDEBAR_WIDTH, TARGET_CELL_WIDTH } from '../gridMetrics';
+import { getColumnCount, SIDEBAR_WIDTH } from '../gridMetrics';
 import { useEditTimes } from '../hooks/useEditTimes';
 
 /** Everything that scrolls under the search field: tag chips, folders and the grid of notebooks. */
 export function LibraryList({ view, filter, results, selection, actions }) {
-  const { width, isTablet, isLandscapePhone } = useLayout();
+  const { width, isTablet, isLandscapePhone, isLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const editTimes = useEditTimes();
   const now = useNow();
   const listRef = useRef(null);
   const listWidth = width - insets.left - insets.right - (isTablet ? SIDEBAR_WIDTH : 0);
-  const columnCount = Math.max(2, Math.round(listWidth / TARGET_CELL_WIDTH));
+  const columnCount = getColumnCount(listWidth, isLargeText);
   const { contentMatches } = results;
   const mayHaveContentMatches = contentMatches.groups.length > 0 || contentMatches.pendingCount > 0;
 
@@ -83,7 +83,7 @@ export function LibraryList({ view, filter, results, selection, actions }) {
           <FolderTiles
             view={view}
             folders={results.folders}
-            columnCount={isLandscapePhone ? columnCount - 1 : columnCount}
+            columnCount={isLandscapePhone ? Math.max(1, columnCount - 1) : columnCount}
             onOpen={openFolder}
             onShowMenu={actions.showFolderMenu}
           />

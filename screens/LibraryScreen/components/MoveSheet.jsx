@@ -38,9 +38,13 @@ export function MoveSheet({ subject, sourceFolderIds, movedFolderId, onCreateFol
   }
 
   return (
-    <Sheet title={`Move ${subject}`}>
+    <Sheet
+      title={`Move ${subject}`}
+      action={
+        <Button variant="secondary" icon="folder-plus-outline" label="New folder" onPress={moveToNewFolder} />
+      }
+    >
       <ListGroup>{[TOP_LEVEL_FOLDER, ...folders].map(renderDestination)}</ListGroup>
-      <Button variant="secondary" icon="folder-plus-outline" label="New folder" onPress={moveToNewFolder} />
     </Sheet>
   );
 }

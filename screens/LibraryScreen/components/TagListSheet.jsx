@@ -7,9 +7,12 @@ const EMPTY_MESSAGE = 'No tags yet. A tag such as “exam” gathers notebooks f
 /** A sheet with `renderTag(tag)` for each of `tags`, and a button that adds one. */
 export function TagListSheet({ title, tags, renderTag, onCreate }) {
   return (
-    <Sheet title={title} subtitle={tags.length === 0 && EMPTY_MESSAGE}>
+    <Sheet
+      title={title}
+      subtitle={tags.length === 0 && EMPTY_MESSAGE}
+      action={<Button variant="secondary" icon="plus" label="New tag" onPress={onCreate} />}
+    >
       {tags.length > 0 && <ListGroup>{tags.map(renderTag)}</ListGroup>}
-      <Button variant="secondary" icon="plus" label="New tag" onPress={onCreate} />
     </Sheet>
   );
 }

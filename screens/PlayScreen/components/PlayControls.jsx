@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { IconButton } from '../../../components/IconButton';
-import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { containsPoint, expandBounds, getCenter } from '../../../model/geometry/bounds';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 

@@ -6,11 +6,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FrameStage } from './FrameStage';
 import { MissFlash } from './MissFlash';
 import { PlayControls } from './PlayControls';
+import { getActivationProps } from '../../../components/getActivationProps';
+import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { OpenErrorState } from '../../../components/OpenErrorState';
 import { useTheme } from '../../../context/ThemeContext';
-import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { getCenter } from '../../../model/geometry/bounds';
 import { fitViewport, toSurfacePoint, toViewBounds } from '../../../model/geometry/viewport';
 import { getTargetName } from '../../../model/prototype/hotspots';
@@ -71,11 +72,9 @@ export function Player({ session, playback, controls, missPoint, onTap, onBack }
           {hotspots.map((hotspot, index) => (
             <View
               key={hotspot.id}
-              accessible
               role="link"
               aria-label={`Go to ${getTargetName(hotspot, session.getRecord)}`}
-              accessibilityActions={[{ name: 'activate' }]}
-              onAccessibilityAction={() => onTap(getCenter(hotspot.bounds))}
+              {...getActivationProps(() => onTap(getCenter(hotspot.bounds)))}
               style={[styles.inert, getBoundsStyle(hotspotBounds[index])]}
             />
           ))}

@@ -6,8 +6,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import { CornerHandle } from './CornerHandle';
 import { Loupe } from './Loupe';
+import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { useTheme } from '../../../context/ThemeContext';
-import { getBoundsStyle } from '../../../editor/components/SurfaceLayer';
 import { expandBounds } from '../../../model/geometry/bounds';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
 import { getContainedBounds } from '../../../model/geometry/sizes';

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { ExportButton } from '../../../components/export/ExportButton';
 import { ExportOptionFields } from '../../../components/export/ExportOptionFields';
+import { ExportSheet } from '../../../components/export/ExportSheet';
 import { useLibraryView } from '../../../components/hooks/useLibraryView';
 import { ListRow } from '../../../components/ListRow';
 import { MessageDialog } from '../../../components/MessageDialog';
-import { Sheet } from '../../../components/Sheet';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
 import { listOptionalItemTypes } from '../../../model/export/itemBlocks';
@@ -30,17 +29,15 @@ function LibraryExportSheet({ onClose }) {
   };
 
   return (
-    <Sheet
+    <ExportSheet
       title="Export library"
       subtitle="One zip with a file for each notebook, in your folders. Trash is left out."
+      label={`Export ${formatCount(notebooks.length, 'notebook')}`}
+      createExport={(progress) => exporter.exportLibrary(options, progress)}
+      onShared={onClose}
     >
       <ExportOptionFields contents={contents} options={options} onChange={setOptions} />
-      <ExportButton
-        label={`Export ${formatCount(notebooks.length, 'notebook')}`}
-        createExport={(progress) => exporter.exportLibrary(options, progress)}
-        onShared={onClose}
-      />
-    </Sheet>
+    </ExportSheet>
   );
 }
 

@@ -15,8 +15,7 @@ export function PageOverviewSheet({ session, activePageId, onAdd, onClose }) {
       session={session}
       getTileProps={(page, index) => ({ name: `Page ${index + 1}`, isActive: page.id === activePageId })}
       onClose={onClose}
-    >
-      <Button variant="secondary" icon="plus" label="Add page" onPress={addPage} />
-    </SurfaceGridSheet>
+      action={<Button variant="secondary" icon="plus" label="Add page" onPress={addPage} />}
+    />
   );
 }

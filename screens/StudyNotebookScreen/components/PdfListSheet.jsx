@@ -53,9 +53,14 @@ export function PdfListSheet({ study, onClose }) {
   }
 
   return (
-    <Sheet title="PDFs" subtitle={pdfDocs.length === 0 && 'This notebook has no PDF yet.'}>
+    <Sheet
+      title="PDFs"
+      subtitle={pdfDocs.length === 0 && 'This notebook has no PDF yet.'}
+      action={
+        <Button icon="file-import-outline" label="Import PDF" onPress={() => closeAndRun(importPdfs)} />
+      }
+    >
       {pdfDocs.length > 0 && <ListGroup>{pdfDocs.map(renderRow)}</ListGroup>}
-      <Button icon="file-import-outline" label="Import PDF" onPress={() => closeAndRun(importPdfs)} />
     </Sheet>
   );
 }

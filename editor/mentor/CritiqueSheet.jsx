@@ -6,6 +6,7 @@ import { SurfacePickerSheet } from './SurfacePickerSheet';
 import { CloudButton } from '../../components/cloud/CloudButton';
 import { useCloudAction } from '../../components/cloud/hooks/useCloudAction';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet } from '../../components/Sheet';
 import { LIMITS } from '../../functions/contract/payloads';
 import { prepareCritique } from '../../services/mentor/prepareCritique';
 import { saveCritique } from '../../services/mentor/saveNotes';
@@ -22,8 +23,8 @@ function listScopeOptions(surfaces, chosenCount) {
   ].filter(Boolean);
 }
 
-/** Chooses among the notebook's `surfaces`, sends them to the mentor and saves its questions. */
-export function CritiqueForm({ editor, surfaces, hasNotes }) {
+/** Below `children`, chooses among the notebook's `surfaces`, sends them to the mentor and saves its questions. */
+export function CritiqueSheet({ title, editor, surfaces, hasNotes, children }) {
   const { session, services, adapters, overlays } = editor;
   const [{ isUnbounded }] = surfaces;
   const labels = getScopeLabels(surfaces[0]);
@@ -59,7 +60,20 @@ export function CritiqueForm({ editor, surfaces, hasNotes }) {
 
   const scopeOptions = listScopeOptions(surfaces, chosenIds.length);
   return (
-    <>
+    <Sheet
+      title={title}
+      isContentDraggable={false}
+      endKey={action.status !== 'idle' && action.status}
+      action={
+        <CloudButton
+          feature="critique"
+          label={hasNotes ? 'Critique again' : labels.action}
+          disabled={action.isBusy}
+          onPress={startCritique}
+        />
+      }
+    >
+      {children}
       {scopeOptions.length > 1 && (
         <SegmentedControl options={scopeOptions} value={scope} onChange={changeScope} />
       )}
@@ -68,12 +82,6 @@ export function CritiqueForm({ editor, surfaces, hasNotes }) {
         labels={labels}
         onChoose={isUnbounded ? undefined : () => changeScope('chosen')}
       />
-      <CloudButton
-        feature="critique"
-        label={hasNotes ? 'Critique again' : labels.action}
-        disabled={action.isBusy}
-        onPress={startCritique}
-      />
-    </>
+    </Sheet>
   );
 }

@@ -8,12 +8,14 @@ import { useOverlays } from '../../context/OverlaysContext';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { runWithProgress } from '../runWithProgress';
+import { Sheet } from '../Sheet';
 
 /**
- * Runs `createExport(progress)`, a method of the exporter, and opens the share sheet for its file. Notices are
- * shown first, and a failure stays above the button. Unmounting cancels the export.
+ * A sheet of options (`children`) whose button runs `createExport(progress)`, a method of the exporter, and opens
+ * the share sheet for its file. Notices are shown first, and a failure stays above the button. Unmounting
+ * cancels the export.
  */
-export function ExportButton({ label, disabled, createExport, onShared }) {
+export function ExportSheet({ title, subtitle, label, disabled, createExport, onShared, children }) {
   const { sharing } = useAdapters();
   const overlays = useOverlays();
   const [isBusy, setIsBusy] = useState(false);
@@ -43,9 +45,22 @@ export function ExportButton({ label, disabled, createExport, onShared }) {
   }
 
   return (
-    <>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      endKey={error}
+      action={
+        <Button
+          icon="export-variant"
+          label={label}
+          disabled={disabled}
+          isBusy={isBusy}
+          onPress={startExport}
+        />
+      }
+    >
+      {children}
       {error && <Banner title="Couldn’t export" message={getExportErrorMessage(error)} />}
-      <Button icon="export-variant" label={label} disabled={disabled} isBusy={isBusy} onPress={startExport} />
-    </>
+    </Sheet>
   );
 }
