@@ -4,15 +4,19 @@ import { PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
 const MAX_MESSAGE_BYTE_COUNT = 256 * 1024;
 /** More than one, so that the app reads the next batch while this page decodes the last. */
 const MAX_PENDING_MESSAGE_COUNT = 3;
+const READ_AHEAD_BYTE_COUNT = 64 * 1024;
 
 /**
  * Reads from the app only the byte ranges that pdf.js asks for. A long range is split over several
- * messages, and short ranges that queue up share one.
+ * messages, and short ranges that queue up share one. pdf.js reads a cross-reference table one chunk at a
+ * time, so a range that continues the previous one is read ahead.
  */
 export class HostRangeTransport extends PDFDataRangeTransport {
   #host;
   #queuedReads = [];
   #pendingMessageCount = 0;
+  #previousEnd = 0;
+  #lastRead = { begin: 0, bytes: new Uint8Array() };
 
   constructor(host, byteCount) {
     super(byteCount, null);
@@ -20,12 +24,24 @@ export class HostRangeTransport extends PDFDataRangeTransport {
   }
 
   async requestDataRange(begin, end) {
+    const readAheadEnd =
+      begin === this.#previousEnd ? Math.min(begin + READ_AHEAD_BYTE_COUNT, this.length) : 0;
+    this.#previousEnd = end;
+    let read = this.#lastRead;
+    if (begin < read.begin || end > read.begin + read.bytes.length) {
+      read = { begin, bytes: await this.#readBytes(begin, Math.max(end, readAheadEnd)) };
+      this.#lastRead = read;
+    }
+    this.onDataRange(begin, read.bytes.slice(begin - read.begin, end - read.begin));
+  }
+
+  async #readBytes(begin, end) {
     const bytes = new Uint8Array(end - begin);
     for (let offset = begin; offset < end; offset += MAX_MESSAGE_BYTE_COUNT) {
       const length = Math.min(MAX_MESSAGE_BYTE_COUNT, end - offset);
       bytes.set(await this.#readRange({ offset, length }), offset - begin);
     }
-    this.onDataRange(begin, bytes);
+    return bytes;
   }
 
   #readRange(range) {

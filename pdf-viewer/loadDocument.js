@@ -6,7 +6,7 @@ import { workerPort } from './workerPort';
 import { AppError } from '../utils/AppError';
 
 /** Opening a flat page tree reads one chunk per page, so a large chunk would read most of the file. */
-const CHUNK_BYTE_COUNT = 4 * 1024;
+const CHUNK_BYTE_COUNT = 2 * 1024;
 
 const worker = new PDFWorker({ port: workerPort, verbosity: VerbosityLevel.ERRORS });
 const htmlParsing = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));

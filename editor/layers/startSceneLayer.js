@@ -4,7 +4,7 @@ import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createSceneCompositor } from '../../services/rendering/createSceneCompositor';
 
 const MOVING_VIEW_BUDGET_MS = 3;
-const STILL_VIEW_BUDGET_MS = 4;
+const STILL_VIEW_BUDGET_MS = 7;
 /** A surface of ordinary size appears whole instead of tile by tile. */
 const FIRST_PAINT_BUDGET_MS = 120;
 
@@ -31,7 +31,8 @@ export function startSceneLayer({ session, surface, scene, renderer, drawContext
   function requestFrame() {
     frameRequest ??= requestAnimationFrame(() => {
       frameRequest = null;
-      const isComplete = compositor.buildTiles(hasViewMoved ? MOVING_VIEW_BUDGET_MS : STILL_VIEW_BUDGET_MS);
+      const budgetMs = hasViewMoved ? MOVING_VIEW_BUDGET_MS : STILL_VIEW_BUDGET_MS;
+      const isComplete = compositor.buildTiles(budgetMs, { isMoving: hasViewMoved });
       hasViewMoved = false;
       presentPicture();
       if (!isComplete) requestFrame();

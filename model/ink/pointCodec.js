@@ -6,47 +6,49 @@ const POSITION_STEPS = 32;
 const PRESSURE_STEPS = 64;
 
 export function encodePoints(points) {
-  const values = points.flatMap(([x, y, pressure, time]) =>
-    [x * POSITION_STEPS, y * POSITION_STEPS, pressure * PRESSURE_STEPS, time].map(Math.round),
-  );
-  return encode(values.map((value, index) => value - (values[index - 4] ?? 0)));
+  const deltas = [];
+  let previous = [0, 0, 0, 0];
+  for (const point of points) {
+    const steps = [
+      Math.round(point[0] * POSITION_STEPS),
+      Math.round(point[1] * POSITION_STEPS),
+      Math.round(point[2] * PRESSURE_STEPS),
+      Math.round(point[3]),
+    ];
+    deltas.push(
+      steps[0] - previous[0],
+      steps[1] - previous[1],
+      steps[2] - previous[2],
+      steps[3] - previous[3],
+    );
+    previous = steps;
+  }
+  return encode(deltas);
 }
 
-export function decodePoints(encodedPoints) {
+/** With a `spacing`, returns only the first point, the last, and those at least that far apart between them. */
+export function decodePoints(encodedPoints, spacing = 0) {
   const deltas = decode(encodedPoints);
+  const lastIndex = deltas.length - (deltas.length % 4) - 4;
+  const squaredSpacing = Math.round((spacing * POSITION_STEPS) ** 2);
   const points = [];
   let x = 0;
   let y = 0;
   let pressure = 0;
   let time = 0;
-  for (let index = 0; index + 3 < deltas.length; index += 4) {
-    x += deltas[index];
-    y += deltas[index + 1];
+  let dx = 0;
+  let dy = 0;
+  for (let index = 0; index <= lastIndex; index += 4) {
+    dx += deltas[index];
+    dy += deltas[index + 1];
     pressure += deltas[index + 2];
     time += deltas[index + 3];
+    if (dx * dx + dy * dy < squaredSpacing && index > 0 && index < lastIndex) continue;
+    x += dx;
+    y += dy;
+    dx = 0;
+    dy = 0;
     points.push([x / POSITION_STEPS, y / POSITION_STEPS, pressure / PRESSURE_STEPS, time]);
   }
   return points;
-}
-
-/** Returns the positions `{x, y}` of the first point, the last, and those at least `spacing` apart between them. */
-export function decodeSparsePositions(encodedPoints, spacing) {
-  const deltas = decode(encodedPoints);
-  const squaredSpacing = (spacing * POSITION_STEPS) ** 2;
-  let position = { x: deltas[0] / POSITION_STEPS, y: deltas[1] / POSITION_STEPS };
-  const positions = [position];
-  let dx = 0;
-  let dy = 0;
-  for (let index = 4; index + 3 < deltas.length; index += 4) {
-    if (dx * dx + dy * dy >= squaredSpacing) {
-      position = { x: position.x + dx / POSITION_STEPS, y: position.y + dy / POSITION_STEPS };
-      positions.push(position);
-      dx = 0;
-      dy = 0;
-    }
-    dx += deltas[index];
-    dy += deltas[index + 1];
-  }
-  positions.push({ x: position.x + dx / POSITION_STEPS, y: position.y + dy / POSITION_STEPS });
-  return positions;
 }

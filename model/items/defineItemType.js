@@ -13,7 +13,7 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
  * Colors are `#RRGGBB`. Lines have round caps and joins. `matrix` is SVG's `[a, b, c, d, e, f]`.
  *
  * @typedef {{kind: 'path', path: string | number[][], fill?: string, stroke?: string, strokeWidth?: number,
- *   dash?: number[], opacity?: number, blur?: number}
+ *   dash?: number[], opacity?: number, blur?: number, isAliased?: boolean}
  * | {kind: 'text', text: string, x: number, y: number, width: number, fontSize: number, color: string,
  *   font?: 'regular' | 'medium' | 'semibold' | 'bold' | 'monospace', lineHeight?: number,
  *   align?: 'left' | 'center' | 'right', maxLines?: number}
@@ -27,6 +27,7 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
  * @property {(textCommand: object) => {width: number, height: number}} measureText
  * @property {(id: string) => object | undefined} [getLiveState] In the editor; see `editor.setLiveState`.
  * @property {number} [pixelSize] Surface units per output pixel, set where detail may be dropped.
+ * @property {boolean} [isAliased] Whether simplified ink is drawn without antialiasing.
  */
 
 /**

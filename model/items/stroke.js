@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { getPointsBounds } from '../geometry/bounds';
-import { buildPolylinePath } from '../geometry/pathData';
 import { polygonContainsMostPoints, sweepHitsPolyline } from '../geometry/polyline';
+import { buildCoarsePath } from '../ink/buildCoarsePath';
 import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
-import { decodePoints, decodeSparsePositions, encodePoints } from '../ink/pointCodec';
+import { decodePoints, encodePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
 
 const HIGHLIGHTER_OPACITY = 0.34;
-const COARSE_SPACING_PIXELS = 2.5;
+const COARSE_SPACING_PIXELS = 4;
 const LASSO_SAMPLE_COUNT = 8;
 
 function toPositions(points) {
@@ -32,11 +32,14 @@ export function getInkPaint({ tool, color, width }, colors) {
   return { isOutline, width, color: colors.ink[color], opacity: isOutline ? 1 : HIGHLIGHTER_OPACITY };
 }
 
-function getDrawCommands(stroke, { colors, pixelSize }) {
+function getDrawCommands(stroke, { colors, pixelSize, isAliased }) {
   const { isOutline, width, color, opacity } = getInkPaint(stroke, colors);
   if (pixelSize > 1) {
-    const path = buildPolylinePath(decodeSparsePositions(stroke.points, COARSE_SPACING_PIXELS * pixelSize));
-    return [{ kind: 'path', path, stroke: color, strokeWidth: Math.max(width, pixelSize), opacity }];
+    const spacing = COARSE_SPACING_PIXELS * pixelSize;
+    const path = buildCoarsePath(decodePoints(stroke.points, spacing), spacing);
+    return [
+      { kind: 'path', path, stroke: color, strokeWidth: Math.max(width, pixelSize), opacity, isAliased },
+    ];
   }
   const points = decodePoints(stroke.points);
   if (isOutline)

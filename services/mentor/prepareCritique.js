@@ -15,6 +15,8 @@ import { renderBase64Image } from '../rendering/skiaCanvas';
 
 /** In pixels per point. Below 1, ink is drawn as simplified lines, which is faster and suffices for a sketch. */
 const FRAME_SCALE = 0.9;
+/** Antialiasing is two thirds of the time to rasterize ink, so a larger critique does without it. */
+const MAX_ANTIALIASED_ITEM_COUNT = 5000;
 const MAX_PAGE_SCALE = 2;
 const MAX_PAGE_PIXEL_SIDE = 1536;
 /** Nobody draws while the sheet is open, so slices can be longer than a frame. */
@@ -33,7 +35,7 @@ function getImageScale({ surface, bounds }) {
   return Math.min(MAX_PAGE_SCALE, MAX_PAGE_PIXEL_SIDE / Math.max(bounds.w, bounds.h));
 }
 
-function renderPartImage(part, markCommands, { renderer, session, yieldIfDue }) {
+function renderPartImage(part, markCommands, drawOptions) {
   const { bounds, drawnItems } = part;
   const scale = getImageScale(part);
   return renderBase64Image(
@@ -41,14 +43,12 @@ function renderPartImage(part, markCommands, { renderer, session, yieldIfDue }) 
     async (canvas) => {
       canvas.drawColor(Skia.Color(PRINT_COLORS.pageBackground));
       await drawItems(canvas, {
-        renderer,
-        session,
+        ...drawOptions,
         items: drawnItems,
         colors: PRINT_COLORS,
         pixelSize: 1 / scale,
-        yieldIfDue,
       });
-      renderer.drawCommands(canvas, markCommands);
+      drawOptions.renderer.drawCommands(canvas, markCommands);
     },
   );
 }
@@ -80,16 +80,14 @@ export function prepareCritique(
     const [{ type }] = surfaces;
     const describeFlow = createFlowDescriber(session);
     const yieldIfDue = createTimeSlicer(SLICE_MS);
+    const isAliased = parts.flatMap(({ drawnItems }) => drawnItems).length > MAX_ANTIALIASED_ITEM_COUNT;
+    const drawOptions = { renderer, session, isAliased, yieldIfDue };
     const preparedParts = [];
     for (const part of parts) {
       assertNotAborted(signal, 'request-cancelled');
       const { id, name, bounds, surface, describedItems } = part;
       const structure = { ...describeItems(describedItems), ...(type === 'frame' && describeFlow(surface)) };
-      const image = await renderPartImage(part, getMarkCommands(structure), {
-        renderer,
-        session,
-        yieldIfDue,
-      });
+      const image = await renderPartImage(part, getMarkCommands(structure), drawOptions);
       preparedParts.push({ id, name, bounds, image, ...structure });
       onProgress?.(preparedParts.length / parts.length);
       await yieldIfDue();

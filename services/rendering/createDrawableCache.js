@@ -1,6 +1,9 @@
 import { getItemCommands } from '../../model/items/items';
 import { getRecordType } from '../../model/records/recordTypes';
 
+/** About 16 MB of ink paths. Beyond it, the oldest drawable is disposed. */
+export const MAX_DRAWABLE_COUNT = 10_000;
+
 /** Caches the compiled drawable of each item. `getOpacity(itemId)` is 1 unless the item is dimmed or hidden. */
 export function createDrawableCache({ renderer, drawContext, getOpacity }) {
   const drawables = new Map();
@@ -24,17 +27,14 @@ export function createDrawableCache({ renderer, drawContext, getOpacity }) {
 
   return {
     evictItem,
-    getDrawable: (item) => drawables.get(item.id),
     dispose: () => [...drawables.keys()].forEach(evictItem),
 
-    /** Compiles those of `items` that are not cached. Returns false if it stopped at `deadline`. */
-    compileItems(items, deadline) {
-      for (const item of items) {
-        if (drawables.has(item.id)) continue;
+    getDrawable(item) {
+      if (!drawables.has(item.id)) {
+        if (drawables.size >= MAX_DRAWABLE_COUNT) evictItem(drawables.keys().next().value);
         drawables.set(item.id, renderer.compileCommands(getCommands(item)));
-        if (performance.now() > deadline) return false;
       }
-      return true;
+      return drawables.get(item.id);
     },
   };
 }

@@ -2,10 +2,11 @@ import { BlurStyle, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/rea
 
 const MAX_PAINT_COUNT = 512;
 
-function createPaint({ color, opacity = 1, strokeWidth, dash, blur }) {
+function createPaint({ color, opacity = 1, strokeWidth, dash, blur, isAliased }) {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
   paint.setAlphaf(opacity);
+  paint.setAntiAlias(!isAliased);
   if (strokeWidth !== undefined) {
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(strokeWidth);
@@ -23,7 +24,7 @@ export function createPaintCache() {
   return {
     /** Returns a getter of the paint for `style`. A paint is valid until another getter is called. */
     createPaintGetter(style) {
-      const key = `${style.color} ${style.opacity} ${style.strokeWidth} ${style.dash} ${style.blur}`;
+      const key = `${style.color} ${style.opacity} ${style.strokeWidth} ${style.dash} ${style.blur} ${style.isAliased}`;
       return () => {
         if (paints.has(key)) return paints.get(key);
         if (paints.size >= MAX_PAINT_COUNT) {

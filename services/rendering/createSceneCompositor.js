@@ -1,5 +1,6 @@
+import { clipToTile } from './beginTilePicture';
 import { createDrawableCache } from './createDrawableCache';
-import { createTileGrid, drawClipped } from './createTileGrid';
+import { createTileGrid } from './createTileGrid';
 import { recordPicture } from './skiaCanvas';
 import { expandBounds, intersectsBounds } from '../../model/geometry/bounds';
 
@@ -48,6 +49,8 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
   /** Tiles of the previous detail level. They fill in for tiles that are not built yet. */
   let fallbackTiles = [];
   let viewBounds = null;
+  /** `{tile, gap}` for the stale tiles near the view, nearest first. Null after a move or an edit. */
+  let buildQueue = null;
   let visibleTiles = [];
   let nearbyTiles = [];
   let isPictureStale = true;
@@ -55,6 +58,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
   function invalidateItems({ itemIds, dirtyBounds }) {
     drawableCaches.forEach((cache) => itemIds.forEach(cache.evictItem));
     allGrids.forEach((grid) => dirtyBounds.forEach(grid.invalidateBounds));
+    buildQueue = null;
     onInvalidate();
   }
 
@@ -62,7 +66,12 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     const missingTiles = activeGrid
       .getTiles(expandBounds(bounds, -1))
       .filter((tile) => !tile.isBuilt && !getDraftTiles([tile])[0]?.isBuilt);
-    missingTiles.forEach((tile) => drawClipped(canvas, tile.bounds, () => canvas.drawPicture(picture)));
+    for (const tile of missingTiles) {
+      canvas.save();
+      clipToTile(canvas, tile.bounds);
+      canvas.drawPicture(picture);
+      canvas.restore();
+    }
   }
 
   /** Returns the draft for each of `tiles` that is an unbuilt vector tile. */
@@ -82,6 +91,14 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     return true;
   }
 
+  function getQueuedTiles(maxGap = Infinity) {
+    buildQueue ??= nearbyTiles
+      .filter((tile) => tile.isStale)
+      .map((tile) => ({ tile, gap: getGap(tile.bounds, viewBounds) }))
+      .sort((first, second) => first.gap - second.gap);
+    return buildQueue.filter(({ gap }) => gap < maxGap).map(({ tile }) => tile);
+  }
+
   const unsubscribe = scene.subscribe(invalidateItems);
 
   return {
@@ -97,6 +114,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
         draftGrid.evictTiles(expandBounds(bounds, draftGrid.tileSize));
       }
       viewBounds = bounds;
+      buildQueue = null;
       nearbyTiles = tiles;
       visibleTiles = tiles.filter((tile) => intersectsBounds(tile.bounds, bounds));
     },
@@ -111,18 +129,14 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     /** Builds visible tiles for up to `budgetMs`, and returns whether all of them are up to date. */
     buildVisibleTiles: (budgetMs) => buildStaleTiles(visibleTiles, performance.now() + budgetMs),
 
-    /** Like `buildVisibleTiles`, and then builds the tiles that a pan would reveal, nearest first. */
-    buildTiles(budgetMs) {
+    /**
+     * Like `buildVisibleTiles`, and then builds the tiles that a pan would reveal, nearest first. While the view
+     * `isMoving`, drafts come first.
+     */
+    buildTiles(budgetMs, { isMoving = false } = {}) {
       const deadline = performance.now() + budgetMs;
-      const staleTiles = nearbyTiles.filter((tile) => tile.isStale);
-      staleTiles.sort(
-        (first, second) => getGap(first.bounds, viewBounds) - getGap(second.bounds, viewBounds),
-      );
-      const imminentTiles = staleTiles.filter((tile) => getGap(tile.bounds, viewBounds) < DRAFT_DISTANCE);
-      return (
-        buildStaleTiles(getDraftTiles(imminentTiles), deadline, draftGrid) &&
-        buildStaleTiles(staleTiles, deadline)
-      );
+      const draftTiles = isMoving ? getDraftTiles(getQueuedTiles(DRAFT_DISTANCE)) : [];
+      return buildStaleTiles(draftTiles, deadline, draftGrid) && buildStaleTiles(getQueuedTiles(), deadline);
     },
 
     /** Returns a new picture, which the caller disposes, or null if the last one is still current. */
@@ -145,7 +159,6 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     /** Draws `items` as the tiles show them, reusing their cached drawables. */
     drawItems(canvas, items) {
       const cache = drawableCaches[grids.indexOf(activeGrid)];
-      cache.compileItems(items, Infinity);
       items.forEach((item) => cache.getDrawable(item).draw(canvas));
     },
 

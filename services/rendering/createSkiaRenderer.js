@@ -21,10 +21,11 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
   const getPlaceholderPaint = createPaintGetter({ color: '#808080', opacity: 0.18 });
   const getDownloadingPaint = createPaintGetter({ color: '#737373' });
 
-  function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur }) {
+  function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur, isAliased }) {
     const path = createSkiaPath(pathData);
     const getFillPaint = fill && createPaintGetter({ color: fill, opacity, blur });
-    const getStrokePaint = stroke && createPaintGetter({ color: stroke, opacity, strokeWidth, dash });
+    const getStrokePaint =
+      stroke && createPaintGetter({ color: stroke, opacity, strokeWidth, dash, isAliased });
     return {
       draw(canvas) {
         if (getFillPaint) canvas.drawPath(path, getFillPaint());

@@ -1,28 +1,6 @@
-import { ClipOp, FilterMode, MipmapMode } from '@shopify/react-native-skia';
-
-import { beginBitmap, recordPicture, toSkiaRect } from './skiaCanvas';
+import { beginTilePicture } from './beginTilePicture';
 import { intersectsBounds } from '../../model/geometry/bounds';
 import { sortItems } from '../../model/items/items';
-
-/** Draws `drawContent` clipped to `bounds`. Clips without antialiasing leave no seam between tiles. */
-export function drawClipped(canvas, bounds, drawContent) {
-  canvas.save();
-  canvas.clipRect(toSkiaRect(bounds), ClipOp.Intersect, false);
-  drawContent(canvas);
-  canvas.restore();
-}
-
-function recordBitmapTile(bounds, bitmapScale, drawContent) {
-  const bitmap = beginBitmap(bounds, bitmapScale);
-  drawContent(bitmap.canvas);
-  const image = bitmap.finish();
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const picture = recordPicture((canvas) =>
-    canvas.drawImageRectOptions(image, source, toSkiaRect(bounds), FilterMode.Linear, MipmapMode.None),
-  );
-  image.dispose();
-  return picture;
-}
 
 /**
  * Caches one Skia picture for each square of `tileSize` surface units: vectors, or a bitmap of
@@ -30,6 +8,8 @@ function recordBitmapTile(bounds, bitmapScale, drawContent) {
  */
 export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) {
   const tiles = new Map();
+  /** `{tile, items, drawnCount, recording}` of the tile that `buildTile` left unfinished. */
+  let pendingBuild = null;
 
   function forEachCell({ x, y, w, h }, callback) {
     for (let row = Math.floor(y / tileSize); row * tileSize <= y + h; row += 1) {
@@ -39,10 +19,16 @@ export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) 
     }
   }
 
-  function recordTile(bounds, drawables) {
-    const drawContent = (canvas) => drawables.forEach((drawable) => drawable.draw(canvas));
-    if (bitmapScale) return recordBitmapTile(bounds, bitmapScale, drawContent);
-    return recordPicture((canvas) => drawClipped(canvas, bounds, drawContent));
+  function cancelBuild() {
+    pendingBuild?.recording?.finish().dispose();
+    pendingBuild = null;
+  }
+
+  function startBuild(tile) {
+    cancelBuild();
+    const items = sortItems(scene.findItemsInBounds(tile.bounds));
+    const recording = items.length === 0 ? null : beginTilePicture(tile.bounds, bitmapScale);
+    pendingBuild = { tile, items, drawnCount: 0, recording };
   }
 
   return {
@@ -63,18 +49,25 @@ export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) 
 
     invalidateBounds(bounds) {
       forEachCell(bounds, (key) => {
-        if (tiles.has(key)) tiles.get(key).isStale = true;
+        const tile = tiles.get(key);
+        if (!tile) return;
+        tile.isStale = true;
+        if (pendingBuild?.tile === tile) cancelBuild();
       });
     },
 
-    /** Rebuilds `tile`, or returns false at `deadline`. Drawables are cached, so a later call resumes. */
+    /** Rebuilds `tile`, or returns false at `deadline`. The next call for the same tile resumes. */
     buildTile(tile, deadline) {
-      const items = scene.findItemsInBounds(tile.bounds);
-      if (!drawableCache.compileItems(items, deadline)) return false;
-      const drawables = sortItems(items).map(drawableCache.getDrawable);
+      if (pendingBuild?.tile !== tile) startBuild(tile);
+      const { items, recording } = pendingBuild;
+      while (pendingBuild.drawnCount < items.length) {
+        drawableCache.getDrawable(items[pendingBuild.drawnCount]).draw(recording.canvas);
+        pendingBuild.drawnCount += 1;
+        if (performance.now() > deadline) return false;
+      }
+      pendingBuild = null;
       tile.picture?.dispose();
-      const picture = drawables.length === 0 ? null : recordTile(tile.bounds, drawables);
-      Object.assign(tile, { picture, isBuilt: true, isStale: false });
+      Object.assign(tile, { picture: recording?.finish() ?? null, isBuilt: true, isStale: false });
       return true;
     },
 
@@ -82,6 +75,7 @@ export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) 
     evictTiles(keptBounds) {
       for (const [key, tile] of tiles) {
         if (keptBounds && intersectsBounds(tile.bounds, keptBounds)) continue;
+        if (pendingBuild?.tile === tile) cancelBuild();
         tile.picture?.dispose();
         tiles.delete(key);
       }

@@ -28,9 +28,9 @@ export async function loadPictureBounds(session, surface) {
 /** Draws `items` on `canvas` in the given order, waiting for their images and yielding between them. */
 export async function drawItems(
   canvas,
-  { renderer, session, items, colors, pixelSize, yieldIfDue = createTimeSlicer() },
+  { renderer, session, items, colors, pixelSize, isAliased, yieldIfDue = createTimeSlicer() },
 ) {
-  const drawContext = { ...renderer.createDrawContext(session, colors), pixelSize };
+  const drawContext = { ...renderer.createDrawContext(session, colors), pixelSize, isAliased };
   for (const item of items) {
     for (const fileName of getMediaFileNames(item).filter(isImageFile))
       await renderer.imageCache.loadImage(fileName);

@@ -35,6 +35,24 @@ async function openCompositor() {
   return { session, surface, stroke, renderer, compositor, rasterizeScene };
 }
 
+/** Runs `callback` with a clock that advances 1 ms at each reading. */
+function runWithSteppedClock(callback) {
+  let time = 0;
+  const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (time += 1));
+  callback();
+  clockSpy.mockRestore();
+}
+
+/** Adds ten strokes to the first tile, at y = 10, 20 and so on, and zooms out to unbuilt bitmap tiles. */
+function zoomOutOverStrokes({ session, surface, compositor }) {
+  const strokes = Array.from({ length: 10 }, (_, index) =>
+    buildStroke(surface, { order: index, positions: [20, 80].map((x) => [x, 10 + index * 10]) }),
+  );
+  session.commitChange({ upserts: strokes });
+  compositor.setView({ x: 0, y: 0, w: 400, h: 400 }, 0.25);
+  return strokes;
+}
+
 test('translucent ink has no seam at a tile edge', async () => {
   const { getAlpha } = (await openCompositor()).rasterizeScene();
 
@@ -101,11 +119,10 @@ test('a pan that outruns the tiles shows a draft of the ink', async () => {
     ],
   });
   compositor.setView({ ...VIEW_BOUNDS, x: 5000 }, 1);
-  let time = 0;
-  const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (time += 1));
 
-  while (!compositor.isViewCovered()) compositor.buildTiles(2);
-  clockSpy.mockRestore();
+  runWithSteppedClock(() => {
+    while (!compositor.isViewCovered()) compositor.buildTiles(2, { isMoving: true });
+  });
 
   const { getAlpha } = rasterizeDrawing((canvas) => {
     canvas.translate(-5000, 0);
@@ -113,4 +130,27 @@ test('a pan that outruns the tiles shows a draft of the ink', async () => {
   });
   expect(compositor.isViewComplete()).toBe(false);
   expect(getAlpha(75, 100)).toBe(255);
+});
+
+test('a tile that is built over several frames shows all of its items', async () => {
+  const context = await openCompositor();
+  const strokes = zoomOutOverStrokes(context);
+
+  runWithSteppedClock(() => {
+    while (!context.compositor.isViewComplete()) context.compositor.buildTiles(3);
+  });
+
+  const { getAlpha } = context.rasterizeScene();
+  expect(strokes.filter((_, index) => getAlpha(50, 10 + index * 10) === 0)).toEqual([]);
+});
+
+test('an item that is deleted while its tile is half built does not appear', async () => {
+  const context = await openCompositor();
+  const [firstStroke] = zoomOutOverStrokes(context);
+  runWithSteppedClock(() => context.compositor.buildTiles(5));
+
+  context.session.commitChange({ deletions: [firstStroke] });
+  context.compositor.buildTiles(Infinity);
+
+  expect(context.rasterizeScene().getAlpha(50, 10)).toBe(0);
 });

@@ -3,9 +3,9 @@ import { buildFrame, buildStroke } from '../../../test/builders';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
 
-async function rasterizeStroke(fields) {
+async function rasterizeStroke(fields, pixelSize) {
   const renderer = await createTestRenderer();
-  const commands = getItemCommands(buildStroke(buildFrame(), fields), { colors: LIGHT_COLORS });
+  const commands = getItemCommands(buildStroke(buildFrame(), fields), { colors: LIGHT_COLORS, pixelSize });
   return rasterizeDrawing((canvas) => renderer.drawCommands(canvas, commands));
 }
 
@@ -53,4 +53,33 @@ test('a pen stroke that doubles back has no gap at the turn', async () => {
   });
 
   expect([60, 140, 150, 152].map((x) => getAlpha(x, 50))).toEqual([255, 255, 255, 255]);
+});
+
+describe('coarse ink', () => {
+  const PIXEL_SIZE = 2;
+
+  test('passes through every point of a circle', async () => {
+    const positions = Array.from({ length: 60 }, (_, index) => [
+      100 + 15 * Math.cos(index / 10),
+      100 + 15 * Math.sin(index / 10),
+    ]);
+
+    const { getAlpha } = await rasterizeStroke({ width: 2, positions }, PIXEL_SIZE);
+
+    expect(positions.filter(([x, y]) => getAlpha(Math.floor(x), Math.floor(y)) < 100)).toEqual([]);
+  });
+
+  test('does not overshoot the corner after a long edge', async () => {
+    const positions = [[20, 50], ...[50, 60, 70, 80].map((y) => [150, y])];
+
+    const { getAlpha } = await rasterizeStroke({ width: 2, positions }, PIXEL_SIZE);
+
+    expect([50, 52, 54, 56, 58].map((y) => getAlpha(153, y))).toEqual([0, 0, 0, 0, 0]);
+  });
+
+  test('shows a stroke of one point as a dot', async () => {
+    const { getAlpha } = await rasterizeStroke({ width: 6, positions: [[50, 50]] }, PIXEL_SIZE);
+
+    expect(getAlpha(50, 50)).toBe(255);
+  });
 });

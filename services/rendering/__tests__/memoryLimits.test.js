@@ -3,6 +3,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
+import { createDrawableCache, MAX_DRAWABLE_COUNT } from '../createDrawableCache';
 import { MAX_IMAGE_COUNT } from '../createImageCache';
 import { layoutParagraph } from '../layoutParagraph';
 import { renderPng } from '../skiaCanvas';
@@ -50,4 +51,14 @@ test('compiled text draws its glyphs', async () => {
   const drawable = (await createTestRenderer()).compileCommands([TEXT_COMMAND]);
 
   expect(rasterizeDrawing(drawable.draw).getAlpha(100, 100)).toBe(255);
+});
+
+test('at most MAX_DRAWABLE_COUNT drawables stay undisposed', () => {
+  const disposeDrawable = jest.fn();
+  const renderer = { compileCommands: () => ({ dispose: disposeDrawable }) };
+  const drawableCache = createDrawableCache({ renderer, getOpacity: () => 0 });
+
+  for (let id = 0; id < MAX_DRAWABLE_COUNT + 10; id += 1) drawableCache.getDrawable({ id });
+
+  expect(disposeDrawable).toHaveBeenCalledTimes(10);
 });
