@@ -8,23 +8,29 @@ import { getLengthError, TextField } from './TextField';
 
 /**
  * Asks for one non-empty line of text and closes with it, trimmed.
- * `getError(text)` may return a message that blocks saving.
+ * `getError(text)` may return a message that blocks saving. A `draft` (see `TextDraft`) keeps the text through a kill.
  */
 export function PromptDialog({
   title,
   message,
   label,
   initialValue = '',
+  draft,
   lengthLimit,
   confirmLabel = 'Save',
   getError,
   inputProps,
   onClose,
 }) {
-  const [value, setValue] = useState(initialValue);
+  const [value, setValue] = useState(draft?.initialText ?? initialValue);
   const text = value.trim();
   const error = text === '' ? null : (getLengthError(text, lengthLimit) ?? getError?.(text));
   const canSubmit = text !== '' && !error;
+
+  function changeValue(nextValue) {
+    setValue(nextValue);
+    draft?.saveText(nextValue);
+  }
 
   function submitText() {
     if (canSubmit) onClose(text);
@@ -45,7 +51,7 @@ export function PromptDialog({
         value={value}
         error={error}
         lengthLimit={lengthLimit}
-        onChangeText={setValue}
+        onChangeText={changeValue}
         onSubmitEditing={submitText}
       />
       <ButtonRow>

@@ -54,3 +54,12 @@ export async function renderNewNotebook(kind, options) {
   await pressButton(`New ${kind} notebook`);
   return { ...app, ...(await attachEditor()) };
 }
+
+/** Kills the app, starts it again on the same `adapters` and opens the notebook whose card matches `cardName`. */
+export async function restartInNotebook(adapters, cardName) {
+  screen.unmount();
+  jest.clearAllTimers();
+  const app = await renderApp({ adapters });
+  await pressButton(cardName);
+  return { ...app, ...(await attachEditor()) };
+}

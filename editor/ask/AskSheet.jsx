@@ -9,9 +9,9 @@ import { Sheet } from '../../components/Sheet';
 import { useOverlays } from '../../context/OverlaysContext';
 
 /** A conversation about `subject`. Closes with `{pageNumber, label}` if the user taps a link to a PDF page. */
-export function AskSheet({ subject, initialTurns, onChangeTurns, onClose }) {
+export function AskSheet({ subject, textDraft, initialTurns, onChangeTurns, onClose }) {
   const overlays = useOverlays();
-  const conversation = useConversation({ subject, initialTurns, onChangeTurns });
+  const conversation = useConversation({ subject, textDraft, initialTurns, onChangeTurns });
   const { turns, question, isAnswering, updateDraft } = conversation;
 
   async function requestClose(linkedPage) {

@@ -10,15 +10,14 @@ const PLACEMENT_OPTIONS = [
   { value: 'replace', label: 'Replace the ink' },
 ];
 
-/** Lets the user correct `initialLatex` against the handwriting in `image`. Closes with `{latex, placement}`. */
-export function ConvertedFormulaSheet({ image, initialLatex, onClose }) {
+/** Lets the user correct `draft` against the handwriting in `image`. Closes with `{latex, placement}`. */
+export function ConvertedFormulaSheet({ image, draft, onClose }) {
   const [placement, setPlacement] = useState('beside');
   return (
     <FormulaEditorSheet
       title="Check the formula"
       confirmLabel="Add to page"
-      initialLatex={initialLatex}
-      savedLatex=""
+      draft={draft}
       autoFocus={false}
       header={<ImagePreview image={image} label="Your handwriting" height={IMAGE_HEIGHT} />}
       onClose={(latex) => onClose(latex && { latex, placement })}

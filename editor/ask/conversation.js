@@ -13,11 +13,15 @@ import { prepareContent } from './prepareContent';
  */
 
 async function showConversation(editor, { subject, turns }) {
+  const { services, session } = editor;
+  const textDraft = services.textDrafts.openDraft({ kind: 'question', notebookId: session.notebookId });
   const linkedPage = await editor.overlays.showOverlay(AskSheet, {
     subject,
+    textDraft,
     initialTurns: turns,
     onChangeTurns: (nextTurns) => editor.state.setState({ lastConversation: { subject, turns: nextTurns } }),
   });
+  textDraft.close();
   if (!linkedPage) return;
   subject.goToPage(linkedPage.pageNumber);
   editor.overlays.showToast(`Page ${linkedPage.label}`, {

@@ -7,7 +7,8 @@ import { centerSize } from '../../model/geometry/sizes';
 import { getItemsBounds } from '../../model/items/items';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { renderRegionImage } from '../../services/ask/renderRegionImage';
-import { buildFormulaBlock } from '../formulas/formulaActions';
+import { createId } from '../../utils/createId';
+import { buildFormulaBlock, openFormulaDraft } from '../formulas/formulaActions';
 
 const isPenStroke = (item) => item.type === 'stroke' && item.tool === 'pen';
 /** A fraction bar becomes a line shape if the pen rests at its end. */
@@ -21,6 +22,18 @@ function getFormulaBounds(editor, size, { inkBounds, placement }) {
   return findAdjacentBounds(size, { target: inkBounds, container, isOccupied });
 }
 
+function addFormula(editor, inkItems, { latex, placement }) {
+  const { session } = editor;
+  const inkBounds = getItemsBounds(inkItems, session.getRecord);
+  const block = buildFormulaBlock(editor, latex, (size) =>
+    getFormulaBounds(editor, size, { inkBounds, placement }),
+  );
+  const replacedItems =
+    placement === 'replace' ? inkItems.map(({ id }) => session.getRecord(id)).filter(Boolean) : [];
+  session.commitChange({ upserts: [block], deletions: replacedItems });
+  editor.selectItems([block.id]);
+}
+
 async function convertInk(editor) {
   const { session, overlays, services } = editor;
   const { items: selectedItems, lassoPolygon: polygon } = editor.state.getState().selection;
@@ -31,19 +44,13 @@ async function convertInk(editor) {
       { surface: editor.getSurface(), items, polygon },
     ),
   );
-  const initialLatex = image && (await overlays.showOverlay(ConvertInkSheet, { image }));
-  const result = initialLatex && (await overlays.showOverlay(ConvertedFormulaSheet, { image, initialLatex }));
-  if (!result) return;
+  const text = image && (await overlays.showOverlay(ConvertInkSheet, { image }));
+  if (!text) return;
 
-  const { latex, placement } = result;
-  const inkBounds = getItemsBounds(items, session.getRecord);
-  const block = buildFormulaBlock(editor, latex, (size) =>
-    getFormulaBounds(editor, size, { inkBounds, placement }),
-  );
-  const replacedItems =
-    placement === 'replace' ? items.map(({ id }) => session.getRecord(id)).filter(Boolean) : [];
-  session.commitChange({ upserts: [block], deletions: replacedItems });
-  editor.selectItems([block.id]);
+  const draft = openFormulaDraft(editor, { key: createId(), text });
+  const result = await overlays.showOverlay(ConvertedFormulaSheet, { image, draft });
+  if (result) addFormula(editor, items, result);
+  draft.close();
 }
 
 export const convertInkAction = {

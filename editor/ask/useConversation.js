@@ -3,24 +3,25 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useDeviceAction } from './useDeviceAction';
 import { useCloudAction } from '../../components/cloud/hooks/useCloudAction';
+import { useDraftText } from '../../components/hooks/useDraftText';
 import { LIMITS } from '../../functions/contract/payloads';
 
 /**
  * The state of the Ask sheet. A turn is `{question, answer, sources?, origin}`. `origin` is what answers:
  * the callable 'ask' or 'search', or 'device'.
  */
-export function useConversation({ subject, initialTurns, onChangeTurns }) {
+export function useConversation({ subject, textDraft, initialTurns, onChangeTurns }) {
   const [turns, setTurns] = useState(initialTurns);
-  const [draft, setDraft] = useState({ text: '', origin: initialTurns.at(-1)?.origin ?? 'ask' });
-  const { origin } = draft;
-  const question = draft.text.trim();
+  const [text, setText] = useDraftText(textDraft);
+  const [origin, setOrigin] = useState(initialTurns.at(-1)?.origin ?? 'ask');
+  const question = text.trim();
   const cloudAction = useCloudAction(origin === 'search' ? 'search' : 'ask', addTurn);
   const deviceAction = useDeviceAction(addTurn);
 
   function addTurn(reply, request) {
     const nextTurns = [...turns, { ...reply, question: request.question, origin }];
     setTurns(nextTurns);
-    setDraft({ text: '', origin });
+    setText('');
     onChangeTurns(nextTurns);
     AccessibilityInfo.announceForAccessibility('Answer ready');
   }
@@ -29,7 +30,8 @@ export function useConversation({ subject, initialTurns, onChangeTurns }) {
   function updateDraft(fields) {
     cloudAction.cancel();
     deviceAction.cancel();
-    setDraft((previousDraft) => ({ ...previousDraft, ...fields }));
+    if ('text' in fields) setText(fields.text);
+    if ('origin' in fields) setOrigin(fields.origin);
   }
 
   function submitQuestion() {
@@ -44,7 +46,7 @@ export function useConversation({ subject, initialTurns, onChangeTurns }) {
 
   return {
     turns,
-    draft,
+    draft: { text, origin },
     question,
     cloudAction,
     deviceAction,

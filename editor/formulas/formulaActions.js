@@ -55,24 +55,39 @@ export function buildFormulaBlock(editor, latex, getBounds) {
   });
 }
 
-async function insertFormula(editor) {
+/** `target` holds the other fields of a `DraftTarget`. */
+export function openFormulaDraft({ services, session }, target) {
+  return services.textDrafts.openDraft({ kind: 'formula', notebookId: session.notebookId, ...target });
+}
+
+async function insertFormula(editor, draftKey) {
+  const draft = openFormulaDraft(editor, { key: draftKey });
   const latex = await editor.overlays.showOverlay(FormulaEditorSheet, {
     title: 'New formula',
     confirmLabel: 'Add to page',
+    draft,
   });
-  if (!latex) return;
-  const block = buildFormulaBlock(editor, latex, editor.getInsertionBounds);
-  editor.session.commitChange({ upserts: [block] });
-  editor.selectItems([block.id]);
+  if (latex) {
+    const block = buildFormulaBlock(editor, latex, editor.getInsertionBounds);
+    editor.session.commitChange({ upserts: [block] });
+    editor.selectItems([block.id]);
+  }
+  draft.close();
 }
 
 async function editFormula(editor, block) {
+  const draft = openFormulaDraft(editor, { baseRecord: block, savedText: block.latex });
   const latex = await editor.overlays.showOverlay(FormulaEditorSheet, {
     title: 'Edit formula',
     confirmLabel: 'Save',
-    initialLatex: block.latex,
+    draft,
   });
-  if (latex && latex !== block.latex) saveBlock(editor, block, { latex });
+  if (latex && latex !== draft.savedText) saveBlock(editor, draft.baseRecord, { latex });
+  draft.close();
+}
+
+export function resumeFormula(editor, { baseRecord, key }) {
+  return baseRecord ? editFormula(editor, baseRecord) : insertFormula(editor, key);
 }
 
 async function showFailure(editor, block, title, failure) {

@@ -29,13 +29,17 @@ export function reopenNotes(editor, notes) {
   saveFields(editor, notes, { status: 'open' });
 }
 
-export async function editReply(editor, note) {
-  const reply = await editor.overlays.showOverlay(ReplySheet, { note });
-  if (reply === undefined) return;
-  const presentRecord = editor.session.getRecord(note.id);
-  editor.services.store.applyChange(
-    createDraftChange({ baseRecord: note, presentRecord, fields: { reply } }),
-  );
+export async function editReply({ session, services, overlays }, note) {
+  const { notebookId, reply: savedText } = note;
+  const draft = services.textDrafts.openDraft({ kind: 'reply', notebookId, baseRecord: note, savedText });
+  const reply = await overlays.showOverlay(ReplySheet, { draft });
+  if (reply !== undefined) {
+    const presentRecord = session.getRecord(note.id);
+    services.store.applyChange(
+      createDraftChange({ baseRecord: draft.baseRecord, presentRecord, fields: { reply } }),
+    );
+  }
+  draft.close();
 }
 
 export const mentorNoteBehavior = { onReveal: (editor, note) => editor.showCallout(note.id) };

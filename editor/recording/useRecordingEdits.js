@@ -1,5 +1,6 @@
 import { reportAudioFailure } from './audioMessages';
 import { showLanguageMenu } from './showLanguageMenu';
+import { correctSegment, saveTranscriptEdit } from './transcriptEdits';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { MenuSheet } from '../../components/MenuSheet';
 import { PromptDialog } from '../../components/PromptDialog';
@@ -7,27 +8,15 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useServices } from '../../context/ServicesContext';
 import { MAX_RECORDING_TITLE_LENGTH } from '../../model/items/recording';
-import { formatTime } from '../../model/recording/formatTime';
 import { getLanguageName } from '../../model/recording/languages';
-import {
-  EMPTY_TRANSCRIPT_FIELDS,
-  getTranscriptFields,
-  isTranscriptPending,
-} from '../../model/recording/transcript';
-import { createDraftChange } from '../../model/records/createDraftChange';
+import { EMPTY_TRANSCRIPT_FIELDS, isTranscriptPending } from '../../model/recording/transcript';
 import { shareAudio } from '../../services/recording/shareAudio';
 
 /** Returns `{showOptions, copyTranscript, correctSegment}` for `recording`. */
 export function useRecordingEdits(session, recording) {
   const adapters = useAdapters();
   const overlays = useOverlays();
-  const { player, store } = useServices();
-
-  /** Not an undo step: undoing it later would also revert what a job has added to the transcript since. */
-  function saveTranscriptEdit(fields) {
-    const presentRecord = session.getRecord(recording.id);
-    store.applyChange(createDraftChange({ baseRecord: recording, presentRecord, fields }));
-  }
+  const context = { session, overlays, services: useServices() };
 
   async function renameRecording() {
     const title = await overlays.showOverlay(PromptDialog, {
@@ -48,7 +37,7 @@ export function useRecordingEdits(session, recording) {
         confirmLabel: 'Change',
         isDestructive: true,
       }));
-    if (isConfirmed) saveTranscriptEdit({ ...EMPTY_TRANSCRIPT_FIELDS, language });
+    if (isConfirmed) saveTranscriptEdit(context, recording, { ...EMPTY_TRANSCRIPT_FIELDS, language });
   }
 
   function deleteRecording() {
@@ -74,26 +63,11 @@ export function useRecordingEdits(session, recording) {
 
   return {
     showOptions: () => overlays.showOverlay(MenuSheet, { title: recording.title, actions }),
+    correctSegment: (index) => correctSegment(context, recording, index),
 
     async copyTranscript(segments) {
       await adapters.clipboard.copyText(segments.map((segment) => segment.text).join('\n'));
       overlays.showToast('Transcript copied');
-    },
-
-    async correctSegment(index) {
-      const { startSec, text: initialValue } = recording.segments[index];
-      player.pausePlayback();
-      const text = await overlays.showOverlay(PromptDialog, {
-        title: 'Correct the transcript',
-        label: `Words at ${formatTime(startSec)}`,
-        initialValue,
-        inputProps: { multiline: true, selectTextOnFocus: false, submitBehavior: 'blurAndSubmit' },
-      });
-      if (!text) return;
-      const segments = recording.segments.map((segment, segmentIndex) =>
-        segmentIndex === index ? { ...segment, text } : segment,
-      );
-      saveTranscriptEdit(getTranscriptFields(segments));
     },
   };
 }

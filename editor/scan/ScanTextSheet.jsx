@@ -84,16 +84,28 @@ function ScanText({ scan, onEdit }) {
   );
 }
 
+function openCorrection(textDrafts, scan) {
+  const { notebookId, recognizedText: savedText } = scan;
+  const draft = textDrafts.openDraft({ kind: 'scanText', notebookId, baseRecord: scan, savedText });
+  return { ...draft, text: draft.initialText };
+}
+
 /** Shows the text of a scan, or why it has none, and lets the user copy and correct it. */
-export function ScanTextSheet({ session, initialScan, onClose }) {
+export function ScanTextSheet({ session, initialScan, startsEditing, onClose }) {
+  const { textDrafts } = useServices();
   const overlays = useOverlays();
   const styles = useStyles();
   // If another device deletes the scan meanwhile, saving a correction brings it back.
   const scan = useRecord(session, initialScan.id) ?? initialScan;
-  const [draft, setDraft] = useState(null);
+  const [draft, setDraft] = useState(() => (startsEditing ? openCorrection(textDrafts, scan) : null));
   const isEditing = draft !== null;
-  const isChanged = isEditing && draft.text !== draft.baseScan.recognizedText;
+  const isChanged = isEditing && draft.text !== draft.savedText;
   const stopEditing = () => setDraft(null);
+
+  function changeText(text) {
+    setDraft({ ...draft, text });
+    draft.saveText(text);
+  }
 
   async function discardDraft(onDiscard) {
     const isConfirmed =
@@ -102,11 +114,14 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
         title: 'Discard your changes?',
         message: 'The text goes back to how it was.',
       }));
-    if (isConfirmed) onDiscard();
+    if (!isConfirmed) return;
+    draft.close();
+    onDiscard();
   }
 
   function saveDraft() {
-    if (isChanged) session.saveDraft(draft.baseScan, { recognizedText: draft.text, status: 'done' });
+    if (isChanged) session.saveDraft(draft.baseRecord, { recognizedText: draft.text, status: 'done' });
+    draft.close();
     stopEditing();
   }
 
@@ -123,7 +138,7 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
             multiline
             label="Text of this scan"
             value={draft.text}
-            onChangeText={(text) => setDraft({ ...draft, text })}
+            onChangeText={changeText}
             style={styles.input}
           />
           <ButtonRow>
@@ -132,7 +147,7 @@ export function ScanTextSheet({ session, initialScan, onClose }) {
           </ButtonRow>
         </>
       ) : (
-        <ScanText scan={scan} onEdit={() => setDraft({ baseScan: scan, text: scan.recognizedText })} />
+        <ScanText scan={scan} onEdit={() => setDraft(openCorrection(textDrafts, scan))} />
       )}
     </Sheet>
   );

@@ -13,6 +13,10 @@ export function showScanText(editor, scan) {
   editor.overlays.showOverlay(ScanTextSheet, { session: editor.session, initialScan: scan });
 }
 
+export function resumeScanText({ overlays, session }, { baseRecord }) {
+  overlays.showOverlay(ScanTextSheet, { session, initialScan: baseRecord, startsEditing: true });
+}
+
 export const scanAction = {
   label: 'Scan',
   icon: 'line-scan',

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useOverlays } from '../../context/OverlaysContext';
-import { useRecords } from '../../context/ServicesContext';
+import { useRecords, useServices } from '../../context/ServicesContext';
 import { NotebookLoader } from '../../editor/components/NotebookLoader';
 import { promptUsabilityTest } from '../../editor/prototype/promptUsabilityTest';
 import { getTaskResults } from '../../model/usability/results';
@@ -17,12 +17,13 @@ import { SPACING } from '../../theme/metrics';
 function TestResults({ notebook, session, taskKey }) {
   const navigation = useNavigation();
   const overlays = useOverlays();
+  const services = useServices();
   const frames = useRecords(session, 'frame');
   const results = getTaskResults(useRecords(session, 'usabilityTestRun'), frames);
   const result = results.find(({ key }) => key === taskKey) ?? results[0];
 
   function startNewTest() {
-    promptUsabilityTest({ session, overlays, navigation });
+    promptUsabilityTest({ session, services, overlays, navigation });
   }
 
   function repeatTest() {

@@ -1,7 +1,14 @@
 import { createId } from '../../utils/createId';
+import { isNotebookPurged } from '../library/isNotebookPurged';
 import { openPersistentState } from '../storage/openPersistentState';
 
 const DRAFTS_DIRECTORY = 'scans';
+
+/** Returns the number of unsaved pages. A retaken or recropped page counts once. */
+export function countDraftPages({ pages = [], pendingPage } = {}) {
+  const isPendingPageNew = Boolean(pendingPage) && pages.every(({ id }) => id !== pendingPage.id);
+  return pages.length + (isPendingPageNew ? 1 : 0);
+}
 
 /** Keeps each notebook's scanned pages on the device until they are saved or discarded. */
 export async function openScanDrafts({ store, fileStore, keyValueStore }) {
@@ -14,7 +21,11 @@ export async function openScanDrafts({ store, fileStore, keyValueStore }) {
   }
 
   async function resolvePage(page) {
-    return { ...page, photo: await resolveImage(page.photo), output: await resolveImage(page.output) };
+    return {
+      ...page,
+      photo: await resolveImage(page.photo),
+      output: page.output && (await resolveImage(page.output)),
+    };
   }
 
   async function removeDraft(notebookId) {
@@ -23,20 +34,27 @@ export async function openScanDrafts({ store, fileStore, keyValueStore }) {
   }
 
   for (const notebookId of await fileStore.list(DRAFTS_DIRECTORY)) {
-    const { records, deletedContainers } = store.libraryPartition;
-    const isPurged = deletedContainers.has(notebookId) && !records.has(notebookId);
-    if (isPurged || getDraft(notebookId).pages.length === 0) await removeDraft(notebookId);
+    if (isNotebookPurged(store, notebookId) || countDraftPages(getDraft(notebookId)) === 0)
+      await removeDraft(notebookId);
   }
 
   return {
-    /** Zustand store of `{surfaceId, pages}` by notebook id. `pages` are the accepted `ScanPage`s. */
+    /**
+     * Zustand store of `{surfaceId, pages, pendingPage}` by notebook id. `pages` are the accepted `ScanPage`s,
+     * and `pendingPage` is the one being cropped, if any.
+     */
     state,
     removeDraft,
-    saveDraft: (notebookId, draft) => state.setState({ [notebookId]: draft }),
+    saveDraft: (notebookId, fields) =>
+      state.setState({ [notebookId]: { ...getDraft(notebookId), ...fields } }),
 
     async loadDraft(notebookId) {
-      const { surfaceId, pages } = getDraft(notebookId);
-      return { surfaceId, pages: await Promise.all(pages.map(resolvePage)) };
+      const { surfaceId, pages, pendingPage } = getDraft(notebookId);
+      return {
+        surfaceId,
+        pages: await Promise.all(pages.map(resolvePage)),
+        pendingPage: pendingPage && (await resolvePage(pendingPage)),
+      };
     },
 
     /** Writes an image of the draft and returns its `DraftImage`. */

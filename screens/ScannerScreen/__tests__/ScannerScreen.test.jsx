@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { attachEditor, renderNewNotebook } from '../../../test/editorDriver';
+import { renderNewNotebook, restartInNotebook } from '../../../test/editorDriver';
 import { buildSourceImage } from '../../../test/imageAdapters';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/renderApp';
 import { PHOTO_SIZE, renderPagePhoto } from '../../../test/renderPagePhoto';
 import { isolateWorklet } from '../../../test/worklets';
 
@@ -21,13 +21,6 @@ async function openScanner({ kind = 'canvas', isCameraGranted = true } = {}) {
   app.adapters.textRecognizer.recognizeText.mockResolvedValue({ text: 'Entrophy', words: [] });
   await pressButtons('Insert', kind === 'design' ? 'Paper sketch' : 'Scan');
   return app;
-}
-
-async function restartInNotebook(adapters, cardName) {
-  screen.unmount();
-  await renderApp({ adapters });
-  await pressButton(cardName);
-  return attachEditor();
 }
 
 function scanOnePage() {
@@ -180,6 +173,25 @@ test('accepted pages can be saved after a restart', async () => {
 
   expect(getItems('scan')).toHaveLength(2);
   expect(await adapters.fileStore.list('scans')).toEqual([]);
+});
+
+test('a photo whose corners were not accepted can be saved after a restart', async () => {
+  const { adapters } = await openScanner();
+  await pressButton('Take picture');
+
+  const { getItems } = await restartInNotebook(adapters, /^Untitled canvas/);
+  await pressButtons('Review 1 unsaved scan', 'Done', 'Save 1 page');
+
+  expect(getItems('scan')).toHaveLength(1);
+});
+
+test('a photo that was given up with Retake is not offered after a restart', async () => {
+  const { adapters } = await openScanner();
+  await pressButtons('Take picture', 'Retake');
+
+  await restartInNotebook(adapters, /^Untitled canvas/);
+
+  expect(screen.queryByRole('button', { name: /unsaved scan/ })).toBeNull();
 });
 
 test('Save can be repeated after one of its files failed', async () => {

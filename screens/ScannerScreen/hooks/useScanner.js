@@ -13,6 +13,11 @@ import { convertImages } from '../../../services/images/convertImages';
 import { createScanDraft, MAX_PHOTO_SIDE } from '../../../services/scan/createScanDraft';
 import { saveScanPages } from '../../../services/scan/saveScanPages';
 
+function getInitialStep({ pages, pendingPage }) {
+  if (pendingPage) return { name: 'crop', page: pendingPage };
+  return pages.length > 0 ? { name: 'review', pageId: pages[0].id } : { name: 'camera' };
+}
+
 /**
  * The scanner's state and operations. `pages` are the accepted `ScanPage`s, and `step` is one of
  * `{name: 'camera', pageId?}` (with the page being retaken), `{name: 'crop', page}` and
@@ -36,9 +41,7 @@ export function useScanner({ session, surfaceId, center, initialDraft }) {
     }),
   );
   const [pages, setShownPages] = useState(initialDraft.pages);
-  const [step, setStep] = useState(
-    pages.length > 0 ? { name: 'review', pageId: pages[0].id } : { name: 'camera' },
-  );
+  const [step, setShownStep] = useState(() => getInitialStep(initialDraft));
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isBusy, runTask } = useExclusiveTask();
   const noun = isSketch ? 'screen' : 'page';
@@ -46,6 +49,11 @@ export function useScanner({ session, surfaceId, center, initialDraft }) {
   function setPages(nextPages) {
     scanDrafts.saveDraft(notebookId, { surfaceId: surface.id, pages: nextPages });
     setShownPages(nextPages);
+  }
+
+  function setStep(nextStep) {
+    scanDrafts.saveDraft(notebookId, { surfaceId: surface.id, pendingPage: nextStep.page });
+    setShownStep(nextStep);
   }
 
   async function discardScan() {
