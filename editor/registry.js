@@ -2,6 +2,7 @@
 import { askAction, lastAnswerAction } from './ask/askActions';
 import { convertInkAction } from './ask/convertInkAction';
 import { codeBehavior, insertCodeAction } from './code/codeActions';
+import { DraftsOverlay } from './components/DraftsOverlay';
 import { exportAction } from './exportAction';
 import { formulaBehavior, insertFormulaAction } from './formulas/formulaActions';
 import { pickImageAction, takePhotoAction } from './images/imageActions';
@@ -10,7 +11,6 @@ import { MentorPinsOverlay } from './mentor/MentorPinsOverlay';
 import { mentorNoteBehavior } from './mentor/noteActions';
 import { recordAction, recordingBehavior, timedInkBehavior } from './recording/recordingActions';
 import { paperSketchAction, scanAction, scanBehavior } from './scan/scanActions';
-import { ScanDraftOverlay } from './scan/ScanDraftOverlay';
 import { ScanStatusOverlay } from './scan/ScanStatusOverlay';
 import {
   copyAction,
@@ -103,4 +103,4 @@ export const ITEM_BEHAVIORS = {
 };
 
 /** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
-export const SURFACE_OVERLAYS = [ScanStatusOverlay, ScanDraftOverlay, MentorPinsOverlay, TextEditingOverlay];
+export const SURFACE_OVERLAYS = [ScanStatusOverlay, DraftsOverlay, MentorPinsOverlay, TextEditingOverlay];

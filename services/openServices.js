@@ -5,6 +5,7 @@ import { openExporter } from './export/openExporter';
 import { openEditTimes } from './library/openEditTimes';
 import { startTrashExpiry } from './library/startTrashExpiry';
 import { openCoreServices } from './openCoreServices';
+import { openTextDrafts } from './openTextDrafts';
 import { openPdfService } from './pdf/openPdfService';
 import { openRecordingServices } from './recording/openRecordingServices';
 import { openRecognitionQueue } from './scan/openRecognitionQueue';
@@ -44,6 +45,7 @@ export async function openServices(adapters) {
     exporter: await openExporter(adapters, core),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
     scanDrafts: await openScanDrafts({ store, fileStore, keyValueStore }),
+    textDrafts: await openTextDrafts({ store, keyValueStore }),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),
     systemSearchStatus: startSystemSearch(adapters, { ...core, editTimes }),
     ...(await openRecordingServices(adapters, { ...core, account, cloud })),

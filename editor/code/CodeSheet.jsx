@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { KEYS_BY_LANGUAGE } from './codeKeys';
@@ -50,6 +50,12 @@ export function CodeSheet({ block, startsRun, onSave, onClose }) {
   useEffect(() => {
     if (isSavable) scheduleSave({ language, source, stdin, lastRun });
   }, [scheduleSave, isSavable, language, source, stdin, lastRun]);
+
+  // Timers stop in the background, where the system may kill the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => scheduleSave.flush());
+    return () => subscription.remove();
+  }, [scheduleSave]);
 
   const runOnOpen = useEffectEvent(runProgram);
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findNextArgumentIndex, FUNCTION_KEYS, GREEK_KEYS, STRUCTURE_KEYS } from './formulaKeys';
@@ -43,28 +43,30 @@ function FormulaKeys({ input }) {
 
 /**
  * Closes with the LaTeX that the user confirms, which may be invalid. Closing it otherwise needs confirmation if
- * the text differs from `savedLatex`. `header` goes above the preview, and `children` below the keys.
+ * `draft` (a `TextDraft`) has unsaved text. `header` goes above the preview, and `children` below the keys.
  */
 export function FormulaEditorSheet({
   title,
   confirmLabel,
-  initialLatex = '',
-  savedLatex = initialLatex,
+  draft,
   autoFocus = true,
   header,
   onClose,
   children,
 }) {
   const overlays = useOverlays();
-  const input = useSnippetInput(initialLatex);
+  const input = useSnippetInput(draft.initialText);
   const latex = input.text.trim();
+  useEffect(() => draft.saveText(input.text), [draft, input.text]);
 
   async function requestClose() {
     const isConfirmed =
-      latex === savedLatex.trim() ||
+      latex === draft.savedText.trim() ||
       (await confirmDiscard(overlays, {
-        title: latex === initialLatex ? 'Discard this formula?' : 'Discard what you typed?',
-        message: savedLatex ? 'The formula goes back to how it was.' : 'This formula isn’t on the page yet.',
+        title: latex === draft.initialText ? 'Discard this formula?' : 'Discard what you typed?',
+        message: draft.savedText
+          ? 'The formula goes back to how it was.'
+          : 'This formula isn’t on the page yet.',
       }));
     if (isConfirmed) onClose();
   }

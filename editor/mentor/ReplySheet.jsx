@@ -1,16 +1,16 @@
-import { useState } from 'react';
-
 import { Button } from '../../components/Button';
 import { confirmDiscard } from '../../components/confirmDiscard';
+import { useDraftText } from '../../components/hooks/useDraftText';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useOverlays } from '../../context/OverlaysContext';
 import { MAX_REPLY_LENGTH } from '../../model/items/mentorNote';
 
-/** Closes with the new reply to `note`, which is empty if the user removed it. */
-export function ReplySheet({ note, onClose }) {
+/** Closes with the new reply to the note of `draft`, which is empty if the user removed it. */
+export function ReplySheet({ draft, onClose }) {
+  const note = draft.baseRecord;
   const overlays = useOverlays();
-  const [text, setText] = useState(note.reply);
+  const [text, setText] = useDraftText(draft);
   const reply = text.trim();
   const isUnchanged = reply === note.reply;
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FramePickerSheet } from './FramePickerSheet';
 import { Button } from '../../components/Button';
 import { confirmDiscard } from '../../components/confirmDiscard';
+import { useDraftText } from '../../components/hooks/useDraftText';
 import { IconCaption } from '../../components/IconCaption';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -15,11 +16,11 @@ import { findStartFrame } from '../../model/prototype/frames';
 import { MAX_TASK_LENGTH } from '../../model/usability/runs';
 
 /** Asks for the task of a usability test, and closes with `{text, startFrameId, goalFrameId}`. */
-export function TestSetupSheet({ session, onClose }) {
+export function TestSetupSheet({ session, draft, onClose }) {
   const overlays = useOverlays();
   const frames = useRecords(session, 'frame');
   const hotspots = useRecords(session, 'hotspot');
-  const [value, setValue] = useState('');
+  const [value, setValue] = useDraftText(draft);
   const [startFrameId, setStartFrameId] = useState(null);
   const [goalFrameId, setGoalFrameId] = useState(null);
   const text = value.trim();
