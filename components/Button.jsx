@@ -33,9 +33,9 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
 
   function handlePress() {
-    if (isBusy) return;
+    if (isBusy) return undefined;
     if (variant === 'primary' || variant === 'danger') haptics.playImpact();
-    onPress();
+    return onPress();
   }
 
   return (

@@ -12,8 +12,9 @@ import { useHardwareBack } from './hooks/useHardwareBack';
 /**
  * A centered card above the keyboard. Render it from a component passed to `showOverlay`.
  * The backdrop and the back button close it, or call `onRequestClose` if that is given.
+ * With `ignoresBackdrop`, only the back button does.
  */
-export function Dialog({ title, message, onRequestClose, children }) {
+export function Dialog({ title, message, onRequestClose, ignoresBackdrop, children }) {
   const { close, isClosing } = useCurrentOverlay();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -29,8 +30,10 @@ export function Dialog({ title, message, onRequestClose, children }) {
           contentContainerStyle={styles.scrollContent}
         >
           <Pressable
+            testID="dialog-backdrop"
             accessible={false}
             focusable={false}
+            disabled={ignoresBackdrop}
             onPress={() => requestClose()}
             style={StyleSheet.absoluteFill}
           />

@@ -36,7 +36,7 @@ export function IconBar({
 
   function pressSlot(slot) {
     haptics.playSelection();
-    slot.onPress();
+    return slot.onPress();
   }
 
   return (

@@ -9,7 +9,8 @@ import { Sheet } from './Sheet';
  */
 export function MenuSheet({ title, subtitle, actions, onClose }) {
   function runAction(action) {
-    if (onClose()) action.onPress();
+    onClose();
+    action.onPress();
   }
 
   return (

@@ -1,10 +1,34 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Toast } from './Toast';
-import { CurrentOverlayContext, useOverlays } from '../context/OverlaysContext';
+import { CurrentOverlayContext, IsLayerInFrontContext, useOverlays } from '../context/OverlaysContext';
 import { DURATIONS_MS } from '../theme/metrics';
+
+function findTopmostEntry(entries) {
+  return entries.findLast((entry) => !entry.isClosing);
+}
+
+/** `entryKey` is undefined for the layer of the screens. */
+function LayerProvider({ entryKey, children }) {
+  const { state } = useOverlays();
+  const isLayerInFront = useCallback(
+    () => findTopmostEntry(state.getState().entries)?.key === entryKey,
+    [state, entryKey],
+  );
+  return <IsLayerInFrontContext value={isLayerInFront}>{children}</IsLayerInFrontContext>;
+}
+
+/** Takes the touches while an overlay appears, so that a double tap neither dismisses nor confirms it unread. */
+function OpeningTouchBlocker() {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DURATIONS_MS.medium);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOpening && <View testID="touch-blocker" style={[StyleSheet.absoluteFill, styles.touchBlocker]} />;
+}
 
 function OverlayLayer({ entry, isTopmost }) {
   const { removeOverlay } = useOverlays();
@@ -19,8 +43,11 @@ function OverlayLayer({ entry, isTopmost }) {
   return (
     <View role="dialog" aria-hidden={!isTopmost} style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
       <CurrentOverlayContext value={entry}>
-        <Component {...props} onClose={close} />
+        <LayerProvider entryKey={key}>
+          <Component {...props} onClose={close} />
+        </LayerProvider>
       </CurrentOverlayContext>
+      <OpeningTouchBlocker />
     </View>
   );
 }
@@ -28,12 +55,12 @@ function OverlayLayer({ entry, isTopmost }) {
 /** Renders the open sheets, dialogs and toast above `children`. */
 export function OverlayHost({ children }) {
   const { entries, toast } = useStore(useOverlays().state);
-  const topmostEntry = entries.findLast((entry) => !entry.isClosing);
+  const topmostEntry = findTopmostEntry(entries);
 
   return (
     <>
       <View aria-hidden={Boolean(topmostEntry)} collapsable={false} style={styles.content}>
-        {children}
+        <LayerProvider>{children}</LayerProvider>
       </View>
       {entries.map((entry) => (
         <OverlayLayer key={entry.key} entry={entry} isTopmost={entry === topmostEntry} />
@@ -52,5 +79,7 @@ export function OverlayHost({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  // On Android, gesture handlers receive touches through a view that has no background.
+  touchBlocker: { backgroundColor: '#00000001' },
   inert: { pointerEvents: 'none' },
 });

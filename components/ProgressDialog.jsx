@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { KeepAwake } from './KeepAwake';
 import { ProgressBar } from './ProgressBar';
 
 /** Follows `state`, a zustand store of `{fraction, isVisible, isCanceled?}`, and closes unless `isVisible`. */
@@ -14,7 +15,8 @@ export function ProgressDialog({ title, message, barLabel = title, cancelLabel, 
   }, [isVisible, onClose]);
 
   return (
-    <Dialog title={title} message={message} onRequestClose={onCancel}>
+    <Dialog ignoresBackdrop title={title} message={message} onRequestClose={onCancel}>
+      <KeepAwake />
       <ProgressBar label={barLabel} fraction={fraction} />
       <Button variant="secondary" label={cancelLabel} isBusy={isCanceled} onPress={onCancel} />
     </Dialog>

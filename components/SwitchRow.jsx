@@ -21,7 +21,7 @@ export function SwitchRow({ value, onChange, children, ...rowProps }) {
 
   function toggleValue() {
     haptics.playSelection();
-    onChange(!value);
+    return onChange(!value);
   }
 
   return (

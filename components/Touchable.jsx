@@ -1,13 +1,17 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of everything tappable: a button role, a pressed state and a disabled state. */
+import { usePressGuard } from './hooks/usePressGuard';
+
+/** The base of everything tappable: a button role, pressed and disabled states, and a double-tap guard. */
 export function Touchable({ style, disabled, onPress, ...pressableProps }) {
+  const handlePress = usePressGuard(onPress);
+
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

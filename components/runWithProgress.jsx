@@ -1,15 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { createStore } from 'zustand/vanilla';
 
 import { ProgressDialog } from './ProgressDialog';
 
 export const PROGRESS_DELAY_MS = 500;
-
-function TaskDialog(dialogProps) {
-  // Locking the screen would suspend the app, and the task with it.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <ProgressDialog {...dialogProps} cancelLabel="Stop" />;
-}
 
 /**
  * Runs `task({onProgress(fraction), isCanceled()})` and returns its result. If it outlasts
@@ -19,7 +12,7 @@ export async function runWithProgress(overlays, title, task) {
   const state = createStore(() => ({ fraction: 0, isCanceled: false, isVisible: true }));
   const onCancel = () => state.setState({ isCanceled: true });
   const timer = setTimeout(
-    () => overlays.showOverlay(TaskDialog, { title, state, onCancel }),
+    () => overlays.showOverlay(ProgressDialog, { title, cancelLabel: 'Stop', state, onCancel }),
     PROGRESS_DELAY_MS,
   );
   try {

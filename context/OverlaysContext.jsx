@@ -5,6 +5,8 @@ import { createStore } from 'zustand/vanilla';
 const OverlaysContext = createContext(null);
 /** Given by `OverlayHost` to each sheet or dialog: `{close(result), isClosing}`. */
 export const CurrentOverlayContext = createContext(null);
+/** Given by `OverlayHost` to the screens and to each overlay: returns whether no other layer is above it now. */
+export const IsLayerInFrontContext = createContext(() => true);
 
 function createOverlays() {
   const state = createStore(() => ({ entries: [], toast: null }));
@@ -25,7 +27,7 @@ function createOverlays() {
 
     /**
      * Shows `Component`, which renders a `Sheet` or `Dialog`, with `props` and `onClose(result)`.
-     * Resolves to that result, or to undefined if the user dismisses it. `onClose` returns false on a repeated call.
+     * Resolves to that result, or to undefined if the user dismisses it.
      */
     showOverlay(Component, props) {
       // The keyboard of a field underneath would cover a sheet.
@@ -35,14 +37,13 @@ function createOverlays() {
       let isOpen = true;
       return new Promise((resolve) => {
         function closeOverlay(result) {
-          if (!isOpen) return false;
+          if (!isOpen) return;
           isOpen = false;
           Keyboard.dismiss();
           updateEntries((entries) =>
             entries.map((entry) => (entry.key === key ? { ...entry, isClosing: true } : entry)),
           );
           resolve(result);
-          return true;
         }
         updateEntries((entries) => [
           ...entries,

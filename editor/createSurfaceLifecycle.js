@@ -1,6 +1,6 @@
 import { createScene } from '../services/notebook/createScene';
 
-/** The editor's methods for opening, redrawing and closing the surface that it shows. */
+/** The editor's methods for opening, redrawing, resizing and closing the surface that it shows. */
 export function createSurfaceLifecycle(editor, dispatcher) {
   const { session, state, view, layers } = editor;
   const { renderer, canvasViewports } = editor.services;
@@ -51,5 +51,13 @@ export function createSurfaceLifecycle(editor, dispatcher) {
     state.setState({ scene: null, selection: null, calloutItemId: null });
   }
 
-  return { setLiveState, openSurface, repaintSurface, closeSurface };
+  /** Sets the `size` of the view and its uncovered `area`. */
+  function resizeView(size, area) {
+    // The surface moves under the pointer, which would extend a stroke with a straight line.
+    dispatcher.endActiveGesture();
+    layers.setViewSize(size);
+    view.setArea(area);
+  }
+
+  return { setLiveState, openSurface, repaintSurface, closeSurface, resizeView };
 }

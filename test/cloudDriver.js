@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { deferMockCall } from './deferMockCall';
 import { AppError } from '../utils/AppError';
 
 // `app` is `{services, adapters}`, as `renderApp` returns it.
@@ -32,10 +33,5 @@ export function failNextCall(app, feature, code) {
 
 /** Makes the next call of `feature` wait. Returns the function that lets it finish. */
 export function deferNextCall(app, feature) {
-  const modelMock = getModelMock(app, feature);
-  const getReply = modelMock.getMockImplementation();
-  let resumeCall;
-  const resumed = new Promise((resolve) => (resumeCall = resolve));
-  modelMock.mockImplementationOnce((payload) => resumed.then(() => getReply(payload)));
-  return () => act(async () => resumeCall());
+  return deferMockCall(getModelMock(app, feature));
 }

@@ -28,6 +28,10 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export function resizeWindow(window) {
+  act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
+}
+
 /** Renders the whole app, on fake timers, and waits until it has started. `onRender` counts React commits. */
 export async function renderApp({ adapters = createTestAdapters(), window = PHONE_WINDOW, children } = {}) {
   const onRender = jest.fn();
@@ -35,7 +39,7 @@ export async function renderApp({ adapters = createTestAdapters(), window = PHON
   function setServices(value) {
     services = value;
   }
-  act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
+  resizeWindow(window);
   render(
     <Profiler id="app" onRender={onRender}>
       <App adapters={adapters}>
@@ -51,6 +55,16 @@ export async function renderApp({ adapters = createTestAdapters(), window = PHON
 /** Presses the element with the accessible `name` and `role`, and waits for what follows at once. */
 export async function pressButton(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Like `pressButton`, with two presses that both arrive before React renders, as they do on a busy thread. */
+export async function pressTwice(name, role = 'button') {
+  const button = await screen.findByRole(role, { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await advanceTime();
 }
 

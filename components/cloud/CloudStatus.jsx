@@ -6,6 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { KeepAwake } from '../KeepAwake';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { ProgressBar } from '../ProgressBar';
@@ -35,6 +36,7 @@ export function CloudStatus({ action }) {
   return (
     <ListGroup>
       <View aria-live="polite" style={styles.progress}>
+        <KeepAwake />
         <ListRow
           leading={<ActivityIndicator color={colors.accent} />}
           title={isSending ? SENDING_TITLES[feature] : 'Getting it ready…'}

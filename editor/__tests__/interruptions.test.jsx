@@ -5,7 +5,7 @@ import { buildFrame } from '../../test/builders';
 import { renderNewNotebook } from '../../test/editorDriver';
 import { buildItem } from '../../test/itemBuilders';
 import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/remoteEdits';
-import { advanceTime, pressButton } from '../../test/renderApp';
+import { advanceTime, pressButton, pressTwice } from '../../test/renderApp';
 import { renderStudy } from '../../test/studyDriver';
 
 async function renderSelectedItem(type) {
@@ -102,6 +102,19 @@ test('the eraser leaves no fragment of a stroke that was undone during the gestu
   expect(getItems('stroke')).toEqual([]);
 });
 
+test('rotation ends the stroke in progress where it is', async () => {
+  const { sendTouch, getItems } = await renderNewNotebook('design');
+  sendTouch('down', [40, 60]);
+  sendTouch('move', [140, 60]);
+  await advanceTime(20);
+
+  fireEvent(screen.getByTestId('editor'), 'layout', { nativeEvent: { layout: { width: 700, height: 300 } } });
+  sendTouch('up', [140, 600]);
+  await advanceTime(20);
+
+  expect(getItems('stroke')[0].bounds.h).toBeLessThan(10);
+});
+
 test('the Undo of a toast works after the notebook is closed', async () => {
   const { services, session } = await renderNewNotebook('design');
   for (const name of ['More', /Frame options/, 'Delete frame', 'Back']) await pressButton(name);
@@ -163,9 +176,8 @@ test('a drag moves its own frame although sync deleted an earlier one meanwhile'
 test('two queued taps on a menu entry run it once', async () => {
   const { getItems } = await renderNewNotebook('canvas');
   await pressButton('Insert');
-  const entry = screen.getByRole('button', { name: 'Sticky note' });
 
-  await act(async () => [entry, entry].forEach((element) => fireEvent.press(element)));
+  await pressTwice('Sticky note');
 
   expect(getItems('sticky')).toHaveLength(1);
 });

@@ -73,9 +73,7 @@ export function EditorView({ editor, children }) {
   );
 
   useEffect(() => {
-    if (!size) return;
-    editor.layers.setViewSize(size);
-    editor.view.setArea(area);
+    if (size) editor.resizeView(size, area);
   }, [editor, size, area]);
 
   function handleLayout({ nativeEvent: { layout } }) {

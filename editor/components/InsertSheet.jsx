@@ -16,7 +16,8 @@ export function InsertSheet({ actions, onClose }) {
   const columnCount = Math.min(actions.length, width >= MAX_SHEET_WIDTH ? 5 : 3);
 
   function runAction(action) {
-    if (onClose()) action.onPress();
+    onClose();
+    action.onPress();
   }
 
   return (

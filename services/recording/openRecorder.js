@@ -110,11 +110,13 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
     clearNotice: () => state.setState({ notice: null }),
 
     pauseRecording() {
+      if (!capture) return;
       capture.pause();
       state.setState({ phase: 'paused' });
     },
 
     resumeRecording() {
+      if (!capture) return;
       capture.resume();
       state.setState({ phase: 'recording' });
       pollCapture();

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { createItem } from '../../../model/items/items';
+import { changeAppState } from '../../../test/changeAppState';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { createTestDrive } from '../../../test/createTestDrive';
 import { installFakeTimers } from '../../../test/installFakeTimers';
@@ -17,10 +18,6 @@ async function openSyncingApp() {
   await services.sync.chooseLocation();
   await jest.advanceTimersByTimeAsync(0);
   return { ...devices, ...services, adapters, listSpy: jest.spyOn(adapters.drive.openMediaStore(), 'list') };
-}
-
-function changeAppState(appState) {
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
 }
 
 beforeEach(() => {
