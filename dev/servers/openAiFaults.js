@@ -41,6 +41,7 @@ const REPLY_FAULTS = {
   strokes: editJson((output) => ({ ...output, strokes: [{ points: [[0, 0, 0.5, 0]] }] })),
   bodyText: editFirstNote({ bodyText: 'A paragraph for the page.' }),
   statement: editFirstNote({ text: 'Move this button to the bottom.' }),
+  leadingStatement: editFirstNote({ text: 'The root is x = 3. Can you see why?' }),
   repeatedNote: editFirstNote({ text: 'Sample: Was this asked before?' }),
   elevenNotes: editJson(({ notes }) => ({ notes: Array(11).fill(notes[0]) })),
   longNote: editFirstNote({ text: `${'a'.repeat(280)}?` }),

@@ -1,6 +1,7 @@
 import { buildPayloads } from '../../test/cloudPayloads';
 import { createInProcessUser } from '../../test/serverDriver';
 import { isQuestion } from '../contract/replies';
+import { hasLeadingStatement } from '../openai/hasLeadingStatement';
 
 async function requestNotes(fault) {
   const user = await createInProcessUser('pro');
@@ -35,7 +36,7 @@ test('keeps 10 of 11 notes', async () => {
   expect(await requestNotes('elevenNotes')).toHaveLength(10);
 });
 
-test.each(['longNote', 'unknownAnchor', 'outOfBoundsAnchor'])(
+test.each(['longNote', 'leadingStatement', 'unknownAnchor', 'outOfBoundsAnchor'])(
   'drops only the note with fault %s',
   async (fault) => {
     const [, ...expectedNotes] = await requestNotes();
@@ -91,3 +92,13 @@ test.each(['Move it.', 'Why? Move it down.', 'let x = 1;', 'Set α = 1;', '把�
   '"%s" is not a question',
   (text) => expect(isQuestion(text)).toBe(false),
 );
+
+test.each([
+  ['Move it down. Why is it here?', true],
+  ['Muy bien. ¿Por qué aquí?', true],
+  ['把它移到下面。为什么在这里？', true],
+  ['What follows “Saved! Well done” on this screen?', false],
+  ['Does Dr. Lee’s rule hold at 0.5, e.g. Case B in Fig. 3?', false],
+  ['Why is 5! larger than 100?', false],
+  ['なぜここですか。', false],
+])('hasLeadingStatement of "%s" is %s', (text, expected) => expect(hasLeadingStatement(text)).toBe(expected));

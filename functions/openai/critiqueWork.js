@@ -2,6 +2,7 @@
 // The app sends and receives surface coordinates.
 const { z } = require('zod');
 
+const { hasLeadingStatement } = require('./hasLeadingStatement');
 const { requestJson, toImagePart, toJsonPart } = require('./responses');
 const { isAnchoredIn, isQuestion, MAX_NOTE_COUNT, MAX_NOTE_LENGTH } = require('../contract/replies');
 const { CRITIQUE_PROMPTS } = require('../prompts/critique');
@@ -12,6 +13,8 @@ const { ServerError } = require('../ServerError');
 const outputSchema = z.strictObject({
   notes: z.array(z.strictObject({ text: z.string(), surfaceId: z.string(), x: z.number(), y: z.number() })),
 });
+
+const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 
 function describeSurface({ bounds, image, links, misses, ...fields }) {
   const toFractions = ({ x, y }) => ({
@@ -35,13 +38,17 @@ function toNote({ surfaceId, x, y, text }, surfaces) {
   const { bounds } = surface;
   return {
     anchor: { parentId: surfaceId, x: bounds.x + x * bounds.w, y: bounds.y + y * bounds.h },
-    text: text.replace(/\s+/g, ' ').trim(),
+    text: collapseWhitespace(text),
   };
 }
 
 function isRepeated({ surfaceId, text }, surfaces) {
   const surface = surfaces.find(({ id }) => id === surfaceId);
-  return surface?.earlierQuestions.some(({ question }) => question === text.trim());
+  return surface?.earlierQuestions.some(({ question }) => question === collapseWhitespace(text));
+}
+
+function isValidNote({ anchor, text }, surfaces) {
+  return text.length <= MAX_NOTE_LENGTH && !hasLeadingStatement(text) && isAnchoredIn(surfaces, anchor);
 }
 
 async function critiqueWork({ scope, surfaces }, context) {
@@ -60,7 +67,7 @@ async function critiqueWork({ scope, surfaces }, context) {
 
   const notes = newNotes
     .map((note) => toNote(note, surfaces))
-    .filter((note) => note && note.text.length <= MAX_NOTE_LENGTH && isAnchoredIn(surfaces, note.anchor));
+    .filter((note) => note && isValidNote(note, surfaces));
   return { notes: notes.slice(0, MAX_NOTE_COUNT) };
 }
 

@@ -9,6 +9,7 @@ async function transcribeAudio({ audioBase64, language }, { openai, modelNames, 
     {
       model: modelNames.transcription,
       file: await toFile(Buffer.from(bytes), fileName),
+      // `gpt-transcribe` takes `languages`. The SDK's types list it from version 7, and version 6 passes it on.
       languages: [languageCode],
     },
     { signal },
