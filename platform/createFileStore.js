@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /**
@@ -28,15 +27,11 @@ function withFileHandle(file, mode, callback) {
   }
 }
 
-function copyFile(sourceUri, targetFile) {
-  // expo-file-system writes an empty file when an Android provider serves its content through a pipe.
-  if (sourceUri.startsWith('content:'))
-    return requireNativeModule('ContentUri').copyToFile(sourceUri, targetFile.uri);
-  return new File(sourceUri).copy(targetFile);
-}
-
-/** @returns {FileStore} */
-export function createFileStore(rootDirectory) {
+/**
+ * @param [contentUriModule] The module in `modules/content-uri`, which `importFile` needs for an Android content URI.
+ * @returns {FileStore}
+ */
+export function createFileStore(rootDirectory, contentUriModule) {
   // `Paths.join` leaves these characters unescaped, and Android's URI parser rejects them.
   const resolveUri = (path) => Paths.join(rootDirectory, path).replace(/[[\]^]/g, encodeURIComponent);
   const getFile = (path) => new File(resolveUri(path));
@@ -70,7 +65,12 @@ export function createFileStore(rootDirectory) {
       withFileHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
     },
     rename: async (sourcePath, targetPath) => getFile(sourcePath).move(prepareFile(targetPath)),
-    importFile: async (sourceUri, path) => copyFile(sourceUri, prepareFile(path)),
+    async importFile(sourceUri, path) {
+      // expo-file-system writes an empty file when a provider serves its content through a pipe.
+      if (sourceUri.startsWith('content:'))
+        await contentUriModule.copyToFile(sourceUri, prepareFile(path).uri);
+      else await new File(sourceUri).copy(prepareFile(path));
+    },
     remove: async (path) => findEntry(path)?.delete(),
     list: async (path) =>
       findEntry(path)

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireOptionalNativeModule } from 'expo';
 import { Directory, Paths } from 'expo-file-system';
 
 import { assets } from './assets';
@@ -42,7 +43,10 @@ export function createPlatformAdapters() {
     clock: { now: Date.now },
     documentPicker,
     drive,
-    fileStore: createFileStore(new Directory(Paths.document, 'nibfolio')),
+    fileStore: createFileStore(
+      new Directory(Paths.document, 'nibfolio'),
+      requireOptionalNativeModule('ContentUri'),
+    ),
     haptics,
     imageManipulator,
     imagePicker,

@@ -7,9 +7,6 @@ import { pathToFileURL } from 'node:url';
 import { createMemoryFileStore } from '../../test/createMemoryFileStore';
 import { createFileStore } from '../createFileStore';
 
-const mockCopyToFile = jest.fn();
-
-jest.mock('expo', () => ({ requireNativeModule: () => ({ copyToFile: mockCopyToFile }) }));
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemOnNode'));
 
 let temporaryDirectory;
@@ -96,12 +93,10 @@ test('a file whose name has URI delimiters is stored under that name, and its UR
 });
 
 test('an Android content URI is imported by the local module', async () => {
-  const store = openStore();
+  const copyToFile = jest.fn();
+  const store = createFileStore(new Directory(pathToFileURL(temporaryDirectory).href), { copyToFile });
 
   await store.importFile('content://mail/attachment/7', 'staging/1.pdf');
 
-  expect(mockCopyToFile).toHaveBeenCalledWith(
-    'content://mail/attachment/7',
-    await store.getUri('staging/1.pdf'),
-  );
+  expect(copyToFile).toHaveBeenCalledWith('content://mail/attachment/7', await store.getUri('staging/1.pdf'));
 });
