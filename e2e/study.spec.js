@@ -84,6 +84,15 @@ test('reading: links, contents, find and the scrubber move through the PDF and b
     await app.dragFinger([await app.getPointIn(slider, 0.75), await app.getPointIn(slider, 0.25)]);
     await expect(study.getLine('An engine takes heat')).toBeInViewport();
   });
+
+  await test.step('a double tap zooms in, and another fits the width', async () => {
+    const getPageWidth = async () => (await study.getPdfPage(2).boundingBox()).width;
+    const fittedWidth = await getPageWidth();
+    await app.doubleTapFinger(await app.getPointIn(study.webView, 0.3, 0.3));
+    await expect.poll(getPageWidth).toBeGreaterThan(2 * fittedWidth);
+    await app.doubleTapFinger(await app.getPointIn(study.webView, 0.7, 0.5));
+    await expect.poll(getPageWidth).toBe(fittedWidth);
+  });
 });
 
 test('the zoom and position survive rotation, the end of the WebView process and a restart', async ({

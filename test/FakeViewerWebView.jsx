@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppError } from '../utils/AppError';
 import { createRpcChannel } from '../utils/createRpcChannel';
 
-/** Returns a file that `FakeViewerWebView` opens as `{pageCount, password?, outline?, isDamaged?}`. */
+/** Returns a file that `FakeViewerWebView` opens as `{pageCount, password?, outline?, scannedPages?, isDamaged?}`. */
 export function buildFakePdf(description) {
   return Buffer.from(`%PDF-1.7\n${JSON.stringify({ pageCount: 12, ...description })}\nstartxref\n0\n%%EOF\n`);
 }
@@ -31,7 +31,9 @@ function createFakePage(postMessage) {
     goToPage,
     showDocument: ({ position }) => goToPage(position.pdfPage),
     goToPosition: ({ pdfPage }) => goToPage(pdfPage),
-    readPageText: (pdfPage) => `Text of page ${pdfPage}`,
+    readPageText: (pdfPage) => (description.scannedPages?.includes(pdfPage) ? '' : `Text of page ${pdfPage}`),
+    listUnrecognizedPages: () => description.scannedPages ?? [],
+    recognizePage: (pdfPage) => `Photocopy of page ${pdfPage}`,
     renderPageImage: jest.fn(() => ({ base64: 'AAAA', width: 200, height: 100 })),
     readOutline: () => description.outline ?? [],
     revealPassage: jest.fn(({ pdfPage }) => goToPage(pdfPage)),

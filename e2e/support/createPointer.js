@@ -50,6 +50,9 @@ export function createPointer(devTools) {
       await sendTouches('touchEnd', []);
     },
 
+    doubleTapFinger: (point) =>
+      devTools.send('Input.synthesizeTapGesture', { ...point, tapCount: 2, gestureSourceType: 'touch' }),
+
     /** Drags the pen through `points`, each with an optional `pressure`. */
     async dragPen(points) {
       const [first, ...rest] = interpolatePath(points);

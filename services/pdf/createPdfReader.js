@@ -13,7 +13,7 @@ const PAGE_STATE = {
   /** `{kind: 'text' | 'area' | 'highlight', passage, viewBounds, highlightId?}`. */
   selection: null,
   isPickingArea: false,
-  /** While the find bar is open, `{input, query, matchNumber, matchCount, isPending, isPartial}`. */
+  /** While the find bar is open, `{input, query, matchNumber, matchCount, isPending, unrecognizedPageCount}`. */
   find: null,
   /** 'idle', 'running' or 'failed'. */
   recognitionStatus: 'idle',

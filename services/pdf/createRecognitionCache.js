@@ -1,4 +1,3 @@
-import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
 import { recognizeImage } from '../scan/recognizeImage';
 import { MEDIA_DIRECTORY } from '../storage/openMediaFiles';
@@ -11,12 +10,7 @@ function getCachePath(fileName, pdfPage) {
 
 /** Recognizes the pages of scanned PDFs on the device, and caches `{text, words, scale}` for each. */
 export function createRecognitionCache({ cacheStore, textRecognizer }) {
-  const emitter = createEmitter();
-
   return {
-    /** Calls the listener with `{fileName, pdfPage, text}` for each newly recognized page. */
-    subscribe: emitter.subscribe,
-
     removeRecognitions: (fileName) => cacheStore.remove(`${CACHE_DIRECTORY}/${fileName}`),
 
     /** Resolves to the media files that have cached pages. */
@@ -37,7 +31,7 @@ export function createRecognitionCache({ cacheStore, textRecognizer }) {
       return (await cacheStore.getSize(path)) ? JSON.parse(await cacheStore.readText(path)) : null;
     },
 
-    /** Recognizes the JPEG `base64` of a page rendered at `scale`, and resolves to the number of words. */
+    /** Recognizes and caches the JPEG `base64` of a page rendered at `scale`. */
     async recognizePage(fileName, { pdfPage, base64, scale }) {
       const { text, words } = await recognizeImage(
         { cacheStore, textRecognizer },
@@ -47,8 +41,6 @@ export function createRecognitionCache({ cacheStore, textRecognizer }) {
       await cacheStore.write(incompletePath, JSON.stringify({ text, words, scale }));
       await cacheStore.remove(getCachePath(fileName, pdfPage));
       await cacheStore.rename(incompletePath, getCachePath(fileName, pdfPage));
-      emitter.emit({ fileName, pdfPage, text });
-      return words.length;
     },
   };
 }

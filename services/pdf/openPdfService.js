@@ -5,9 +5,15 @@ import { createRecognitionCache } from './createRecognitionCache';
 import { createViewerConnection } from './createViewerConnection';
 import { AppError } from '../../utils/AppError';
 import { assertNotAborted } from '../../utils/assertNotAborted';
+import { runWithTimeout } from '../../utils/runWithTimeout';
 import { openPersistentState } from '../storage/openPersistentState';
 
 const SAVE_DELAY_MS = 300;
+const CALL_TIMEOUT = {
+  timeoutMs: 120_000,
+  code: 'pdf-timeout',
+  description: 'a call to a hidden PDF viewer',
+};
 
 /** Removes the passwords and recognized text of the PDFs that are no longer on this device. */
 async function removeOrphanedData({ fileStore, passwords, recognitions }) {
@@ -53,6 +59,22 @@ export async function openPdfService({ fileStore, cacheStore, keyValueStore, sec
     }
   }
 
+  /** Runs `callback({callViewer, pageLabels})` once a hidden viewer has opened `fileName`. */
+  async function withOpenDocument(fileName, signal, callback) {
+    if ((await fileStore.getSize(fileName)) === null) {
+      throw new AppError('pdf-not-downloaded', `${fileName} is not on this device`);
+    }
+    return withBackgroundViewer(fileName, async (connection) => {
+      function callViewer(method, params) {
+        assertNotAborted(signal);
+        return runWithTimeout(connection.call(method, params), CALL_TIMEOUT);
+      }
+      const password = await passwords.getPassword(fileName);
+      const { pageLabels } = await runWithTimeout(connection.openDocument(password), CALL_TIMEOUT);
+      return callback({ callViewer, pageLabels });
+    });
+  }
+
   return {
     passwords,
     recognitions,
@@ -70,23 +92,29 @@ export async function openPdfService({ fileStore, cacheStore, keyValueStore, sec
     },
 
     /**
-     * Resolves to `[{pdfPage, pageLabel, text}]` for a range of physical pages, by default all. It needs
-     * no open screen. A scanned page has text once it has been viewed. Rejects with `pdf-not-downloaded`,
-     * `pdf-password-required`, or `cancelled` once `signal` is aborted.
+     * Resolves to `[{pdfPage, pageLabel, text, needsRecognition}]` for a range of physical pages, by default
+     * all. It needs no open screen. Rejects with `pdf-not-downloaded`, `pdf-password-required`, `pdf-timeout`,
+     * or `cancelled` once `signal` is aborted.
      */
-    async readPageTexts({ fileUri, pageCount }, { firstPage = 1, lastPage = pageCount, signal } = {}) {
-      if ((await fileStore.getSize(fileUri)) === null) {
-        throw new AppError('pdf-not-downloaded', `${fileUri} is not on this device`);
-      }
-      return withBackgroundViewer(fileUri, async (connection) => {
-        const { pageLabels } = await connection.openDocument(await passwords.getPassword(fileUri));
+    readPageTexts({ fileUri, pageCount }, { firstPage = 1, lastPage = pageCount, signal } = {}) {
+      return withOpenDocument(fileUri, signal, async ({ callViewer, pageLabels }) => {
         const pages = [];
         for (let pdfPage = firstPage; pdfPage <= lastPage; pdfPage += 1) {
-          assertNotAborted(signal);
-          const text = await connection.call('readPageText', pdfPage);
+          const text = await callViewer('readPageText', pdfPage);
           pages.push({ pdfPage, pageLabel: pageLabels[pdfPage - 1], text });
         }
-        return pages;
+        const unrecognizedPages = await callViewer('listUnrecognizedPages');
+        return pages.map((page) => ({ ...page, needsRecognition: unrecognizedPages.includes(page.pdfPage) }));
+      });
+    },
+
+    /** Resolves to `pages`, which are from `readPageTexts`, each with its recognized `text`. */
+    recognizePages({ fileUri }, pages, signal) {
+      return withOpenDocument(fileUri, signal, async ({ callViewer }) => {
+        const recognizedPages = [];
+        for (const page of pages)
+          recognizedPages.push({ ...page, text: await callViewer('recognizePage', page.pdfPage) });
+        return recognizedPages;
       });
     },
   };

@@ -47,17 +47,23 @@ export async function generateScriptedPdf() {
   return pdf.save();
 }
 
-/** A PDF whose only content is a picture of `lines`, drawn by the browser `page`. */
-export async function generateScannedPdf(page, lines) {
-  const imageUri = await page.evaluate((texts) => {
+function renderLinesImage(page, lines) {
+  return page.evaluate((texts) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 1000, height: 400 });
     const context = canvas.getContext('2d');
     context.font = '48px serif';
     texts.forEach((text, index) => context.fillText(text, 80, 160 + index * 80));
     return canvas.toDataURL();
   }, lines);
+}
+
+/** A PDF with one page for each of `lineLists`, whose only content is a picture drawn by the browser `page`. */
+export async function generateScannedPdf(page, ...lineLists) {
   const pdf = await PDFDocument.create();
-  pdf.addPage([200, 80]).drawImage(await pdf.embedPng(imageUri), { width: 200, height: 80 });
+  for (const lines of lineLists) {
+    const image = await pdf.embedPng(await renderLinesImage(page, lines));
+    pdf.addPage([120, 170]).drawImage(image, { y: 122, width: 120, height: 48 });
+  }
   return pdf.save();
 }
 

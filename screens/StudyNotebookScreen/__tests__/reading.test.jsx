@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFakePdf } from '../../../test/FakeViewerWebView';
 import { advanceTime, pressButton } from '../../../test/renderApp';
-import { emitViewerEvent, getViewerMethods, getWebView, renderStudy } from '../../../test/studyDriver';
+import {
+  emitViewerEvent,
+  getViewerMethods,
+  getWebView,
+  importFile,
+  renderStudy,
+} from '../../../test/studyDriver';
 import { createId } from '../../../utils/createId';
 
 async function typePageNumber(text) {
@@ -14,6 +20,13 @@ async function typePageNumber(text) {
 async function goToPage(text) {
   await typePageNumber(text);
   await pressButton('Go');
+}
+
+async function searchWithoutMatch({ unrecognizedPageCount }) {
+  await pressButton('Find in PDF');
+  fireEvent.changeText(screen.getByLabelText('Text to find'), 'zebra ');
+  const result = { query: 'zebra', matchNumber: 0, matchCount: 0, isPending: false };
+  await emitViewerEvent('findChange', { ...result, unrecognizedPageCount });
 }
 
 async function terminateWebView() {
@@ -73,12 +86,28 @@ test('a target opens the PDF at its page and searches for its query', async () =
 
 test('a search without a result says so', async () => {
   await renderStudy();
-  await pressButton('Find in PDF');
-  fireEvent.changeText(screen.getByLabelText('Text to find'), 'zebra ');
 
-  await emitViewerEvent('findChange', { query: 'zebra', matchNumber: 0, matchCount: 0, isPending: false });
+  await searchWithoutMatch({ unrecognizedPageCount: 0 });
 
   expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+test('a search does not report "No matches" while scanned pages are being recognized', async () => {
+  await renderStudy();
+
+  await searchWithoutMatch({ unrecognizedPageCount: 3 });
+
+  expect(screen.getByText('Still searching 3 scanned pages')).toBeOnTheScreen();
+  expect(screen.queryByText('No matches')).toBeNull();
+});
+
+test('a search counts the scanned pages whose recognition failed', async () => {
+  await renderStudy();
+  await searchWithoutMatch({ unrecognizedPageCount: 1 });
+
+  await emitViewerEvent('recognitionChange', 'failed');
+
+  expect(screen.getByText('Couldn’t search 1 scanned page')).toBeOnTheScreen();
 });
 
 test('a PDF without an outline says so', async () => {
@@ -178,7 +207,17 @@ test('the text of a page range can be read while the Library is showing', async 
   await advanceTime();
 
   expect(await pages).toEqual([
-    { pdfPage: 3, pageLabel: '3', text: 'Text of page 3' },
-    { pdfPage: 4, pageLabel: '4', text: 'Text of page 4' },
+    { pdfPage: 3, pageLabel: '3', text: 'Text of page 3', needsRecognition: false },
+    { pdfPage: 4, pageLabel: '4', text: 'Text of page 4', needsRecognition: false },
   ]);
+});
+
+test('the Library finds a word on a scanned page that was never viewed', async () => {
+  const { adapters } = await renderStudy({ hasPdf: false });
+  await importFile(adapters, { bytes: buildFakePdf({ scannedPages: [11] }) });
+  await pressButton('Back');
+
+  fireEvent.changeText(screen.getByLabelText('Search the library'), 'photocopy');
+
+  expect(await screen.findByText(/^p\. 11/, {}, { timeout: 10_000 })).toBeOnTheScreen();
 });

@@ -8,11 +8,12 @@ import { SearchField } from '../../../components/SearchField';
 import { createStylesHook, useTheme } from '../../../context/ThemeContext';
 import { SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { formatCount } from '../../../utils/formatting';
 
-function FindResult({ reader, find: { matchNumber, matchCount, isPending } }) {
+function FindResult({ reader, find: { matchNumber, matchCount, isPending }, isRecognizing }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  if (isPending && matchCount === 0) {
+  if ((isPending || isRecognizing) && matchCount === 0) {
     return <ActivityIndicator aria-label="Searching" color={colors.secondaryText} style={styles.status} />;
   }
   return (
@@ -40,6 +41,8 @@ function FindResult({ reader, find: { matchNumber, matchCount, isPending } }) {
 export function FindBar({ reader }) {
   const styles = useStyles();
   const find = useStore(reader.state, (state) => state.find);
+  const hasFailed = useStore(reader.state, (state) => state.recognitionStatus === 'failed');
+  const isPartial = find.query !== '' && find.unrecognizedPageCount > 0;
   useHardwareBack(reader.closeFind);
 
   return (
@@ -53,12 +56,14 @@ export function FindBar({ reader }) {
           onChangeText={reader.findText}
           style={styles.field}
         />
-        {find.query !== '' && <FindResult reader={reader} find={find} />}
+        {find.query !== '' && (
+          <FindResult reader={reader} find={find} isRecognizing={isPartial && !hasFailed} />
+        )}
         <IconButton icon="close" label="Close find" onPress={reader.closeFind} />
       </View>
-      {find.isPartial && (
+      {isPartial && (
         <AppText variant="caption" color="secondaryText" style={styles.note}>
-          Scanned pages are searched once you’ve viewed them.
+          {`${hasFailed ? 'Couldn’t search' : 'Still searching'} ${formatCount(find.unrecognizedPageCount, 'scanned page')}`}
         </AppText>
       )}
     </>

@@ -196,6 +196,19 @@ describe('PDF', () => {
     expect(await pdf.recognitions.listRecognizedPages(pdfDoc.fileUri)).toEqual(expectedPages);
   });
 
+  test('a failed recognition is reported, and the pages with text are found', async () => {
+    const { pdf, search, notebook, readPageTexts, findHits } = await openAppWithPdf();
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(pdf, 'recognizePages').mockRejectedValue(new Error('recognizeText failed'));
+    readPageTexts.mockResolvedValueOnce([
+      { pdfPage: 1, pageLabel: '1', text: '', needsRecognition: true },
+      { pdfPage: 2, pageLabel: '2', text: 'Preface', needsRecognition: false },
+    ]);
+
+    expect(await findHits('preface')).toHaveLength(1);
+    expect(search.status.getState().failures).toEqual([{ notebookId: notebook.id, sourceName: 'pdf' }]);
+  });
+
   test('pages that cannot be read are reported, and the others are found', async () => {
     const { search, notebook, readPageTexts, findHits } = await openAppWithPdf();
     jest.spyOn(console, 'warn').mockImplementation();
