@@ -1,65 +1,118 @@
-import { FindState, PDFFindController } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { FindState } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
-/** pdf.js scrolls by the offsets of an unrotated text layer, which misses a match on a rotated page. */
-class RevealingFindController extends PDFFindController {
-  #isRevealPending = false;
+import { RevealingFindController } from './RevealingFindController';
 
-  constructor({ eventBus, linkService, revealElement }) {
-    super({ eventBus, linkService });
-    this.revealElement = revealElement;
-    eventBus.on('updatefindcontrolstate', ({ state }) => {
-      this.#isRevealPending = state === FindState.FOUND || state === FindState.WRAPPED;
-    });
-  }
-
-  scrollMatchIntoView({ element, pageIndex }) {
-    if (!this.#isRevealPending) return;
-    this.#isRevealPending = false;
-    this.revealElement(pageIndex + 1, element.querySelector('.selected') ?? element);
-  }
+/** Removes at least everything that pdf.js ignores when it matches. */
+function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toUpperCase();
 }
 
-/** Searches the document, and emits `findChange` with `{query, matchNumber, matchCount, isPending, isPartial}`. */
+/**
+ * Searches the document, and emits `findChange` with `{query, matchNumber, matchCount, isPending,
+ * unrecognizedPageCount}`. It dispatches `searchend` on `eventBus` once the text of every page is known.
+ *
+ * pdf.js reads the pages once, and takes in a page that is recognized later only by starting again, which
+ * loses the selected match. So a search starts again only where that cannot disturb the user.
+ */
 export function createFinder({ host, eventBus, linkService, pdfDocument, pageText, revealElement }) {
-  const findController = new RevealingFindController({ eventBus, linkService, revealElement });
   let result = { query: '', matchNumber: 0, matchCount: 0, isPending: false };
-  let isTextStale = false;
+  let searchOptions = {};
+  let hasReadAllPages = false;
+  /** The folded text of the pages that were recognized after pdf.js read them. */
+  let unsearchedTexts = [];
 
-  function reportResult({ matchesCount }, isPending) {
-    result = { ...result, matchNumber: matchesCount.current, matchCount: matchesCount.total, isPending };
-    host.emit('findChange', { ...result, isPartial: pageText.hasUnrecognizedScans() });
+  const findController = new RevealingFindController({
+    eventBus,
+    linkService: {
+      pagesCount: pdfDocument.numPages,
+      get page() {
+        return searchOptions.startPage ?? linkService.page;
+      },
+      set page(pdfPage) {
+        if (!searchOptions.keepsPosition) linkService.page = pdfPage;
+      },
+    },
+    revealElement(pdfPage, element) {
+      if (!searchOptions.keepsPosition) revealElement(pdfPage, element);
+    },
+    onSearchEnd() {
+      hasReadAllPages = true;
+      eventBus.dispatch('searchend', {});
+    },
+  });
+
+  function reportResult(fields) {
+    result = { ...result, ...fields };
+    host.emit('findChange', { ...result, unrecognizedPageCount: pageText.listUnrecognizedPages().length });
   }
 
-  /** Without `direction` ('next' or 'previous'), starts at the present page. An empty `query` ends the search. */
-  function findText({ query, direction }) {
-    result = { ...result, query };
-    if (query === '') {
-      eventBus.dispatch('findbarclose', {});
-      return;
-    }
-    if (isTextStale) {
-      findController.setDocument(pdfDocument);
-      isTextStale = false;
-    }
+  function reportMatches({ matchesCount }, isPending) {
+    reportResult({ matchNumber: matchesCount.current, matchCount: matchesCount.total, isPending });
+  }
+
+  function isSearching() {
+    return result.query !== '';
+  }
+
+  function mayLackMatches() {
+    const query = foldText(result.query);
+    return isSearching() && hasReadAllPages && unsearchedTexts.some((text) => text.includes(query));
+  }
+
+  /** `options` is `{direction?, startPage?, keepsPosition?}`. */
+  function runSearch(options) {
+    searchOptions = options;
     eventBus.dispatch('find', {
-      type: direction ? 'again' : '',
-      query,
-      findPrevious: direction === 'previous',
+      type: options.direction ? 'again' : '',
+      query: result.query,
+      findPrevious: options.direction === 'previous',
       highlightAll: true,
     });
   }
 
-  eventBus.on('updatefindcontrolstate', (event) => reportResult(event, event.state === FindState.PENDING));
-  eventBus.on('updatefindmatchescount', (event) => reportResult(event, result.isPending));
+  function restartSearch(options) {
+    findController.setDocument(pdfDocument);
+    hasReadAllPages = false;
+    unsearchedTexts = [];
+    runSearch(options);
+  }
+
+  /** Returns the adjacent page in `direction`, or undefined if the selected match's page has a further match. */
+  function findContinuationPage(direction) {
+    const { pageIdx, matchIdx } = findController.selected;
+    const step = direction === 'previous' ? -1 : 1;
+    if (pageIdx < 0 || findController.pageMatches[pageIdx][matchIdx + step] !== undefined) return undefined;
+    return ((pageIdx + step + pdfDocument.numPages) % pdfDocument.numPages) + 1;
+  }
+
+  eventBus.on('updatefindcontrolstate', (event) => reportMatches(event, event.state === FindState.PENDING));
+  eventBus.on('updatefindmatchescount', (event) => reportMatches(event, result.isPending));
 
   return {
     findController,
-    findText,
+    isSearching,
 
-    /** Makes the next search read the pages again. A search without a match is repeated at once. */
-    invalidateText() {
-      isTextStale = true;
-      if (result.query !== '' && result.matchCount === 0) findText({ query: result.query });
+    /** Without `direction` ('next' or 'previous'), starts at the present page. An empty `query` ends the search. */
+    findText({ query, direction }) {
+      result = { ...result, query };
+      const startPage = direction ? findContinuationPage(direction) : linkService.page;
+      if (query === '') eventBus.dispatch('findbarclose', {});
+      else if (startPage && mayLackMatches()) restartSearch({ direction, startPage });
+      else runSearch({ direction });
+    },
+
+    addRecognizedText(text) {
+      unsearchedTexts.push(foldText(text));
+      if (result.matchCount === 0 && mayLackMatches()) restartSearch({});
+      else reportResult();
+    },
+
+    /** Counts the matches on the pages that were recognized after the first match was found. */
+    completeResult() {
+      if (mayLackMatches()) restartSearch({ keepsPosition: result.matchCount > 0 });
     },
   };
 }

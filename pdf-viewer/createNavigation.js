@@ -8,6 +8,8 @@ import { CAPSULE_CLEARANCE, SPACING } from '../theme/metrics';
 /** Zoom is relative to the scale at which a typical page fits the width. */
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 8;
+/** One column of a two-column page then fills the width. */
+const DOUBLE_TAP_ZOOM = 2.25;
 /** A pinch that ends this close to fitting the width snaps to it. */
 const SNAP_TOLERANCE = 0.12;
 /** Browsers cannot lay out an element taller than about 33 million pixels. */
@@ -88,21 +90,30 @@ export function createNavigation({ host, viewer, typicalPageWidth }) {
     else applyPosition(position);
   }).observe(container);
 
+  function limitZoomFactor(factor) {
+    const maxFactor = Math.min(MAX_ZOOM / zoom, MAX_CONTENT_HEIGHT / viewer.viewer.offsetHeight);
+    return clampNumber(factor, MIN_ZOOM / zoom, maxFactor);
+  }
+
+  /** Zooms by `factor` and moves the content at the client point `from` to `to`. */
+  function zoomBy({ factor, from, to }) {
+    const anchor = getAnchor(viewer.currentPageNumber, from);
+    setZoom(Math.abs(zoom * factor - 1) < SNAP_TOLERANCE ? 1 : zoom * factor);
+    scrollAnchorTo(anchor, to);
+  }
+
+  container.addEventListener('dblclick', ({ clientX: x, clientY: y }) => {
+    // A mouse's double click selects a word instead.
+    if (!document.getSelection().isCollapsed) return;
+    const factor = limitZoomFactor(zoom === 1 ? DOUBLE_TAP_ZOOM : 1 / zoom);
+    zoomBy({ factor, from: { x, y }, to: { x: container.clientWidth / 2, y } });
+  });
+
   return {
     loadPageView,
     reportPosition,
-
-    limitZoomFactor(factor) {
-      const maxFactor = Math.min(MAX_ZOOM / zoom, MAX_CONTENT_HEIGHT / viewer.viewer.offsetHeight);
-      return clampNumber(factor, MIN_ZOOM / zoom, maxFactor);
-    },
-
-    /** Zooms by `factor` and moves the content at the client point `from` to `to`. */
-    zoomBy({ factor, from, to }) {
-      const anchor = getAnchor(viewer.currentPageNumber, from);
-      setZoom(Math.abs(zoom * factor - 1) < SNAP_TOLERANCE ? 1 : zoom * factor);
-      scrollAnchorTo(anchor, to);
-    },
+    limitZoomFactor,
+    zoomBy,
 
     async goToPosition(nextPosition) {
       await loadPageView(nextPosition.anchor.pdfPage);

@@ -5,8 +5,6 @@ import { renderPageImage } from './renderPageImage';
 const MAX_STAMP_LENGTH = 40;
 /** Recognized text replaces such characters only if it is this long, so a title page keeps its exact text. */
 const MIN_SCAN_LENGTH = 160;
-/** Any book has a few blank pages. Above this fraction, the pages without text are taken to be scans. */
-const MAX_BLANK_FRACTION = 0.2;
 const RECOGNITION_IMAGE = { maxSide: 2200, mimeType: 'image/jpeg' };
 
 function joinItems(items) {
@@ -54,22 +52,22 @@ export function createPageText({ host, pdfDocument }) {
     return page;
   };
 
-  return {
-    /** Whether reading the page's text found neither embedded text nor a cached recognition. */
-    needsRecognition: (pdfPage) => unrecognizedPages.has(pdfPage),
-    hasUnrecognizedScans: () => unrecognizedPages.size > pdfDocument.numPages * MAX_BLANK_FRACTION,
+  async function readPageText(pdfPage) {
+    const page = await pdfDocument.getPage(pdfPage);
+    return joinItems((await page.getTextContent()).items).trim();
+  }
 
-    /** Has the app recognize and cache the page's text, and resolves to the number of words. */
+  return {
+    readPageText,
+    /** Returns, in order, the pages that were read and had neither embedded text nor a cached recognition. */
+    listUnrecognizedPages: () => [...unrecognizedPages].sort((first, second) => first - second),
+
+    /** Has the app recognize and cache the page's words, and resolves to the page's text. */
     async recognizePage(pdfPage) {
       const { base64, scale } = await renderPageImage(pdfDocument, { pdfPage, ...RECOGNITION_IMAGE });
-      const wordCount = await host.call('recognizePage', { pdfPage, base64, scale });
+      await host.call('recognizePage', { pdfPage, base64, scale });
       unrecognizedPages.delete(pdfPage);
-      return wordCount;
-    },
-
-    async readPageText(pdfPage) {
-      const page = await pdfDocument.getPage(pdfPage);
-      return joinItems((await page.getTextContent()).items).trim();
+      return readPageText(pdfPage);
     },
   };
 }

@@ -24,7 +24,7 @@ async function openDocument({ byteCount, password }) {
   const pageLabels = await readPageLabels(pdfDocument);
   const pageText = createPageText({ host, pdfDocument });
   Object.assign(methods, {
-    readPageText: pageText.readPageText,
+    ...pageText,
     readOutline: (path) => readOutline(pdfDocument, path),
     renderPageImage: (options) => renderPageImage(pdfDocument, options),
     async showDocument({ position }) {

@@ -53,7 +53,7 @@ export async function showDocument({ host, pdfDocument, pageLabels, pageText, po
   const navigation = createNavigation({ host, viewer, typicalPageWidth });
   const markLayer = createMarkLayer(viewer);
   const selection = createSelection({ host, viewer, markLayer });
-  const recognition = startRecognition({ host, viewer, pageText, onTextChange: finder.invalidateText });
+  const recognition = startRecognition({ host, viewer, pageText, finder });
   startPinchZoom({ viewer, navigation });
 
   function revealElement(pdfPage, element) {

@@ -5,51 +5,67 @@ import { intersectsBounds } from '../model/geometry/bounds';
 /** Pages that the user only scrolls past are not recognized. */
 const IDLE_DELAY_MS = 300;
 
-/** Recognizes the visible pages that have no text, one at a time, and emits `recognitionChange`. */
-export function startRecognition({ host, viewer, pageText, onTextChange }) {
+/**
+ * Recognizes pages that have no text, one at a time: the visible ones and, during a search, all others from
+ * the present page on. Emits `recognitionChange`.
+ */
+export function startRecognition({ host, viewer, pageText, finder }) {
   const failedPages = new Set();
   let isRunning = false;
 
-  function listUnrecognizedPageViews() {
+  function listVisiblePages() {
     const visibleBounds = getClientBounds(viewer.container);
-    return listRenderedPageViews(viewer).filter(
-      ({ id, div }) => pageText.needsRecognition(id) && intersectsBounds(getClientBounds(div), visibleBounds),
-    );
+    return listRenderedPageViews(viewer)
+      .filter(({ div }) => intersectsBounds(getClientBounds(div), visibleBounds))
+      .map(({ id }) => id);
   }
 
-  function findNextPageView() {
-    return listUnrecognizedPageViews().find(({ id }) => !failedPages.has(id));
+  /** Returns the pages to recognize, highest priority first. A page may be listed more than once. */
+  function listDuePages() {
+    const pages = pageText.listUnrecognizedPages();
+    const visiblePages = listVisiblePages().filter((pdfPage) => pages.includes(pdfPage));
+    if (!finder.isSearching()) return visiblePages;
+    return [...visiblePages, ...pages.filter((pdfPage) => pdfPage >= viewer.currentPageNumber), ...pages];
   }
 
-  async function recognizePageView(pageView) {
+  function findNextPage() {
+    return listDuePages().find((pdfPage) => !failedPages.has(pdfPage));
+  }
+
+  async function recognizePage(pdfPage) {
     host.emit('recognitionChange', 'running');
     try {
-      if ((await pageText.recognizePage(pageView.id)) === 0) return;
-      pageView.reset({ keepCanvasWrapper: true, keepAnnotationLayer: true });
+      const embeddedText = await pageText.readPageText(pdfPage);
+      const text = await pageText.recognizePage(pdfPage);
+      finder.addRecognizedText(text);
+      // A new text layer would end a selection on the page.
+      if (text === embeddedText) return;
+      viewer.getPageView(pdfPage - 1).reset({ keepCanvasWrapper: true, keepAnnotationLayer: true });
       viewer.update();
-      onTextChange();
     } catch (error) {
-      console.warn(`text recognition failed on page ${pageView.id}`, error);
-      failedPages.add(pageView.id);
+      console.warn(`text recognition failed on page ${pdfPage}`, error);
+      failedPages.add(pdfPage);
     }
   }
 
-  async function recognizeVisiblePages() {
+  async function recognizeDuePages() {
     if (isRunning) return;
     isRunning = true;
-    while (findNextPageView()) await recognizePageView(findNextPageView());
+    while (findNextPage()) await recognizePage(findNextPage());
     isRunning = false;
-    host.emit('recognitionChange', listUnrecognizedPageViews().length > 0 ? 'failed' : 'idle');
+    finder.completeResult();
+    host.emit('recognitionChange', listDuePages().length > 0 ? 'failed' : 'idle');
   }
 
-  const scheduleRecognition = createDebouncer(recognizeVisiblePages, IDLE_DELAY_MS);
+  const scheduleRecognition = createDebouncer(recognizeDuePages, IDLE_DELAY_MS);
   viewer.eventBus.on('textlayerrendered', scheduleRecognition);
   viewer.eventBus.on('updateviewarea', scheduleRecognition);
+  viewer.eventBus.on('searchend', scheduleRecognition);
 
   return {
     retryRecognition() {
       failedPages.clear();
-      recognizeVisiblePages();
+      recognizeDuePages();
     },
   };
 }
