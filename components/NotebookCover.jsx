@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +10,7 @@ import { useThumbnailUri } from './hooks/useThumbnailUri';
 /** A picture of the notebook's own content on its kind's tint, as wide as its parent allows. */
 export function NotebookCover({ notebook, style }) {
   const { colors } = useTheme();
-  const uri = useThumbnailUri({ notebookId: notebook.id, isPaused: !useIsFocused() });
+  const uri = useThumbnailUri({ notebookId: notebook.id });
   return (
     <View style={[styles.cover, { backgroundColor: colors[KIND_PRESENTATIONS[notebook.kind].tint] }, style]}>
       {uri && (

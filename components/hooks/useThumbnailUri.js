@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -8,16 +9,17 @@ const REFRESH_DELAY_MS = 600;
 
 /**
  * Returns the image URI of a frame or page or, without `surfaceId`, of the notebook's cover. It is
- * refreshed when editing pauses. While `isPaused`, the last URI stays and nothing is rendered.
+ * refreshed when editing pauses. While its screen is covered, the last URI stays and nothing is rendered.
  */
-export function useThumbnailUri({ notebookId, surfaceId, isPaused = false }) {
+export function useThumbnailUri({ notebookId, surfaceId }) {
   const { thumbnails } = useServices();
   const { scheme } = useTheme();
+  const isFocused = useIsFocused();
   const [thumbnail, setThumbnail] = useState(null);
   const key = getThumbnailKey({ notebookId, surfaceId });
 
   useEffect(() => {
-    if (isPaused) return undefined;
+    if (!isFocused) return undefined;
     const controller = new AbortController();
     let refreshTimer;
 
@@ -37,7 +39,7 @@ export function useThumbnailUri({ notebookId, surfaceId, isPaused = false }) {
       clearTimeout(refreshTimer);
       unsubscribe();
     };
-  }, [thumbnails, key, notebookId, surfaceId, scheme, isPaused]);
+  }, [thumbnails, key, notebookId, surfaceId, scheme, isFocused]);
 
   // A recycled list cell must not show the picture of its previous record.
   return thumbnail?.key === key ? thumbnail.uri : null;

@@ -2,34 +2,40 @@ import { getMoveTransform, getResizeTransform } from './selectionGeometry';
 import { uniteBounds } from '../../model/geometry/bounds';
 import { transformBounds } from '../../model/geometry/transform';
 import { getItemCommands, getItemsBounds, sortItems, transformItem } from '../../model/items/items';
+import { getReferenceIds } from '../../model/records/recordTypes';
 import { recordPicture } from '../../services/rendering/skiaCanvas';
 
+/** Up to this many items other than ink are laid out again at every move, so that their text reflows. */
+const MAX_REDRAWN_COUNT = 12;
+
 /**
- * Shows `items` under a transform without editing them. Ink is recorded once and replayed, so a move
- * costs the same for any number of strokes. Other items, and those attached to them, are redrawn.
+ * Shows `items`, and those attached to them, under a transform without editing them. Ink and the items of a large
+ * selection are recorded once and replayed, so a move costs the same for any number of them.
  */
 function startPreview(editor, items) {
   const { session, layers, services } = editor;
   const scene = editor.getScene();
-  const strokes = sortItems(items.filter((item) => item.type === 'stroke'));
-  const otherItems = items.filter((item) => item.type !== 'stroke');
   const selectedIds = new Set(items.map((item) => item.id));
   const attachedItems = scene.findReferringItems(selectedIds).filter((item) => !selectedIds.has(item.id));
-  const inkBounds = getItemsBounds(strokes);
-  const inkPicture = recordPicture((canvas) => layers.drawItems(canvas, strokes));
+  const shownItems = sortItems([...items, ...attachedItems]);
+  const isLarge = items.filter((item) => item.type !== 'stroke').length > MAX_REDRAWN_COUNT;
+  const isReplayed = (item) =>
+    item.type === 'stroke' || (isLarge && getReferenceIds(item).every((id) => selectedIds.has(id)));
+  const replayedItems = shownItems.filter(isReplayed);
+  const redrawnItems = shownItems.filter((item) => !isReplayed(item));
+  const pictureBounds = getItemsBounds(replayedItems, session.getRecord);
+  const picture = recordPicture((canvas) => layers.drawItems(canvas, replayedItems));
 
-  layers.hideItems([...selectedIds, ...attachedItems.map((item) => item.id)]);
+  layers.hideItems(shownItems.map((item) => item.id));
   editor.state.setState({ isDraggingSelection: true });
 
   return {
     showTransform(transform) {
-      const movedItems = otherItems.map((item) => transformItem(item, transform, editor.getSurface()));
-      function getRecord(id) {
-        const record = session.getRecord(id);
-        return record && selectedIds.has(id) ? transformItem(record, transform, editor.getSurface()) : record;
-      }
+      const transformIfSelected = (record) =>
+        selectedIds.has(record?.id) ? transformItem(record, transform, editor.getSurface()) : record;
+      const getRecord = (id) => transformIfSelected(session.getRecord(id));
       const drawContext = { ...editor.getDrawContext(), getRecord };
-      const visibleItems = sortItems([...movedItems, ...attachedItems].filter(session.isVisible));
+      const visibleItems = redrawnItems.filter(session.isVisible).map(transformIfSelected);
       layers.drawPreview((canvas) => {
         services.renderer.drawCommands(
           canvas,
@@ -37,16 +43,21 @@ function startPreview(editor, items) {
         );
         canvas.translate(transform.dx, transform.dy);
         canvas.scale(transform.scaleX, transform.scaleY);
-        canvas.drawPicture(inkPicture);
+        canvas.drawPicture(picture);
       });
-      const movedBounds = getItemsBounds(movedItems.filter(session.isVisible), getRecord);
+      const movedBounds = getItemsBounds(
+        visibleItems.filter((item) => selectedIds.has(item.id)),
+        getRecord,
+      );
       editor.draggedBounds.set(
-        uniteBounds([inkBounds && transformBounds(inkBounds, transform), movedBounds].filter(Boolean)),
+        uniteBounds(
+          [pictureBounds && transformBounds(pictureBounds, transform), movedBounds].filter(Boolean),
+        ),
       );
     },
 
     stop() {
-      inkPicture.dispose();
+      picture.dispose();
       editor.state.setState({ isDraggingSelection: false });
     },
   };

@@ -72,6 +72,18 @@ export function polygonContainsMostPoints(polygon, points) {
   return insideCount >= points.length * MIN_LASSO_COVERAGE;
 }
 
+/** Returns whether the bounding box of an edge of `polygon` touches the given bounds. */
+export function mayCrossBounds(polygon, { x, y, w, h }) {
+  const [right, bottom] = [x + w, y + h];
+  let start = polygon[polygon.length - 1];
+  for (const end of polygon) {
+    const isApartInX = (start.x < x && end.x < x) || (start.x > right && end.x > right);
+    if (!isApartInX && Math.max(start.y, end.y) >= y && Math.min(start.y, end.y) <= bottom) return true;
+    start = end;
+  }
+  return false;
+}
+
 /** Returns a `Sweep` without width for each edge of the implicitly closed `polygon`. */
 export function listPolygonEdges(polygon) {
   return polygon.map((end, index) => ({ start: polygon.at(index - 1), end, radius: 0 }));

@@ -2,10 +2,15 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { getPointsBounds } from '../geometry/bounds';
-import { polygonContainsMostPoints, sweepHitsPolyline } from '../geometry/polyline';
+import {
+  mayCrossBounds,
+  polygonContainsMostPoints,
+  polygonContainsPoint,
+  sweepHitsPolyline,
+} from '../geometry/polyline';
 import { buildCoarsePath } from '../ink/buildCoarsePath';
 import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
-import { decodePoints, encodePoints } from '../ink/pointCodec';
+import { decodePoints, encodePoints, translatePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
 
 const HIGHLIGHTER_OPACITY = 0.34;
@@ -57,6 +62,7 @@ function getDrawCommands(stroke, { colors, pixelSize, isAliased }) {
 }
 
 function isInsidePolygon(stroke, polygon) {
+  if (!mayCrossBounds(polygon, stroke.bounds)) return polygonContainsPoint(polygon, stroke.bounds);
   const points = decodePoints(stroke.points);
   const step = Math.ceil(points.length / LASSO_SAMPLE_COUNT);
   const samples = toPositions(points.filter((_, index) => index % step === 0));
@@ -64,6 +70,14 @@ function isInsidePolygon(stroke, polygon) {
 }
 
 function applyTransform(stroke, { scaleX, scaleY, dx, dy }) {
+  if (scaleX === 1 && scaleY === 1) {
+    const { x, y, w, h } = stroke.bounds;
+    return {
+      ...stroke,
+      points: translatePoints(stroke.points, dx, dy),
+      bounds: { x: x + dx, y: y + dy, w, h },
+    };
+  }
   const points = decodePoints(stroke.points).map((point) => [
     point[0] * scaleX + dx,
     point[1] * scaleY + dy,

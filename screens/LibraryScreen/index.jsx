@@ -64,7 +64,16 @@ export function LibraryScreen() {
   return (
     <Screen>
       <View style={styles.columns}>
-        {isTablet && <Sidebar view={view} filter={filter} actions={actions} />}
+        {isTablet && (
+          <Sidebar
+            view={view}
+            folderId={filter.folderId}
+            tagId={filter.tagId}
+            onOpenFolder={filter.openFolder}
+            onSelectTag={filter.setTagId}
+            actions={actions}
+          />
+        )}
         <View style={styles.main}>
           {header}
           {!isLandscapePhone && searchField}

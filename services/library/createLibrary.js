@@ -6,18 +6,21 @@ import { createDraftChange } from '../../model/records/createDraftChange';
 import { createEmitter } from '../../utils/createEmitter';
 import { createTypeIndex } from '../storage/createTypeIndex';
 
+const THROTTLE_INTERVAL_MS = 1000;
+
 /** Reads and edits the library partition: notebooks, folders and tags. It is always in memory. */
 export function createLibrary({ store, clock }) {
   const { records } = store.libraryPartition;
   const typeIndex = createTypeIndex(store.libraryPartition);
   const emitter = createEmitter();
   let view = null;
+  let throttlingTaskCount = 0;
 
   store.subscribe(({ updates }) => {
     if (updates.every(({ previous, current }) => (current ?? previous).notebookId)) return;
     typeIndex.invalidate();
     view = null;
-    emitter.emit();
+    if (throttlingTaskCount === 0) emitter.emit();
   });
 
   function getRecord(id) {
@@ -39,9 +42,23 @@ export function createLibrary({ store, clock }) {
     store.applyChange({ upserts: presentRecords.map((record) => ({ ...record, ...fields })) });
   }
 
+  /** Runs an async `task` that changes notebooks one by one. Each notification costs a pass over the whole library. */
+  async function throttleNotifications(task) {
+    const timer = setInterval(() => emitter.emit(), THROTTLE_INTERVAL_MS);
+    throttlingTaskCount += 1;
+    try {
+      return await task();
+    } finally {
+      throttlingTaskCount -= 1;
+      clearInterval(timer);
+      emitter.emit();
+    }
+  }
+
   const context = { store, clock, getRecord, getView, updateRecords };
   return {
     subscribe: emitter.subscribe,
+    throttleNotifications,
     /** Returns the records of one type as stored, trashed notebooks and dangling ids included. */
     getRecords: typeIndex.getRecords,
     getRecord,

@@ -29,7 +29,9 @@ export function createTrash(services) {
    * refers to. `options` and the result are those of `processNotebooks`; a failure stays in the trash.
    */
   async function purgeNotebooks(notebooks, options) {
-    const result = await processNotebooks(notebooks, purgeNotebook, options);
+    const result = await library.throttleNotifications(() =>
+      processNotebooks(notebooks, purgeNotebook, options),
+    );
     // A file that cannot be removed now is still unreferenced at the next purge.
     await removeUnreferencedMedia(services).catch((error) => console.warn('media removal failed', error));
     return result;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -83,7 +83,7 @@ export function useMapViewport(mapBounds, area) {
     gesture: Gesture.Simultaneous(pan, pinch),
     renderedBounds: expandBounds(toSurfaceBounds(cullingViewport, area), CULLING_STEP),
     /** Whether the latest touch panned the map. A node moves with such a touch, so it ends as a press. */
-    wasPanned: () => hasTouchMoved.get(),
+    wasPanned: useCallback(() => hasTouchMoved.get(), [hasTouchMoved]),
     fitToScreen: () => viewport.set(withTiming(fittedViewport, TIMING)),
   };
 }

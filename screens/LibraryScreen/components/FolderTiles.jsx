@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../context/ThemeContext';
@@ -8,8 +10,12 @@ import { CELL_PADDING } from '../../../theme/grid';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/formatting';
 
+/** The tiles are in a list's header, which is not virtualized. */
+const FOLDER_COUNT_STEP = 24;
+
 export function FolderTiles({ view, folders, columnCount, onOpen, onShowMenu }) {
   const styles = useStyles();
+  const [visibleCount, setVisibleCount] = useState(FOLDER_COUNT_STEP);
 
   function renderFolder(folder) {
     const countText = formatCount(view.getSubtreeNotebooks(folder.id).length, 'notebook');
@@ -35,7 +41,18 @@ export function FolderTiles({ view, folders, columnCount, onOpen, onShowMenu }) 
     );
   }
 
-  return <View style={styles.grid}>{folders.map(renderFolder)}</View>;
+  return (
+    <>
+      <View style={styles.grid}>{folders.slice(0, visibleCount).map(renderFolder)}</View>
+      {folders.length > visibleCount && (
+        <Button
+          variant="text"
+          label="Show more folders"
+          onPress={() => setVisibleCount(visibleCount + FOLDER_COUNT_STEP)}
+        />
+      )}
+    </>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { memo, useState } from 'react';
+import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SidebarFolder } from './SidebarFolder';
@@ -10,76 +11,126 @@ import { CAPSULE_CLEARANCE, RADII, SPACING } from '../../../theme/metrics';
 import { SIDEBAR_WIDTH } from '../gridMetrics';
 import { TOP_LEVEL_FOLDER } from '../topLevelFolder';
 
-function SidebarSection({ title, button, emptyMessage, children: rows }) {
+/** Fills the height of a large tablet. */
+const INITIAL_ROW_COUNT = 28;
+
+function SectionHeader({ title, button, emptyMessage, isEmpty }) {
   const styles = useStyles();
   return (
-    <View>
+    <>
       <View style={styles.sectionHeader}>
         <AppText role="heading" variant="headline">
           {title}
         </AppText>
         <IconButton size={20} color="secondaryText" {...button} />
       </View>
-      {rows}
-      {rows.length === 0 && (
+      {isEmpty && (
         <AppText variant="caption" color="secondaryText" style={styles.emptyMessage}>
           {emptyMessage}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
-/** The tablet's folder tree and tag filter. */
-export function Sidebar({ view, filter, actions }) {
+/** Returns the folders below `parentId`, depth first, without the descendants of `collapsedIds`. */
+function listShownFolders(folderTree, collapsedIds, parentId = null) {
+  if (collapsedIds.includes(parentId)) return [];
+  return folderTree
+    .getChildren(parentId)
+    .flatMap((folder) => [folder, ...listShownFolders(folderTree, collapsedIds, folder.id)]);
+}
+
+/** The tablet's folder tree and tag filter. `folderId` and `tagId` are the selected ones, or null. */
+export const Sidebar = memo(function Sidebar({ view, folderId, tagId, onOpenFolder, onSelectTag, actions }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [collapsedIds, setCollapsedIds] = useState([]);
+
+  function renderFolder({ item: folder }) {
+    const isExpanded = !collapsedIds.includes(folder.id);
+    return (
+      <SidebarFolder
+        folder={folder}
+        view={view}
+        isSelected={folder.id === folderId}
+        isExpanded={isExpanded}
+        onPress={() => onOpenFolder(folder.id)}
+        onLongPress={() => actions.showFolderMenu(folder)}
+        onToggle={() =>
+          setCollapsedIds(
+            isExpanded ? [...collapsedIds, folder.id] : collapsedIds.filter((id) => id !== folder.id),
+          )
+        }
+      />
+    );
+  }
+
+  function renderTag({ item: tag }) {
+    return (
+      <SidebarRow
+        icon="pound"
+        name={tag.name}
+        label={`Filter by tag ${tag.name}`}
+        notebookCount={view.countTaggedNotebooks(tag.id)}
+        isSelected={tag.id === tagId}
+        onPress={() => onSelectTag(tag.id === tagId ? null : tag.id)}
+        onLongPress={actions.editTags}
+      />
+    );
+  }
+
+  const sections = [
+    {
+      data: listShownFolders(view.folderTree, collapsedIds),
+      renderItem: renderFolder,
+      headerProps: {
+        title: 'Folders',
+        button: { icon: 'plus', label: 'Add folder', onPress: () => actions.createFolder(folderId) },
+        emptyMessage: 'Group notebooks by course or project.',
+      },
+    },
+    {
+      data: view.tags,
+      renderItem: renderTag,
+      headerProps: {
+        title: 'Tags',
+        button: { icon: 'pencil-outline', label: 'Edit tags', onPress: actions.editTags },
+        emptyMessage: 'Tag notebooks to find them in any folder.',
+      },
+    },
+  ];
+
   return (
     <View
       role="navigation"
       aria-label="Folders and tags"
       style={[styles.panel, { marginBottom: insets.bottom + SPACING.md }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <SidebarRow
-          icon="bookshelf"
-          name={TOP_LEVEL_FOLDER.name}
-          label={`Open ${TOP_LEVEL_FOLDER.name}`}
-          notebookCount={view.notebooks.length}
-          isSelected={filter.folderId === null}
-          onPress={() => filter.openFolder(null)}
-        />
-        <SidebarSection
-          title="Folders"
-          button={{ icon: 'plus', label: 'Add folder', onPress: () => actions.createFolder(filter.folderId) }}
-          emptyMessage="Group notebooks by course or project."
-        >
-          {view.folderTree.getChildren(null).map((folder) => (
-            <SidebarFolder key={folder.id} folder={folder} view={view} filter={filter} actions={actions} />
-          ))}
-        </SidebarSection>
-        <SidebarSection
-          title="Tags"
-          button={{ icon: 'pencil-outline', label: 'Edit tags', onPress: actions.editTags }}
-          emptyMessage="Tag notebooks to find them in any folder."
-        >
-          {view.tags.map((tag) => (
-            <SidebarRow
-              key={tag.id}
-              icon="pound"
-              name={tag.name}
-              label={`Filter by tag ${tag.name}`}
-              notebookCount={view.countTaggedNotebooks(tag.id)}
-              isSelected={tag.id === filter.tagId}
-              onPress={() => filter.setTagId(tag.id === filter.tagId ? null : tag.id)}
-              onLongPress={actions.editTags}
-            />
-          ))}
-        </SidebarSection>
-      </ScrollView>
+      <SectionList
+        sections={sections}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader {...section.headerProps} isEmpty={section.data.length === 0} />
+        )}
+        ListHeaderComponent={
+          <SidebarRow
+            icon="bookshelf"
+            name={TOP_LEVEL_FOLDER.name}
+            label={`Open ${TOP_LEVEL_FOLDER.name}`}
+            notebookCount={view.notebooks.length}
+            isSelected={folderId === null}
+            onPress={() => onOpenFolder(null)}
+          />
+        }
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={3}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   panel: {
@@ -91,11 +142,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.md, padding: SPACING.md, paddingBottom: CAPSULE_CLEARANCE },
+  content: { padding: SPACING.md, paddingBottom: CAPSULE_CLEARANCE },
   sectionHeader: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: SPACING.md,
     paddingLeft: SPACING.md,
   },
   emptyMessage: { paddingHorizontal: SPACING.md },

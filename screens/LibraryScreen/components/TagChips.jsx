@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
@@ -5,7 +6,7 @@ import { CELL_PADDING, GRID_PADDING } from '../../../theme/grid';
 import { SPACING } from '../../../theme/metrics';
 
 /** The phone's tag filter. `selectedId` is null for "All". */
-export function TagChips({ tags, selectedId, onSelect, onEdit }) {
+export const TagChips = memo(function TagChips({ tags, selectedId, onSelect, onEdit }) {
   return (
     <ScrollView
       horizontal
@@ -28,7 +29,7 @@ export function TagChips({ tags, selectedId, onSelect, onEdit }) {
       <Chip icon="pencil-outline" label="Edit tags" onPress={onEdit} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -GRID_PADDING },

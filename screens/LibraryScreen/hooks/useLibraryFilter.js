@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 export const SEARCH_DELAY_MS = 150;
@@ -18,7 +18,7 @@ export function useLibraryFilter(view) {
     kind,
     searchText,
     query: searchText === '' ? '' : debouncedText.trim(),
-    openFolder: (folderId) => setFolderPath(view.folderTree.getPath(folderId)),
+    openFolder: useCallback((folderId) => setFolderPath(view.folderTree.getPath(folderId)), [view]),
     setTagId,
     setKind,
     setSearchText,
