@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,7 +8,7 @@ import { getBoundsStyle } from '../../components/getBoundsStyle';
 import { getCenter, uniteBounds } from '../../model/geometry/bounds';
 import { toViewTransform } from '../../model/geometry/viewport';
 import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
-import { getRecordType } from '../../model/records/recordTypes';
+import { getRecordType, getReferenceIds } from '../../model/records/recordTypes';
 import { useNonInkItems } from '../hooks/useNonInkItems';
 
 function createEntry(editor, item) {
@@ -24,6 +25,30 @@ function createEntry(editor, item) {
   return { id: item.id, bounds, label: item.conflict ? `${label} ${CONFLICT_LABEL}` : label, activateItem };
 }
 
+/** Returns a function from an item to its entry, which keeps its identity until the item or one of its references changes. */
+function createEntryGetter(editor) {
+  const cacheByItem = new WeakMap();
+  return function getEntry(item) {
+    const references = getReferenceIds(item).map(editor.session.getRecord);
+    const isCurrent = cacheByItem
+      .get(item)
+      ?.references.every((record, index) => record === references[index]);
+    if (!isCurrent) cacheByItem.set(item, { references, entry: createEntry(editor, item) });
+    return cacheByItem.get(item).entry;
+  };
+}
+
+const EntryView = memo(function EntryView({ entry: { bounds, label, activateItem }, layerX, layerY }) {
+  return (
+    <View
+      role="img"
+      aria-label={label}
+      {...getActivationProps(activateItem)}
+      style={[styles.entry, getBoundsStyle({ ...bounds, x: bounds.x - layerX, y: bounds.y - layerY })]}
+    />
+  );
+});
+
 /** Pans and zooms with the surface. It encloses all `entries`: TalkBack finds no view outside its parent by touch. */
 function EntryLayer({ viewport, entries }) {
   const { x, y, w, h } = uniteBounds(entries.map(({ bounds }) => bounds));
@@ -37,14 +62,8 @@ function EntryLayer({ viewport, entries }) {
       pointerEvents="box-none"
       style={[styles.layer, { width: w, height: h }, transformStyle]}
     >
-      {entries.map(({ id, bounds, label, activateItem }) => (
-        <View
-          key={id}
-          role="img"
-          aria-label={label}
-          {...getActivationProps(activateItem)}
-          style={[styles.entry, getBoundsStyle({ ...bounds, x: bounds.x - x, y: bounds.y - y })]}
-        />
+      {entries.map((entry) => (
+        <EntryView key={entry.id} entry={entry} layerX={x} layerY={y} />
       ))}
     </Animated.View>
   );
@@ -52,9 +71,10 @@ function EntryLayer({ viewport, entries }) {
 
 /** Gives screen readers one element for each item that the canvas draws, other than ink. */
 export function ItemAccessibilityLayer({ editor, surfaceId }) {
+  const getEntry = useMemo(() => createEntryGetter(editor), [editor]);
   const entries = useNonInkItems(editor.session, surfaceId)
     .filter((item) => getRecordType(item.type).isSelectable)
-    .map((item) => createEntry(editor, item));
+    .map(getEntry);
   if (entries.length === 0) return null;
 
   return (

@@ -4,6 +4,8 @@ import { decode, encode } from 'vlq';
 
 const POSITION_STEPS = 32;
 const PRESSURE_STEPS = 64;
+/** The first two VLQ values. Each ends with the first digit below 32. */
+const FIRST_POSITION_PATTERN = /^(?:[^A-Za-f]*[A-Za-f]){2}/;
 
 export function encodePoints(points) {
   const deltas = [];
@@ -24,6 +26,14 @@ export function encodePoints(points) {
     previous = steps;
   }
   return encode(deltas);
+}
+
+/** Moves all of `encodedPoints` by rewriting the first position, to which the others are relative. */
+export function translatePoints(encodedPoints, dx, dy) {
+  return encodedPoints.replace(FIRST_POSITION_PATTERN, (encodedPosition) => {
+    const [x, y] = decode(encodedPosition);
+    return encode([x + Math.round(dx * POSITION_STEPS), y + Math.round(dy * POSITION_STEPS)]);
+  });
 }
 
 /** With a `spacing`, returns only the first point, the last, and those at least that far apart between them. */

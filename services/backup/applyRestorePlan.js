@@ -54,10 +54,8 @@ export async function applyRestorePlan(services, plan, { copyIds = [], ...progre
   ];
   await restoreMedia(services, plan, plan.lostFileNames);
   await services.store.restoreRecords(plan.libraryRevisions);
-  const result = await processNotebooks(
-    notebooks,
-    (notebook) => restoreNotebook(services, plan, notebook),
-    progress,
+  const result = await services.library.throttleNotifications(() =>
+    processNotebooks(notebooks, (notebook) => restoreNotebook(services, plan, notebook), progress),
   );
   return { ...result, plannedCount: notebooks.length };
 }

@@ -148,7 +148,9 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
         [...nearbyTiles, ...getDraftTiles(nearbyTiles)].forEach(
           ({ picture }) => picture && canvas.drawPicture(picture),
         );
-        fallbackTiles.forEach((tile) => drawFallbackTile(canvas, tile));
+        fallbackTiles
+          .filter((tile) => getGap(tile.bounds, viewBounds) < activeGrid.tileSize)
+          .forEach((tile) => drawFallbackTile(canvas, tile));
       });
     },
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { assertProperty } from '../../../test/assertProperty';
 import { isolateWorklet } from '../../../test/worklets';
 import { buildCenterLinePath, buildOutlinePath } from '../inkPath';
-import { decodePoints, encodePoints } from '../pointCodec';
+import { decodePoints, encodePoints, translatePoints } from '../pointCodec';
 import { appendInkPoint } from '../sampling';
 
 const coordinate = fc.double({ min: -1e6, max: 1e6, noNaN: true });
@@ -26,6 +26,20 @@ test('decoded points are within 1/64 of the encoded ones', () => {
         .flat()
         .map((value, index) => Math.abs(value - values[index]));
       expect(errors.filter((error) => error <= 1 / 64)).toHaveLength(values.length);
+    }),
+  );
+});
+
+test('translating encoded points moves every position', () => {
+  assertProperty(
+    fc.property(inkPoints, (points) => {
+      const encodedPoints = encodePoints(points);
+      const expectedPoints = decodePoints(encodedPoints).map(([x, y, ...rest]) => [
+        x + 700.5,
+        y - 3,
+        ...rest,
+      ]);
+      expect(decodePoints(translatePoints(encodedPoints, 700.5, -3))).toEqual(expectedPoints);
     }),
   );
 });

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ArrowCanvas } from './ArrowCanvas';
 import { FlowNode } from './FlowNode';
-import { getActivationProps } from '../../../components/getActivationProps';
 import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
@@ -42,9 +41,9 @@ function MapContent({ flow, layout, area, onOpenFrame, onShowFrameMenu }) {
                 bounds={bounds}
                 isStart={frame === startFrame}
                 hasProblem={problemFrameIds.has(frame.id)}
-                onPress={() => wasPanned() || onOpenFrame(frame.id)}
-                onLongPress={() => onShowFrameMenu(frame)}
-                {...getActivationProps(() => onOpenFrame(frame.id))}
+                wasPanned={wasPanned}
+                onOpen={onOpenFrame}
+                onShowMenu={onShowFrameMenu}
               />
             ))}
           </Animated.View>

@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { getActivationProps } from '../../../components/getActivationProps';
 import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { Icon } from '../../../components/Icon';
 import { SurfaceThumbnail } from '../../../components/SurfaceThumbnail';
@@ -12,7 +14,15 @@ import { SPACING } from '../../../theme/metrics';
 const LABEL_OVERHANG = COLUMN_GAP / 2 - SPACING.xs;
 
 /** A frame on the flow map: its name and status above its thumbnail, which fills `bounds`. */
-export function FlowNode({ frame, bounds, isStart, hasProblem, ...touchableProps }) {
+export const FlowNode = memo(function FlowNode({
+  frame,
+  bounds,
+  isStart,
+  hasProblem,
+  wasPanned,
+  onOpen,
+  onShowMenu,
+}) {
   const statuses = [isStart && 'start frame', frame.isEnding && 'ending', hasProblem && 'needs checking'];
   const outerBounds = {
     x: bounds.x - LABEL_OVERHANG,
@@ -23,7 +33,9 @@ export function FlowNode({ frame, bounds, isStart, hasProblem, ...touchableProps
   return (
     <Touchable
       aria-label={[`Edit ${frame.name}`, ...statuses].filter(Boolean).join(', ')}
-      {...touchableProps}
+      onPress={() => wasPanned() || onOpen(frame.id)}
+      onLongPress={() => onShowMenu(frame)}
+      {...getActivationProps(() => onOpen(frame.id))}
       style={[styles.node, getBoundsStyle(outerBounds)]}
     >
       <View style={styles.label}>
@@ -39,7 +51,7 @@ export function FlowNode({ frame, bounds, isStart, hasProblem, ...touchableProps
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   node: { alignItems: 'center' },
