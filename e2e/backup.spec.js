@@ -18,7 +18,7 @@ async function readContents(app) {
   });
   return {
     recordsById: Object.fromEntries(
-      records.map(({ versionVector, restoredFrom, ...record }) => [record.id, record]),
+      records.map(({ versionVector, restoredFrom, isRestored, ...record }) => [record.id, record]),
     ),
     mediaHashes,
   };
@@ -34,7 +34,7 @@ test('a shared backup restores everything on a fresh install', async ({
   await app.runDevCommand('Add Thermodynamics');
   await openBackupSheet(app);
   const archive = await shareBackup(app);
-  await expect(page.getByText(/Last backup just now · [\d.]+ [kM]B/)).toBeVisible();
+  await expect(page.getByText(/Zip made just now · [\d.]+ [kM]B/)).toBeVisible();
 
   const context = await browser.newContext();
   const freshPage = await context.newPage();

@@ -5,25 +5,19 @@ import { CONFLICT_LABEL } from '../records/conflictLabel';
 import { getRecordType } from '../records/recordTypes';
 
 const LABEL = { width: 72, height: 20, overlap: 6, fontSize: 13 };
-const GAP = 20;
-const FIXED_OFFSET = { x: 0, y: 56 };
-/** Ink loads without its surface, so a position must suit the narrowest one: a phone frame. */
-const MIN_SURFACE_WIDTH = 390;
-const MAX_DOWNWARD_OFFSET = 320;
+export const COPY_GAP = 20;
+/** Strokes share this offset, so that handwriting stays legible. */
+export const DEFAULT_COPY_OFFSET = { x: 0, y: 56 };
 const UNLIMITED_SURFACE = { width: Infinity, height: Infinity };
 
-function getAdjacentOffset({ x, y, w, h }) {
-  if (x + 2 * w + GAP <= MIN_SURFACE_WIDTH) return { x: w + GAP, y: 0 };
-  if (x >= w + GAP) return { x: -w - GAP, y: 0 };
-  if (y >= h + GAP) return { x: 0, y: -h - GAP };
-  return { x: 0, y: Math.min(h + GAP, MAX_DOWNWARD_OFFSET) };
-}
-
-/** Returns `item` next to its stored position. Strokes share one offset, so handwriting stays legible. */
-export function moveBesideOriginal(item, copyIndex) {
-  const { x, y } = item.bounds && item.type !== 'stroke' ? getAdjacentOffset(item.bounds) : FIXED_OFFSET;
-  const translation = createTranslation(x + copyIndex * GAP, y + copyIndex * GAP);
-  return getRecordType(item.type).applyTransform(item, translation, UNLIMITED_SURFACE);
+/** Returns `item` moved from its stored position by `plannedOffset` (see `planCopyOffsets`), or by the default. */
+export function moveBesideOriginal(item, copyIndex, plannedOffset) {
+  const stagger = copyIndex * COPY_GAP;
+  const { x, y } = plannedOffset ?? {
+    x: DEFAULT_COPY_OFFSET.x + stagger,
+    y: DEFAULT_COPY_OFFSET.y + stagger,
+  };
+  return getRecordType(item.type).applyTransform(item, createTranslation(x, y), UNLIMITED_SURFACE);
 }
 
 /** Returns the label's bounds: on the top edge of `itemBounds`, or inside it at the top of a surface. */

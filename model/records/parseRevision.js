@@ -17,6 +17,8 @@ const METADATA_FIELDS = {
   restoredFrom: vectorSchema.optional(),
   copyId: idSchema.optional(),
   isRecovered: z.literal(true).optional(),
+  isRestored: z.literal(true).optional(),
+  isPurged: z.literal(true).optional(),
   isTombstone: z.literal(true).optional(),
 };
 

@@ -6,7 +6,8 @@ import { joinVectors } from './versionVector';
 
 /** Returns the fields of `record` without its revision metadata and derived conflict state. */
 export function getContent(record) {
-  const { updatedAt, versionVector, restoredFrom, copyId, isRecovered, conflict, ...content } = record;
+  const { updatedAt, versionVector, restoredFrom, copyId, isRecovered, isRestored, conflict, ...content } =
+    record;
   return content;
 }
 
@@ -100,7 +101,7 @@ export function createRestoredRevisions(savedRevisions, siblings, author) {
   if (siblings.some((sibling) => !sibling.isTombstone)) return [];
   let merged = siblings;
   for (const { revision } of listVersions(savedRevisions.reduce(mergeSibling, []))) {
-    merged = mergeSibling(merged, repeatRevision(revision, [], merged, author));
+    merged = mergeSibling(merged, repeatRevision({ ...revision, isRestored: true }, [], merged, author));
   }
   return merged.filter((revision) => !siblings.includes(revision));
 }

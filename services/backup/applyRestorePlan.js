@@ -32,13 +32,16 @@ async function restoreNotebook(services, plan, { id, action, revisions, copySeed
     ...revisions.map((revision) => renewExpiredRetention(revision, clock.now())),
     ...contents,
   ];
-  await restoreMedia(services, plan, listMediaFileNames(contents));
-  return restoreAtomically(
-    services,
-    action === 'copy'
-      ? createDatedCopy(savedRevisions, { copySeed, createdAt: plan.createdAt })
-      : savedRevisions,
-  );
+  const fileNames = listMediaFileNames(contents);
+  return services.media.withRetainedFiles(fileNames, async () => {
+    await restoreMedia(services, plan, fileNames);
+    await restoreAtomically(
+      services,
+      action === 'copy'
+        ? createDatedCopy(savedRevisions, { copySeed, createdAt: plan.createdAt })
+        : savedRevisions,
+    );
+  });
 }
 
 /**

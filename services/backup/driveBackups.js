@@ -3,6 +3,7 @@ import { sumSizes } from './archiveLayout';
 import { scaleProgress } from './createProgressReporter';
 import { writeVolume } from './writeVolume';
 import { groupBy } from '../../utils/collections';
+import { putVerified } from '../sync/putVerified';
 
 const VOLUME_NAME_PATTERN =
   /^Nibfolio backup (\d{4}-\d\d-\d\dT\d\d\.\d\d\.\d\dZ) ([0-9a-f]{8}) part (\d+) of (\d+), (\d+) bytes\.zip$/;
@@ -71,7 +72,7 @@ export async function uploadVolumes({ fileStore, mediaStore, draft, reportProgre
       const size = await fileStore.getSize(volumePath);
       const name = formatVolumeName(draft, volumeIndex, size);
       uploads.push({ name, size });
-      await fileStore.readBytes(volumePath).then((bytes) => mediaStore.put(name, bytes));
+      await fileStore.readBytes(volumePath).then((bytes) => putVerified(mediaStore, name, bytes));
     }
   } catch (error) {
     const names = uploads.map(({ name }) => name);

@@ -22,8 +22,10 @@ const EXTRACTION_FRACTION = 0.8;
 const DEFAULT_STATE = {
   /** The `DriveLocation` that the user picked for backups. Without one, sync's is used. */
   location: null,
-  /** `{createdAt, size}` */
+  /** `{backupId, createdAt, size, isDeleted?}` of the last backup that was saved to a directory. */
   lastBackup: null,
+  /** `{createdAt, size}` of a later zip for the share sheet, which does not report whether it was saved. */
+  lastArchive: null,
   /** Backups whose upload this device began and did not complete. */
   unfinishedIds: [],
 };
@@ -116,7 +118,8 @@ export async function openBackups(
       const size = await uploadVolumes({ fileStore, mediaStore: openMediaStore(), draft, reportProgress });
       state.setState({
         unfinishedIds: unfinishedIds.filter((id) => id !== backupId),
-        lastBackup: { createdAt, size },
+        lastBackup: { backupId, createdAt, size },
+        lastArchive: null,
       });
     },
 
@@ -140,13 +143,19 @@ export async function openBackups(
     async shareArchive({ path, fileName, createdAt }) {
       const size = await cacheStore.getSize(path);
       await sharing.shareFile({ uri: await cacheStore.getUri(path), fileName, mimeType: 'application/zip' });
-      state.setState({ lastBackup: { createdAt, size } });
+      state.setState({ lastArchive: { createdAt, size } });
     },
 
     /** Resolves to the result of `parseDriveBackups`. */
     listDriveBackups: async () =>
       parseDriveBackups(await openMediaStore().list(), state.getState().unfinishedIds),
-    deleteDriveBackup: ({ names }) => removeVolumes(openMediaStore(), names),
+
+    async deleteDriveBackup({ backupId, names }) {
+      await removeVolumes(openMediaStore(), names);
+      const { lastBackup } = state.getState();
+      if (lastBackup?.backupId === backupId)
+        state.setState({ lastBackup: { ...lastBackup, isDeleted: true } });
+    },
 
     /** Verifies the `PickedFile`s of one backup, and resolves to the result of `planRestore`. */
     planFromFiles: (files, progress) => planFromArchives(files, readPickedFile, progress),

@@ -1,14 +1,15 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 /**
- * Purges expired notebooks now and every hour, while sync is off. While it is on, another device may have
- * restored one of them, so only the end of a successful sync run may call `trash.purgeExpiredNotebooks`.
+ * Purges expired notebooks now and every hour, unless sync was ever set up. Then another device may have restored
+ * one of them, so only the end of a successful sync run may call `trash.purgeExpiredNotebooks`.
  */
 export function startTrashExpiry({ trash, settings }) {
-  function purgeUnlessSyncEnabled() {
-    if (!settings.getState().syncEnabled) trash.purgeExpiredNotebooks();
+  function purgeUnlessShared() {
+    const { syncEnabled, syncLocation } = settings.getState();
+    if (!syncEnabled && !syncLocation) trash.purgeExpiredNotebooks();
   }
 
-  purgeUnlessSyncEnabled();
-  setInterval(purgeUnlessSyncEnabled, millisecondsInHour);
+  purgeUnlessShared();
+  setInterval(purgeUnlessShared, millisecondsInHour);
 }

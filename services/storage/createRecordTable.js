@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
+import { planCopyOffsets } from '../../model/items/planCopyOffsets';
 import { getRecordType } from '../../model/records/recordTypes';
-import { resolveSiblings } from '../../model/records/resolveSiblings';
+import { getSourceId, resolveSiblings } from '../../model/records/resolveSiblings';
 import { mergeSibling } from '../../model/records/siblings';
 
 const NO_SIBLINGS = [];
@@ -18,6 +19,7 @@ export function createRecordTable(recoveredIds) {
   const conflicts = new Map();
   const deletedContainers = new Map();
   const placeholders = new Map();
+  let copyOffsets = new Map();
 
   /** Returns the entries of `records` that come from the siblings of `id`. */
   function listShownRecords(id) {
@@ -29,7 +31,7 @@ export function createRecordTable(recoveredIds) {
     const siblings = siblingsById.get(id);
     const { isContainer, parentField } = getRecordType(siblings[0].type);
     const previousRecords = listShownRecords(id);
-    const resolution = resolveSiblings(siblings, recoveredIds.has(id));
+    const resolution = resolveSiblings(siblings, recoveredIds.has(id), copyOffsets);
     const versions = resolution?.records ?? [];
 
     if (isContainer && siblings.every((sibling) => sibling.isTombstone))
@@ -63,6 +65,15 @@ export function createRecordTable(recoveredIds) {
     return true;
   }
 
+  /** Plans where conflict copies are shown, and returns the ids that need `resolveRecord` for that to apply. */
+  function updateCopyOffsets() {
+    const previousOffsets = copyOffsets;
+    copyOffsets = planCopyOffsets({ records, conflicts });
+    return [...copyOffsets]
+      .filter(([copyId, offset]) => !isEqual(offset, previousOffsets.get(copyId)))
+      .map(([copyId]) => getSourceId(records.get(copyId)));
+  }
+
   return {
     /** Live records by id, conflict copies of items included. */
     records,
@@ -72,6 +83,7 @@ export function createRecordTable(recoveredIds) {
     deletedContainers,
     mergeRevision,
     resolveRecord,
+    updateCopyOffsets,
     listShownRecords,
     getSiblings: (id) => siblingsById.get(id) ?? NO_SIBLINGS,
     /** Returns what an edit of the record `id` builds on: its siblings, or else its placeholder. */

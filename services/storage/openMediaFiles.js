@@ -11,6 +11,7 @@ const STAGING_DIRECTORY = 'staging';
 export async function openMediaFiles(fileStore) {
   const emitter = createEmitter();
   const newFileNames = new Set();
+  const retainedLists = new Set();
   await fileStore.remove(STAGING_DIRECTORY);
 
   function createStagingPath(extension) {
@@ -32,8 +33,15 @@ export async function openMediaFiles(fileStore) {
     subscribe: emitter.subscribe,
     /** Returns whether the file was committed since launch. */
     isNewFile: (fileName) => newFileNames.has(fileName),
+    isRetained: (fileName) => [...retainedLists].some((fileNames) => fileNames.includes(fileName)),
     /** For `removeUnreferencedMedia`, since any number of records may share a file. */
     removeFile: (fileName) => fileStore.remove(fileName),
+
+    /** Keeps `fileNames` from being removed while `task()` runs, and resolves to its result. */
+    withRetainedFiles(fileNames, task) {
+      retainedLists.add(fileNames);
+      return task().finally(() => retainedLists.delete(fileNames));
+    },
 
     async listFileNames() {
       return (await fileStore.list(MEDIA_DIRECTORY)).map((name) => `${MEDIA_DIRECTORY}/${name}`);

@@ -7,6 +7,7 @@ export async function openPartition(fileStore, key, recoveredIds) {
   const files = await openPartitionFiles(fileStore, key, (revisions) =>
     revisions.forEach(table.mergeRevision),
   );
+  table.updateCopyOffsets().forEach(table.resolveRecord);
 
   return {
     ...table,

@@ -54,8 +54,16 @@ export async function openPartitionFiles(fileStore, directory, onRevisions) {
     return files.reduce((total, file) => total + file.length, 0);
   }
 
+  async function replaceIntactFiles(files) {
+    const replacedFiles = intactFiles;
+    intactFiles = files;
+    journal = null;
+    for (const file of replacedFiles) await fileStore.remove(file.path);
+  }
+
   return {
     damagedPaths,
+    removeIntactFiles: () => replaceIntactFiles([]),
 
     async appendRevisions(revisions) {
       if (!journal) {
@@ -96,11 +104,8 @@ export async function openPartitionFiles(fileStore, directory, onRevisions) {
         await fileStore.remove(temporaryPath);
         throw error;
       }
-      const replacedFiles = intactFiles;
-      intactFiles = [snapshot];
       isCompactionRequested = false;
-      journal = null;
-      for (const file of replacedFiles) await fileStore.remove(file.path);
+      await replaceIntactFiles([snapshot]);
     },
   };
 }

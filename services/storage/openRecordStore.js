@@ -16,12 +16,14 @@ import {
 import { planRevisions } from './planRevisions';
 import { planWrites } from './planWrites';
 import { createRestoredRevisions } from '../../model/records/revisions';
+import { computeTextChecksum } from '../../utils/checksum';
 import { groupBy } from '../../utils/collections';
 import { createEmitter } from '../../utils/createEmitter';
 
 /**
- * @typedef {{upserts?: object[], deletions?: object[], baseVector?: object}} Change Both lists hold whole
- *   records. With `baseVector`, the one upsert supersedes only the revisions that this vector covers.
+ * @typedef {{upserts?: object[], deletions?: object[], baseVector?: object, isPurge?: boolean}} Change Both lists
+ *   hold whole records. With `baseVector`, the one upsert supersedes only the revisions that this vector covers.
+ *   `isPurge` marks the deletion of a whole notebook.
  *
  * @typedef {object} StoreEvent
  * @property {'local' | 'remote'} origin 'local' if this device created the revisions.
@@ -58,33 +60,47 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     return pool.getPartition(getPartitionKey(record));
   }
 
-  function getAuthor() {
-    return { deviceId, now: clock.now() };
+  /** A damaged file may hold later counters of this device, which would dominate an edit that reused one. */
+  function getAuthor({ isDamaged, files }) {
+    const suffix = isDamaged ? `-${computeTextChecksum(files.damagedPaths.join())}` : '';
+    return { deviceId: deviceId + suffix, now: clock.now() };
   }
 
-  /** Merges `candidates`, queues the new ones for writing, and returns the `StoreEvent`. */
+  /**
+   * Merges `candidates` and queues the new ones for writing. Returns the `StoreEvent` as `event`, and as
+   * `directUpdates` its updates without the conflict copies that only moved out of the way.
+   */
   function storeRevisions(candidates, origin) {
     const collector = createUpdateCollector();
+    const partitions = new Set();
     const revisions = candidates.filter((revision) => {
       const partition = getPartitionOf(revision);
+      partitions.add(partition);
       if (origin === 'local') recoveredIds.delete(revision.id);
       return collector.trackRecord(partition, revision.id, () => partition.mergeRevision(revision));
     });
+    const directUpdates = collector.getResult().updates;
+    for (const partition of partitions) {
+      for (const id of partition.updateCopyOffsets())
+        collector.trackRecord(partition, id, () => partition.resolveRecord(id));
+    }
     const event = { origin, revisions, ...collector.getResult() };
-    if (revisions.length === 0) return event;
+    if (revisions.length > 0) publishEvent(event);
+    return { event, directUpdates };
+  }
 
+  function publishEvent(event) {
     beforeWriteEmitter.emit(event);
-    for (const [key, lineRevisions] of planWrites(revisions)) {
+    for (const [key, lineRevisions] of planWrites(event.revisions)) {
       const { files } = pool.getPartition(key);
       writeQueue.enqueue(() => files.appendRevisions(lineRevisions));
     }
     emitter.emit(event);
-    return event;
   }
 
   /** Applies `change`, whose partitions must be acquired, and returns its inverse. All or nothing. */
   function applyChange(change) {
-    const { updates } = storeRevisions(planRevisions(change, getPartitionOf, getAuthor()), 'local');
+    const updates = storeRevisions(planRevisions(change, getPartitionOf, getAuthor), 'local').directUpdates;
     return {
       upserts: updates.filter(({ previous }) => previous).map(({ previous }) => previous),
       deletions: updates.filter(({ previous }) => !previous).map(({ current }) => current),
@@ -119,6 +135,15 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
     withPartitions,
     applyChange,
 
+    /**
+     * Frees the files of an acquired `partition` ahead of the write queue, and queues its revisions to be saved
+     * again. A kill in between loses them, so this is only for a purged notebook on a full disk.
+     */
+    async rewritePartition(partition) {
+      await partition.files.removeIntactFiles();
+      writeQueue.enqueue(() => partition.files.writeSnapshot(partition.listRevisions()));
+    },
+
     /** Like `applyChange`, for a change whose partitions may not be loaded. */
     loadAndApplyChange({ upserts = [], deletions = [] }) {
       return withPartitions([...upserts, ...deletions].map(getPartitionKey), () =>
@@ -128,7 +153,7 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
 
     /** Merges `revisions` from another device, validated by `parseRevision`. Resolves to the `StoreEvent`. */
     mergeRevisions(revisions) {
-      return withPartitions(revisions.map(getPartitionKey), () => storeRevisions(revisions, 'remote'));
+      return withPartitions(revisions.map(getPartitionKey), () => storeRevisions(revisions, 'remote').event);
     },
 
     /**
@@ -138,10 +163,11 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
      */
     restoreRecords(savedRevisions) {
       return withPartitions(savedRevisions.map(getPartitionKey), () => {
-        const revisions = [...groupBy(savedRevisions, ({ id }) => id)].flatMap(([id, group]) =>
-          createRestoredRevisions(group, getPartitionOf(group[0]).getSiblings(id), getAuthor()),
-        );
-        return storeRevisions(revisions, 'local').revisions;
+        const revisions = [...groupBy(savedRevisions, ({ id }) => id)].flatMap(([id, group]) => {
+          const partition = getPartitionOf(group[0]);
+          return createRestoredRevisions(group, partition.getSiblings(id), getAuthor(partition));
+        });
+        return storeRevisions(revisions, 'local').event.revisions;
       });
     },
 

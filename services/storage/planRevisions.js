@@ -9,7 +9,11 @@ function hasVersion({ partition, sourceId, record }) {
 }
 
 /** Validates `change` and returns its revisions. The last operation on an id counts, and deletions come last. */
-export function planRevisions({ upserts = [], deletions = [], baseVector }, getPartitionOf, author) {
+export function planRevisions(
+  { upserts = [], deletions = [], baseVector, isPurge },
+  getPartitionOf,
+  getAuthor,
+) {
   function createOperation(record, isDeletion) {
     const content = isDeletion ? record : parseRecord(record);
     const partition = getPartitionOf(content);
@@ -23,12 +27,14 @@ export function planRevisions({ upserts = [], deletions = [], baseVector }, getP
   ];
   const lastOperations = new Map(operations.map((operation) => [operation.record.id, operation])).values();
 
-  return [...groupBy(lastOperations, ({ sourceId }) => sourceId)].flatMap(([sourceId, group]) => {
+  const revisions = [...groupBy(lastOperations, ({ sourceId }) => sourceId)].flatMap(([sourceId, group]) => {
     const recordChange = {
       upserts: group.filter(({ isDeletion }) => !isDeletion).map(({ record }) => record),
       deletions: group.filter(({ isDeletion }) => isDeletion).map(({ record }) => record),
       baseVector,
     };
-    return createChangeRevisions(recordChange, group[0].partition.getBaseRevisions(sourceId), author);
+    const [{ partition }] = group;
+    return createChangeRevisions(recordChange, partition.getBaseRevisions(sourceId), getAuthor(partition));
   });
+  return isPurge ? revisions.map((tombstone) => ({ ...tombstone, isPurged: true })) : revisions;
 }

@@ -21,13 +21,11 @@ async function scanItemRevisions(store, onRevisions) {
   return !store.libraryPartition.isDamaged;
 }
 
-/**
- * Removes the local media files that nothing needs, and returns their names. A file is needed by a live,
- * trashed or conflict record, an undo history, the item clipboard or an import in progress. Removes
- * nothing if a partition is damaged. Rejects with `write-failed` while deletions are not yet on disk.
- */
-export async function removeUnreferencedMedia({ store, media, sessions, itemClipboard, settings, clock }) {
-  const retentionStart = settings.getState().syncEnabled ? clock.now() - SYNC_MEDIA_RETENTION_MS : Infinity;
+/** A tombstone from after `retentionStart` still needs its file. `beforeRemoval` is awaited after the scan. */
+async function removeUnneededFiles(
+  { store, media, sessions, itemClipboard },
+  { fileNames, retentionStart, beforeRemoval },
+) {
   const neededNames = new Set();
   const deletedNames = new Set();
 
@@ -41,16 +39,15 @@ export async function removeUnreferencedMedia({ store, media, sessions, itemClip
   // An edit during the scan may add a reference to a partition that was already read.
   const unsubscribe = store.subscribe(({ revisions }) => addReferences(revisions));
   try {
-    const fileNames = await media.listFileNames();
     if (fileNames.length === 0 || !(await scanItemRevisions(store, addReferences))) return [];
-    await store.flush();
+    await beforeRemoval?.();
     addReferences([...(await sessions.listHistoryRecords()), ...itemClipboard.getState().items]);
 
     const removedNames = [];
     for (const fileName of fileNames) {
       // An import stores its files before their records.
       const isImporting = media.isNewFile(fileName) && !deletedNames.has(fileName);
-      if (neededNames.has(fileName) || isImporting) continue;
+      if (neededNames.has(fileName) || isImporting || media.isRetained(fileName)) continue;
       await media.removeFile(fileName);
       removedNames.push(fileName);
     }
@@ -58,4 +55,23 @@ export async function removeUnreferencedMedia({ store, media, sessions, itemClip
   } finally {
     unsubscribe();
   }
+}
+
+/**
+ * Removes the local media files that nothing needs, and returns their names. A file is needed by a live,
+ * trashed or conflict record, an undo history, the item clipboard, or an import or restore in progress. Removes
+ * nothing if a partition is damaged. Rejects with `write-failed` while deletions are not yet on disk.
+ */
+export async function removeUnreferencedMedia(services) {
+  const { store, media, settings, clock } = services;
+  return removeUnneededFiles(services, {
+    fileNames: await media.listFileNames(),
+    retentionStart: settings.getState().syncEnabled ? clock.now() - SYNC_MEDIA_RETENTION_MS : Infinity,
+    beforeRemoval: store.flush,
+  });
+}
+
+/** Like `removeUnreferencedMedia` for `fileNames` alone, without waiting for the disk or for sync's retention. */
+export function removePurgedMedia(services, fileNames) {
+  return removeUnneededFiles(services, { fileNames, retentionStart: Infinity });
 }

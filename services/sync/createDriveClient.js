@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { parseListing } from './driveNames';
-import { AppError } from '../../utils/AppError';
+import { putVerified } from './putVerified';
 import { computeChecksum } from '../../utils/checksum';
 
 const MAX_CONSECUTIVE_READ_FAILURE_COUNT = 3;
@@ -59,11 +59,7 @@ export function createDriveClient({ mediaStore, store, ledger, uploadMarkers, cl
       uploadMarkers.add(name);
       // This also saves every revision in `bytes`. If a crash lost one, its counter would be used twice.
       await store.flush();
-      await mediaStore.put(name, bytes);
-      const storedBytes = await mediaStore.get(name);
-      if (storedBytes && storedBytes.length !== bytes.length) {
-        throw new AppError('drive-unreachable', `${name} has ${storedBytes.length} of ${bytes.length} bytes`);
-      }
+      await putVerified(mediaStore, name, bytes);
       uploadMarkers.delete(name);
     },
   };

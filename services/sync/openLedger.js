@@ -8,6 +8,7 @@ const RESERVED_SEQUENCE_COUNT = 1000;
  * @typedef {object} ScopeEntry
  * @property {string[]} batchNames The batches that this device wrote or merged.
  * @property {boolean} needsFullBatch The drive may lack something that this device has.
+ * @property {boolean} [isErased] This device's one batch was written after the notebook's purge.
  * @property {number} fullByteCount The size of this device's last full batch.
  * @property {Object<string, number | null>} media By file name, when its last record was deleted, or null.
  */

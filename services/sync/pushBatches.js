@@ -6,13 +6,26 @@ import { getScope, LIBRARY_SCOPE, sortScopes } from './scopes';
 import { clampNumber } from '../../model/geometry/bounds';
 import { computeChecksum } from '../../utils/checksum';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
+import { isNotebookPurged } from '../library/isNotebookPurged';
 import { LIBRARY_KEY } from '../storage/partitionKeys';
 
 /** A large notebook is compacted less often, so that its full batches add about `bytesPerBatch` to each delta. */
 const COMPACTION = { minBatchCount: 16, maxBatchCount: 256, bytesPerBatch: 16 * 1024 };
 
-export function listUnsentScopes({ ledger, outbox }) {
-  const incompleteScopes = ledger.listScopes().filter((scope) => ledger.getEntry(scope).needsFullBatch);
+function listOwnBatches(store, { batchNames }) {
+  return batchNames.map(parseBatchName).filter(({ deviceId }) => deviceId === store.deviceId);
+}
+
+/** Returns whether the notebook `scope` is purged, while this device's batches may still hold its contents. */
+function needsErasure({ store, ledger }, scope) {
+  const entry = ledger.getEntry(scope);
+  return isNotebookPurged(store, scope) && !entry.isErased && listOwnBatches(store, entry).length > 0;
+}
+
+export function listUnsentScopes({ store, ledger, outbox }) {
+  const incompleteScopes = ledger
+    .listScopes()
+    .filter((scope) => ledger.getEntry(scope).needsFullBatch || needsErasure({ store, ledger }, scope));
   return sortScopes([...outbox.listScopes(), ...incompleteScopes]);
 }
 
@@ -42,6 +55,7 @@ async function uploadBatch({ store, ledger, driveClient }, { scope, revisions, i
   const sequence = await ledger.allocateSequence(Math.max(0, ...ownBatches.map((batch) => batch.sequence)));
   const checksum = await computeChecksum(bytes);
   const name = formatBatchName({ scope, deviceId: store.deviceId, sequence, isFull, checksum });
+  entry.isErased = false;
   await driveClient.uploadFile(name, bytes);
   entry.batchNames.push(name);
   if (isFull) entry.fullByteCount = bytes.length;
@@ -50,11 +64,11 @@ async function uploadBatch({ store, ledger, driveClient }, { scope, revisions, i
 async function pushScope(run, scope, edits) {
   const { store, ledger, driveClient } = run;
   const entry = ledger.getEntry(scope);
-  const ownBatches = entry.batchNames
-    .map(parseBatchName)
-    .filter(({ deviceId }) => deviceId === store.deviceId);
+  const ownBatches = listOwnBatches(store, entry);
   const { minBatchCount, maxBatchCount, bytesPerBatch } = { ...COMPACTION, ...run.compaction };
+  const isErasing = needsErasure(run, scope);
   const needsCompaction =
+    isErasing ||
     ownBatches.length >= clampNumber(entry.fullByteCount / bytesPerBatch, minBatchCount, maxBatchCount);
   const sendsEverything = entry.needsFullBatch || needsCompaction;
 
@@ -69,6 +83,7 @@ async function pushScope(run, scope, edits) {
 
   if (!needsCompaction || !isFull) return;
   for (const { name } of ownBatches) await driveClient.removeFile(name);
+  entry.isErased = isErasing;
 }
 
 /** Uploads one batch for each scope that has something the drive lacks. */

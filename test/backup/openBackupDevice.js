@@ -91,7 +91,7 @@ export async function addBackups(
       const fileNames = await media.listFileNames();
       return {
         records: records
-          .map(({ versionVector, restoredFrom, isRecovered, ...record }) => record)
+          .map(({ versionVector, restoredFrom, isRestored, isRecovered, ...record }) => record)
           .sort((first, second) => compareStrings(first.id, second.id)),
         media: Object.fromEntries(
           fileNames.map((name) => [name, Buffer.from(fileStore.files.get(name)).toString('base64')]),

@@ -39,7 +39,7 @@ async function pickArchives({ documentPicker, fileStore }, archives) {
 }
 
 describe('backing up', () => {
-  test('shares a dated zip, and shows its date and size in Settings', async () => {
+  test('shares a dated zip', async () => {
     const { adapters } = await renderSettings();
 
     await pressButton(/Back up now/);
@@ -50,7 +50,32 @@ describe('backing up', () => {
         fileName: expect.stringMatching(/^Nibfolio backup 2027-01-1\d \d\d\.\d\d\.zip$/),
       }),
     );
+  });
+
+  test('a shared zip does not count as the last backup, since the sheet may have been dismissed', async () => {
+    await renderSettings();
+
+    await pressButton(/Back up now/);
+    await pressButton(/Share as a file/);
+
+    expect(screen.getByText(/^Zip made just now · [\d.]+ kB\. Check that you saved it\.$/)).toBeOnTheScreen();
+  });
+
+  test('a backup on the drive shows its date and size in Settings', async () => {
+    await renderSettings();
+
+    await backUpToDrive();
+
     expect(screen.getByText(/^Last backup just now · [\d.]+ kB$/)).toBeOnTheScreen();
+  });
+
+  test('Settings says so once the last backup is deleted', async () => {
+    const { backups } = (await renderSettings()).services;
+    await backUpToDrive();
+
+    await act(async () => backups.deleteDriveBackup((await backups.listDriveBackups())[0]));
+
+    expect(screen.getByText('The last backup was deleted')).toBeOnTheScreen();
   });
 
   test('does not offer one file for a library that needs volumes', async () => {

@@ -7,15 +7,23 @@ import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
 import { formatRelativeDate } from '../../../utils/formatting';
 
-function describeLastBackup({ createdAt, size }, now) {
+function formatDateAndSize({ createdAt, size }, now) {
   const dateText = formatRelativeDate(createdAt, now).replace(/^(Just|Yesterday)/, (word) =>
     word.toLowerCase(),
   );
-  return `Last backup ${dateText} · ${prettyBytes(size)}`;
+  return `${dateText} · ${prettyBytes(size)}`;
+}
+
+function describeBackups({ lastBackup, lastArchive }, now) {
+  const lines = [];
+  if (lastBackup?.isDeleted) lines.push('The last backup was deleted');
+  else if (lastBackup) lines.push(`Last backup ${formatDateAndSize(lastBackup, now)}`);
+  if (lastArchive) lines.push(`Zip made ${formatDateAndSize(lastArchive, now)}. Check that you saved it.`);
+  return lines.join('\n') || 'No backup from this device yet';
 }
 
 export function BackUpRow() {
-  const lastBackup = useStore(useServices().backups.state, (state) => state.lastBackup);
+  const backupState = useStore(useServices().backups.state);
   const backUpLibrary = useBackUp();
   const now = useNow();
   return (
@@ -23,7 +31,7 @@ export function BackUpRow() {
       hasChevron
       icon="archive-arrow-down-outline"
       title="Back up now"
-      detail={lastBackup ? describeLastBackup(lastBackup, now) : 'No backup from this device yet'}
+      detail={describeBackups(backupState, now)}
       onPress={backUpLibrary}
     />
   );

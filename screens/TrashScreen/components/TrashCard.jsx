@@ -28,7 +28,7 @@ export function TrashCard({ notebook, remainingDayCount, onRestore, onDelete }) 
           <IconCaption
             icon={isExpiring ? 'clock-alert-outline' : 'clock-outline'}
             color={isExpiring ? 'danger' : 'secondaryText'}
-            text={remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'Deleting soon'}
+            text={remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'Expired'}
           />
         </View>
         <View style={[styles.row, styles.buttons]}>

@@ -117,3 +117,13 @@ test('causes no sync traffic in the sync directory', async () => {
   expect([...files.keys()]).toEqual(expectedNames);
   expect(getFile).not.toHaveBeenCalled();
 });
+
+test('a backup fails if the drive stores only part of a volume', async () => {
+  const device = await openSplitLibrary();
+  const { drive } = device;
+  jest
+    .spyOn(drive.openMediaStore(), 'put')
+    .mockImplementationOnce(async (name, bytes) => drive.files.set(name, bytes.slice(0, 100)));
+
+  await expect(device.backUpLibrary()).rejects.toMatchObject({ code: 'drive-unreachable' });
+});

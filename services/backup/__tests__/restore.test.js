@@ -221,7 +221,7 @@ describe('with sync on', () => {
     await newDevice.restoreArchives(archives);
     await syncDevices(newDevice, device);
 
-    expect(device.listTitles()).toEqual(['Notes', 'Physics (conflict)']);
+    expect(device.listTitles()).toEqual(['Notes', 'Physics']);
     expect(await device.media.listFileNames()).toHaveLength(1);
   });
 
@@ -273,4 +273,19 @@ test('stops between notebooks when canceled', async () => {
   });
 
   expect(await freshDevice.readSnapshot()).toEqual(snapshot);
+});
+
+test('a purge during a restore leaves the media of the notebook that is being restored', async () => {
+  const { device, archives, notebook, pdfDoc } = await openBackedUpDevice();
+  const otherNotebook = await device.library.createNotebook({ kind: 'canvas' });
+  await device.purgeNotebook(notebook);
+  const { commitFile } = device.media;
+  jest.spyOn(device.media, 'commitFile').mockImplementationOnce(async (...paths) => {
+    await commitFile(...paths);
+    await device.purgeNotebook(otherNotebook);
+  });
+
+  await device.restoreArchives(archives);
+
+  expect(await device.media.listFileNames()).toEqual([pdfDoc.fileUri]);
 });

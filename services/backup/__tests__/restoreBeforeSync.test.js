@@ -1,5 +1,10 @@
 import { addBackups } from '../../../test/backup/openBackupDevice';
-import { openNewDevice, openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
+import {
+  openNewDevice,
+  openSyncedDevices,
+  readColors,
+  syncDevices,
+} from '../../../test/sync/openSyncedDevices';
 
 /** Backs up on a phone, runs `deleteNotebook` there, and restores on a new device before its first sync. */
 async function restoreAndSync(deleteNotebook) {
@@ -27,6 +32,21 @@ test('a restored notebook keeps its ink when an earlier purge arrives', async ()
 
   expect(phone.listTitles()).toHaveLength(1);
   expect(await phone.readRecords('stroke')).toHaveLength(1);
+});
+
+test('a restored notebook is no conflict when an earlier purge arrives', async () => {
+  const { phone, newDevice } = await restoreAndSync((device, notebook) => device.purgeNotebook(notebook));
+
+  expect([phone.listTitles(), newDevice.listTitles()]).toEqual([['Notes'], ['Notes']]);
+  expect([await phone.readConflicts(), await newDevice.readConflicts()]).toEqual([[], []]);
+});
+
+test('ink that was erased after the backup returns labelled', async () => {
+  const { phone } = await restoreAndSync(async ({ store, readRecords }) =>
+    store.loadAndApplyChange({ deletions: await readRecords('stroke') }),
+  );
+
+  expect(await readColors(phone)).toEqual(['black (conflict)']);
 });
 
 test('a restored notebook can be moved to the Trash once the restore has synced', async () => {

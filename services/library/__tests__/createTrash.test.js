@@ -2,7 +2,9 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
 import { buildStroke } from '../../../test/builders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { fillDisk } from '../../../test/fillDisk';
+import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
+import { readRevisions } from '../../../test/openTestReplicas';
 import { createId } from '../../../utils/createId';
 import { createSessionPool } from '../../notebook/createSessionPool';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
@@ -11,7 +13,7 @@ import { LIBRARY_KEY } from '../../storage/partitionKeys';
 import { createTrash } from '../createTrash';
 import { startTrashExpiry } from '../startTrashExpiry';
 
-const PDF_BYTES = new Uint8Array([37, 80, 68, 70]);
+const PDF_BYTES = new Uint8Array(10_000).fill(37);
 
 /** Returns a trash service and a study notebook with one stroke and one PDF. */
 async function openStudyNotebook() {
@@ -117,9 +119,9 @@ describe('expiry in a running app', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  async function trashForDays(dayCount, { syncEnabled = false } = {}) {
+  async function trashForDays(dayCount, syncSettings = {}) {
     const context = await openStudyNotebook();
-    context.settings.setState({ syncEnabled });
+    context.settings.setState(syncSettings);
     context.library.moveToTrash(context.notebook.id);
     startTrashExpiry(context);
     context.clock.advanceBy(dayCount * millisecondsInDay);
@@ -144,6 +146,12 @@ describe('expiry in a running app', () => {
 
     expect(library.getRecords('notebook')).toHaveLength(1);
   });
+
+  test('day 31 keeps it while sync is turned off, since turning it on would empty it on that device', async () => {
+    const { library } = await trashForDays(31, { syncLocation: { id: 'drive', name: 'Nibfolio' } });
+
+    expect(library.getRecords('notebook')).toHaveLength(1);
+  });
 });
 
 test('a damaged file of a purged notebook does not keep media on the device', async () => {
@@ -154,4 +162,68 @@ test('a damaged file of a purged notebook does not keep media on the device', as
   await trashAndPurge();
 
   expect(await fileStore.getSize(fileUri)).toBeNull();
+});
+
+describe('a purge on a full disk', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Fills the disk of `context`, and then creates a notebook that cannot be saved. */
+  async function blockWrites({ store, fileStore, library }) {
+    await store.flush();
+    await fillDisk(fileStore);
+    return library.createNotebook({ kind: 'canvas' });
+  }
+
+  test.each([false, true])('frees its media when syncEnabled is %s', async (syncEnabled) => {
+    const context = await openStudyNotebook();
+    context.settings.setState({ syncEnabled });
+    await blockWrites(context);
+
+    await context.trashAndPurge();
+
+    expect(await context.fileStore.getSize(context.fileUri)).toBeNull();
+  });
+
+  test('saves the waiting edits in the space that its ink took', async () => {
+    const context = await openStudyNotebook();
+    const { store, fileStore, surface } = context;
+    await fileStore.remove(context.fileUri);
+    const positions = Array.from({ length: 2000 }, (_, index) => [index % 300, index % 7]);
+    await store.loadAndApplyChange({ upserts: [buildStroke(surface, { positions })] });
+    const unsavedNotebook = await blockWrites(context);
+
+    await context.trashAndPurge();
+
+    const { libraryPartition } = await openTestStore({ fileStore });
+    expect([...libraryPartition.records.keys()]).toEqual([unsavedNotebook.id]);
+  });
+
+  test('keeps the tombstones of earlier deletions, which sync may still need', async () => {
+    const context = await openStudyNotebook();
+    const { store, fileStore, notebook, surface } = context;
+    const stroke = buildStroke(surface);
+    await store.loadAndApplyChange({ upserts: [stroke] });
+    await store.loadAndApplyChange({ deletions: [stroke] });
+    await blockWrites(context);
+
+    await context.trashAndPurge();
+
+    expect(await readRevisions(await openTestStore({ fileStore }), notebook.id)).toContainEqual(
+      expect.objectContaining({ id: stroke.id, isTombstone: true }),
+    );
+  });
+
+  test('leaves a duplicate’s PDF readable', async () => {
+    const context = await openStudyNotebook();
+    await context.library.duplicateNotebook(context.notebook.id);
+    await context.store.flush();
+    jest.spyOn(context.fileStore, 'append').mockRejectedValue(new Error('ENOSPC'));
+    jest.spyOn(console, 'warn').mockImplementation();
+
+    await context.trashAndPurge();
+
+    jest.restoreAllMocks();
+    await context.store.flush();
+    expect(await context.fileStore.readBytes(context.fileUri)).toEqual(PDF_BYTES);
+  });
 });

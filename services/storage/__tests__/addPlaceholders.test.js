@@ -66,3 +66,18 @@ test('a placeholder can be deleted', async () => {
 
   expect(session.getRecords('frame')).toEqual([]);
 });
+
+test('an edit survives the return of later revisions that were in a damaged file', async () => {
+  const { fileStore, notebook } = await openTestNotebook();
+  const earlierStore = await openTestStore({ fileStore });
+  ['Second', 'Third'].forEach((title) => earlierStore.applyChange({ upserts: [{ ...notebook, title }] }));
+  await earlierStore.flush();
+  await fileStore.write(`${LIBRARY_KEY}/2.journal`, 'damaged\n');
+  const store = await openTestStore({ fileStore });
+  store.applyChange({ upserts: [{ ...notebook, title: 'Fourth' }] });
+
+  await store.mergeRevisions(earlierStore.libraryPartition.listRevisions());
+
+  const titles = store.libraryPartition.listLiveRevisions().map(({ title }) => title);
+  expect(titles.sort()).toEqual(['Fourth', 'Third']);
+});
