@@ -8,6 +8,8 @@ export const SHADOWS = {
 };
 
 export const MIN_TOUCH_SIZE = 44;
+/** An invisible background. On Android, gesture handlers receive touches through a view that has none. */
+export const GESTURE_BLOCKING_STYLE = { backgroundColor: '#00000001' };
 /** The tablet layout applies when the window's shorter side is at least this long. */
 export const MIN_TABLET_SIDE = 600;
 export const MAX_SHEET_WIDTH = 560;

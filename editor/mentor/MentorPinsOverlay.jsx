@@ -11,6 +11,7 @@ import { useRecord } from '../../context/ServicesContext';
 import { PIN_SIZE } from '../../model/items/mentorNote';
 import { layOutPins, PIN_SLOT_SIZE } from '../../model/mentor/layOutPins';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { GESTURE_BLOCKING_STYLE } from '../../theme/metrics';
 
 /** A surface that is smaller than the view is centered in it, and pins may use the margins. */
 function getPinContainer(surfaceBounds, scale, area) {
@@ -99,5 +100,5 @@ export function MentorPinsOverlay({ editor, surfaceId, area }) {
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: -(PIN_SLOT_SIZE.h + PIN_SIZE.h) / 2, left: 0 },
-  touchArea: { height: PIN_SLOT_SIZE.h, justifyContent: 'center' },
+  touchArea: { ...GESTURE_BLOCKING_STYLE, height: PIN_SLOT_SIZE.h, justifyContent: 'center' },
 });

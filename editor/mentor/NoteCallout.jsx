@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -65,7 +64,7 @@ export function NoteCallout({ editor, note, index, offsets, area }) {
       ],
     };
   });
-  useHardwareBack(editor.hideCallout, useIsFocused());
+  useHardwareBack(editor.hideCallout);
 
   return (
     <Animated.View

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { toViewBounds } from '../../model/geometry/viewport';
-import { MIN_TOUCH_SIZE, SHADOWS, SPACING } from '../../theme/metrics';
+import { GESTURE_BLOCKING_STYLE, MIN_TOUCH_SIZE, SHADOWS, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useNonInkItems } from '../hooks/useNonInkItems';
 
@@ -64,6 +64,6 @@ export function ScanStatusOverlay({ editor, surfaceId }) {
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, left: 0, width: SLOT_WIDTH, alignItems: 'center' },
-  touchArea: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: { ...GESTURE_BLOCKING_STYLE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: { height: 30, gap: 6, paddingHorizontal: SPACING.md, boxShadow: SHADOWS.card },
 });
