@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Toast } from './Toast';
 import { CurrentOverlayContext, IsLayerInFrontContext, useOverlays } from '../context/OverlaysContext';
-import { DURATIONS_MS } from '../theme/metrics';
+import { DURATIONS_MS, GESTURE_BLOCKING_STYLE } from '../theme/metrics';
 
 function findTopmostEntry(entries) {
   return entries.findLast((entry) => !entry.isClosing);
@@ -27,7 +27,9 @@ function OpeningTouchBlocker() {
     const timer = setTimeout(() => setIsOpening(false), DURATIONS_MS.medium);
     return () => clearTimeout(timer);
   }, []);
-  return isOpening && <View testID="touch-blocker" style={[StyleSheet.absoluteFill, styles.touchBlocker]} />;
+  return (
+    isOpening && <View testID="touch-blocker" style={[StyleSheet.absoluteFill, GESTURE_BLOCKING_STYLE]} />
+  );
 }
 
 function OverlayLayer({ entry, isTopmost }) {
@@ -79,7 +81,5 @@ export function OverlayHost({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  // On Android, gesture handlers receive touches through a view that has no background.
-  touchBlocker: { backgroundColor: '#00000001' },
   inert: { pointerEvents: 'none' },
 });
