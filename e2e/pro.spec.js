@@ -1,15 +1,7 @@
-import { recordCloudRequests, signInAs } from './support/cloud';
+import { fetchCreditsLeft, recordCloudRequests, signInAs } from './support/cloud';
 import { expect, test } from './support/fixtures';
 import { closeSheet, getPins, getSourceField, sendToCloud, writeCode } from './support/proDriver';
 import { getPlayingFrame, openSample } from './support/prototypeDriver';
-
-function readUsedCredits({ page }) {
-  return page.evaluate(async () => {
-    const { account } = window.nibfolioDev.services;
-    await account.refreshEntitlement();
-    return account.getEntitlement().cloudUsed;
-  });
-}
 
 async function readPinBoxes(app) {
   return Promise.all((await getPins(app).all()).map((pin) => pin.boundingBox()));
@@ -30,13 +22,13 @@ test('acceptance 9: a critique pins questions, draws nothing, and can be hidden'
     await app.runDevCommand('OpenAI: critique with strokes');
     await sendToCloud(app, 'Critique frames');
     await expect(page.getByText('The answer wasn’t usable')).toBeVisible();
-    expect(await readUsedCredits(app)).toBe(0);
+    expect(await fetchCreditsLeft(app)).toBe(900);
   });
   await test.step('a good reply costs 3 credits and adds no stroke', async () => {
     await app.runDevCommand('OpenAI: normal');
     await sendToCloud(app, 'Retry');
     await expect(page.getByRole('heading', { name: '4 questions to check' })).toBeVisible();
-    expect(await readUsedCredits(app)).toBe(3);
+    expect(await fetchCreditsLeft(app)).toBe(897);
     expect(await app.readRecords('stroke')).toEqual(expectedStrokes);
   });
   await test.step('each pin is on its own frame', async () => {
@@ -111,7 +103,7 @@ test('code is typed, run, changed and run again', async ({ app, page }) => {
     await app.runDevCommand('OpenAI: sandbox failure');
     await sendToCloud(app, 'Run');
     await expect(page.getByText('Your code couldn’t be run')).toBeVisible();
-    expect(await readUsedCredits(app)).toBe(0);
+    expect(await fetchCreditsLeft(app)).toBe(900);
   });
   await test.step('a run shows the output of the unchanged source', async () => {
     await app.runDevCommand('OpenAI: normal');
@@ -135,30 +127,40 @@ test('code is typed, run, changed and run again', async ({ app, page }) => {
 });
 
 test('a Plus user gets the paywall for all four Pro features, and nothing is sent', async ({ app, page }) => {
-  async function expectPaywall(name, role) {
-    await app.tapButton(name, role);
-    await expect(app.getButton('Restore purchases')).toBeVisible();
-    await app.tapButton('Close');
-    await page.getByText('Restore purchases').waitFor({ state: 'detached' });
-    await closeSheet(app);
+  async function closePaywall(expectedHeading) {
+    await expect(page.getByRole('heading', { name: expectedHeading })).toBeVisible();
+    await closeSheet(app, 'Close', 1);
   }
   const requests = recordCloudRequests(page);
   await signInAs(app, 'plus');
   await openSample(app, 'Calculus, week 6');
 
-  await app.tapButton('Mentor');
-  await expectPaywall('Critique notes');
-
-  await app.tapButton('Select');
-  await app.tapOver(page.getByRole('img', { name: /^Formula: f/ }).first());
-  await app.tapButton('Study');
-  await expectPaywall('Explain the steps');
-
-  await app.tapButton('Ask');
-  await expectPaywall('Search web', 'switch');
-
-  await writeCode(app, 'print(1)');
-  await expectPaywall('Run');
+  await test.step('the mentor', async () => {
+    await app.tapButton('Mentor');
+    await app.tapButton('Critique notes');
+    await closePaywall(/^A mentor that asks/);
+    await closeSheet(app);
+  });
+  await test.step('the explanation', async () => {
+    await app.tapButton('Select');
+    await app.tapOver(page.getByRole('img', { name: /^Formula: f/ }).first());
+    await app.tapButton('Study');
+    await app.tapButton('Explain the steps');
+    await closePaywall(/^See the steps/);
+    await closeSheet(app);
+  });
+  await test.step('web search', async () => {
+    await app.tapButton('Ask');
+    await app.tapButton('Search web', 'switch');
+    await closePaywall(/^Answers from the web/);
+    await expect(app.getButton('Search web', 'switch')).not.toBeChecked();
+    await closeSheet(app);
+  });
+  await test.step('a code run', async () => {
+    await writeCode(app, 'print(1)');
+    await app.tapButton('Run');
+    await closePaywall(/^Run your code/);
+  });
 
   expect(requests).toEqual([]);
 });

@@ -3,18 +3,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getModelMock, signInAs } from './cloudDriver';
 import { renderNewNotebook } from './editorDriver';
 import { buildItem } from './itemBuilders';
-import { advanceTime, pressButton } from './renderApp';
+import { pressAndSettle, pressButton } from './renderApp';
 import { getCorners } from '../model/geometry/bounds';
-import { DURATIONS_MS } from '../theme/metrics';
 
-/** Presses a button that closes a sheet or dialog, and waits until that is gone. */
-export async function pressClosingButton(name) {
-  await pressButton(name);
-  await advanceTime(DURATIONS_MS.long);
-}
+/** An entry of `items` that is larger than the default lasso. */
+export const LARGE_SCAN = [
+  'scan',
+  { bounds: { x: 0, y: 0, w: 600, h: 800 }, recognizedText: 'The whole page' },
+];
 
 export function giveConsent() {
-  return pressClosingButton('Send · 1 credit');
+  return pressAndSettle('Send · 1 credit');
 }
 
 export async function typeQuestion(text) {

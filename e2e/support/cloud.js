@@ -6,6 +6,15 @@ export function signInAs(app, planId) {
   return app.runDevCommand(`Sign in as a new ${planId} user`);
 }
 
+/** Resolves to the credits left according to the server. */
+export function fetchCreditsLeft({ page }) {
+  return page.evaluate(async () => {
+    const { account } = window.nibfolioDev.services;
+    await account.refreshEntitlement();
+    return account.getEntitlement().creditsLeft;
+  });
+}
+
 /** Returns a list that receives `{feature, payload}` for each request that `page` makes to a paid callable. */
 export function recordCloudRequests(page) {
   const requests = [];

@@ -1,4 +1,4 @@
-import { recordCloudRequests, signInAs } from './cloud';
+import { fetchCreditsLeft, recordCloudRequests, signInAs } from './cloud';
 import { closeSheet } from './proDriver';
 import { openSample } from './prototypeDriver';
 
@@ -33,6 +33,7 @@ export async function createAskDriver(app, planId) {
         [-0.1, 0.7],
         [-1.45, 0.7],
       ]),
+    fetchCreditsLeft: () => fetchCreditsLeft(app),
     giveConsent: () => app.tapButton('Send · 1 credit'),
 
     closeOverlay: (name, overlayCount) => closeSheet(app, name, overlayCount),
@@ -41,13 +42,5 @@ export async function createAskDriver(app, planId) {
       await app.tapOver(page.getByRole('img', { name: /^Formula: f\(x\)/ }));
       await app.tapButton('Study');
     },
-
-    /** Resolves to the credits left according to the server. */
-    fetchCreditsLeft: () =>
-      page.evaluate(async () => {
-        const { account } = window.nibfolioDev.services;
-        await account.refreshEntitlement();
-        return account.getEntitlement().creditsLeft;
-      }),
   };
 }

@@ -109,6 +109,14 @@ test('repeating a charged requestId is answered for free', async () => {
   });
 });
 
+test('of concurrent requests for the trial, one is granted', async () => {
+  const user = await createInProcessUser('free');
+
+  const results = await Promise.allSettled(Array.from({ length: 5 }, () => user.callFunction('startTrial')));
+
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
 test('a trial ends after seven days', async () => {
   const user = await createInProcessUser('trial');
 

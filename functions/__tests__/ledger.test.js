@@ -1,6 +1,6 @@
 import { setCreditsLeft } from '../../dev/servers/setCreditsLeft';
 import { createId } from '../../utils/createId';
-import { EMPTY_ACCOUNT, grantTrial, toEntitlement } from '../accounts/account';
+import { DAY_MS, EMPTY_ACCOUNT, grantTrial, toEntitlement } from '../accounts/account';
 import {
   cancelAttempt,
   commitCredits,
@@ -53,6 +53,10 @@ describe('a reservation', () => {
     ]);
   });
 
+  test('is released without a charge if the plan ends during the call', () => {
+    expect(commitCredits(account, attempt, account.trialEndsAt)).toEqual({ ...account, reservations: [] });
+  });
+
   test('cannot be charged after it is cancelled', () => {
     expect(() => commitCredits(cancelAttempt(account, attempt, NOW), attempt, NOW)).toThrow(
       'has no reservation',
@@ -88,6 +92,14 @@ describe('a cancellation', () => {
     expect(getUsedCredits(cancelAttempt(chargeAndCancel(TRIAL_ACCOUNT, attempt), attempt, NOW))).toBe(0);
   });
 
+  test('does not refund a charge to a later period', () => {
+    const attempt = buildAttempt();
+    const subscription = { planId: 'pro', isActive: true, periodStart: NOW, periodEnd: NOW + DAY_MS };
+    const subscribedAccount = { ...chargeAttempt(TRIAL_ACCOUNT, attempt), subscription };
+
+    expect(getUsedCredits(cancelAttempt(subscribedAccount, attempt, NOW))).toBe(0);
+  });
+
   test('refunds only a few charges per period', () => {
     expect(getUsedCredits(applyRepeatedly(MAX_WAIVER_COUNT + 2, chargeAndCancel))).toBe(2);
   });
@@ -112,11 +124,25 @@ describe('a retry of a charged request', () => {
     expect(getUsedCredits(applyRepeatedly(requestCount, chargeAndRetry))).toBe(requestCount + 1);
   });
 
-  test('is not free for another feature', () => {
-    const attempt = buildAttempt();
-    const critique = buildAttempt({ ...attempt, feature: 'critique', cost: 3 });
+  test('counts the free retries that are still running', () => {
+    const attempts = Array.from({ length: MAX_WAIVER_COUNT + 1 }, () => buildAttempt());
 
-    expect(getUsedCredits(chargeAttempt(chargeAttempt(TRIAL_ACCOUNT, attempt), critique))).toBe(4);
+    const { reservations } = attempts.reduce(
+      (account, attempt) => reserveCredits(account, buildAttempt(attempt), NOW),
+      attempts.reduce(chargeAttempt, TRIAL_ACCOUNT),
+    );
+
+    expect(reservations.at(-1).cost).toBe(1);
+  });
+
+  test.each([
+    [{ feature: 'search', cost: 1 }, 2],
+    [{ feature: 'transcribe', cost: 3 }, 4],
+  ])('is not free if a one-minute transcription returns as %j', (fields, expectedCredits) => {
+    const attempt = buildAttempt({ feature: 'transcribe' });
+    const retry = buildAttempt({ ...attempt, ...fields });
+
+    expect(getUsedCredits(chargeAttempt(chargeAttempt(TRIAL_ACCOUNT, attempt), retry))).toBe(expectedCredits);
   });
 });
 

@@ -90,6 +90,14 @@ describe('without any report from the app', () => {
     await expect(user.callFeature('ask')).rejects.toMatchObject({ code: 'plan-required' });
   });
 
+  test('a subscription that is no longer for one of our plans ends within a day', async () => {
+    const user = await createInProcessUser('pro');
+    await user.addTransaction('pro', { productId: 'app.nibfolio.other' });
+    user.advanceTime(DAY_MS);
+
+    expect((await user.getEntitlement()).plan).toBe('free');
+  });
+
   test('a billing grace period extends the plan without new credits', async () => {
     const user = await createInProcessUser('free');
     const purchaseDate = user.clock.now();

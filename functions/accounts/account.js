@@ -12,7 +12,7 @@ const EMPTY_ACCOUNT = {
   usage: {},
   reservations: [],
   recentCharges: [],
-  cancelledAttemptIds: [],
+  canceledAttemptIds: [],
   rateWindow: { endsAt: 0, callCount: 0 },
 };
 

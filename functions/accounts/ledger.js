@@ -22,7 +22,7 @@ function canRetryForFree(account, attempt, reservations, now) {
 /** Holds the credits of `attempt`. It replaces an earlier attempt of the same request, so only one is charged. */
 function reserveCredits(account, attempt, now) {
   assertPlanIncludes(account, attempt.feature, now);
-  if (account.cancelledAttemptIds.includes(attempt.attemptId)) {
+  if (account.canceledAttemptIds.includes(attempt.attemptId)) {
     throw new ServerError(
       'request-cancelled',
       `attempt ${attempt.attemptId} was cancelled before it arrived`,
@@ -102,7 +102,7 @@ function cancelAttempt(account, attempt, now) {
   if (charge) return refundCharge(account, charge, now);
   return {
     ...countUnchargedCall(account, now),
-    cancelledAttemptIds: [...account.cancelledAttemptIds, attempt.attemptId].slice(-MAX_HISTORY_LENGTH),
+    canceledAttemptIds: [...account.canceledAttemptIds, attempt.attemptId].slice(-MAX_HISTORY_LENGTH),
   };
 }
 

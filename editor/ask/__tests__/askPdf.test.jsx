@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { askCloud, getLastPayload, pressClosingButton } from '../../../test/askDriver';
+import { askCloud, getLastPayload } from '../../../test/askDriver';
 import { getModelMock, signInAs } from '../../../test/cloudDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { pressAndSettle, pressButton } from '../../../test/renderApp';
 import {
   buildPassage,
   emitViewerEvent,
@@ -10,7 +10,6 @@ import {
   renderStudy,
   selectPassage,
 } from '../../../test/studyDriver';
-import { DURATIONS_MS } from '../../../theme/metrics';
 
 const PAGE_TEXT = 'The entropy of an isolated system never decreases.';
 
@@ -31,7 +30,7 @@ async function askAboutPassage(answer = 'Sample answer.') {
 
 async function enterPageRange(fromInput, toInput) {
   await pressButton('More');
-  await pressClosingButton('Ask about pages');
+  await pressAndSettle('Ask about pages');
   fireEvent.changeText(screen.getByLabelText('From page'), fromInput);
   fireEvent.changeText(screen.getByLabelText('To page'), toInput);
 }
@@ -63,7 +62,7 @@ test('sends a range as text, and its pages without text as pictures', async () =
   const app = await renderStudyAsPlusUser();
   getViewerMethods().readPageText = (pdfPage) => (pdfPage === 3 ? '' : PAGE_TEXT);
   await enterPageRange('2', '4');
-  await pressClosingButton('Continue');
+  await pressAndSettle('Continue');
 
   await askCloud();
 
@@ -82,14 +81,20 @@ test('refuses a page that the PDF lacks', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('a page reference jumps to the page and offers the way back', async () => {
+test('a page reference jumps to the page', async () => {
   await askAboutPassage('See [p. 7](page:7).');
 
-  await pressButton('p. 7', 'link');
-  await advanceTime(DURATIONS_MS.long);
+  await pressAndSettle('p. 7', 'link');
+
   expect(screen.getByText('7 of 12')).toBeOnTheScreen();
+});
+
+test('the answer reopens after a jump to a page', async () => {
+  await askAboutPassage('See [p. 7](page:7).');
+  await pressAndSettle('p. 7', 'link');
 
   await pressButton('Back to answer');
+
   expect(screen.getByRole('link', { name: 'p. 7' })).toBeOnTheScreen();
 });
 

@@ -4,10 +4,10 @@ import { formatMarkdown } from '../../../model/export/formatMarkdown';
 import { containsPoint, intersectsBounds } from '../../../model/geometry/bounds';
 import { formulaBlockType } from '../../../model/items/formulaBlock';
 import { getItemBounds } from '../../../model/items/items';
-import { getLastPayload, giveConsent, pressClosingButton, renderCanvas } from '../../../test/askDriver';
+import { getLastPayload, giveConsent, renderCanvas } from '../../../test/askDriver';
 import { deferNextCall, failNextCall, getModelMock } from '../../../test/cloudDriver';
 import { countPixels } from '../../../test/countPixels';
-import { pressButton } from '../../../test/renderApp';
+import { pressAndSettle, pressButton } from '../../../test/renderApp';
 
 describe('handwriting to LaTeX', () => {
   const INK = [
@@ -53,25 +53,37 @@ describe('handwriting to LaTeX', () => {
     await convertInk();
 
     fireEvent.changeText(screen.getByDisplayValue('x^2'), 'x^3');
-    await pressClosingButton('Add to page');
+    await pressAndSettle('Add to page');
 
     const [block] = app.getItems('formulaBlock');
     expect(block.latex).toBe('x^3');
     expect(intersectsBounds(block.bounds, getItemBounds(app.getItems('stroke')[0]))).toBe(false);
   });
 
-  test('replaces the ink in one undo step', async () => {
-    const app = await renderConversion();
-    await convertInk();
-    await pressButton('Replace the ink', 'tab');
-    await pressClosingButton('Add to page');
-    expect(app.getItems('stroke')).toEqual([]);
-    expect(containsPoint(app.getItems('formulaBlock')[0].bounds, { x: 90, y: 100 })).toBe(true);
+  describe('in place of the ink', () => {
+    async function replaceInk() {
+      const app = await renderConversion();
+      await convertInk();
+      await pressButton('Replace the ink', 'tab');
+      await pressAndSettle('Add to page');
+      return app;
+    }
 
-    await pressButton('Undo');
+    test('puts the block where the ink was', async () => {
+      const app = await replaceInk();
 
-    expect(app.getItems('stroke')).toHaveLength(1);
-    expect(app.getItems('formulaBlock')).toEqual([]);
+      expect(app.getItems('stroke')).toEqual([]);
+      expect(containsPoint(app.getItems('formulaBlock')[0].bounds, { x: 90, y: 100 })).toBe(true);
+    });
+
+    test('is one undo step', async () => {
+      const app = await replaceInk();
+
+      await pressButton('Undo');
+
+      expect(app.getItems('stroke')).toHaveLength(1);
+      expect(app.getItems('formulaBlock')).toEqual([]);
+    });
   });
 
   test('asks before discarding an unedited result', async () => {
@@ -142,11 +154,11 @@ describe('the explained function study', () => {
   test('drops the explanation when the source changes, and restores it on undo', async () => {
     const app = await renderStudySheet();
     await explainSteps();
-    await pressClosingButton('Close');
+    await pressAndSettle('Close');
 
     await pressButton('Edit');
     fireEvent.changeText(screen.getByDisplayValue('x^2-1'), 'x^2-4');
-    await pressClosingButton('Save');
+    await pressAndSettle('Save');
     expect(app.getBlock().explanation).toBeNull();
 
     await pressButton('Undo');

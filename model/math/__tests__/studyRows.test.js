@@ -90,6 +90,6 @@ describe('a stored study', () => {
   test('is ignored if it is malformed', () => {
     const studyResult = { ...storeStudy('x-1'), graph: null };
 
-    expect(getFunctionStudy({ latex: 'x-1', studyResult }).graph).not.toBeNull();
+    expect(getFunctionStudy({ latex: 'x-1', studyResult }).graph).toEqual(storeStudy('x-1').graph);
   });
 });
