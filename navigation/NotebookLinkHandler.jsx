@@ -4,6 +4,7 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
 import { useOverlays } from '../context/OverlaysContext';
 import { useServices } from '../context/ServicesContext';
+import { quoteTitle } from '../model/library/quoteTitle';
 import { parseNotebookUrl } from '../model/search/notebookUrls';
 
 /** Opens the notebook that a deep link or a system search result names, and ignores every other URL. */
@@ -37,7 +38,7 @@ export function NotebookLinkHandler() {
       showInLibrary('That notebook was deleted, or isn’t on this device');
     } else if (notebook.deletedAt !== null) {
       const action = { label: 'Restore', onPress: () => restoreNotebook(notebookId) };
-      showInLibrary(`“${notebook.title}” is in the Trash`, action);
+      showInLibrary(`${quoteTitle(notebook.title)} is in the Trash`, action);
     } else {
       openNotebook(notebookId);
     }

@@ -23,3 +23,9 @@ export function formatRelativeDate(timestamp, now) {
 export function formatLengthLimit(maxLength) {
   return `Use ${formatCount(maxLength, 'character')} or fewer.`;
 }
+
+/** Returns `text` cut to `maxLength` code points, with an ellipsis if it is longer. */
+export function formatExcerpt(text, maxLength) {
+  const characters = Array.from(text);
+  return characters.length > maxLength ? `${characters.slice(0, maxLength).join('').trimEnd()}…` : text;
+}

@@ -6,8 +6,8 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { createStylesHook } from '../../context/ThemeContext';
-import { formatExcerpt } from '../../model/pdf/passages';
 import { RADII, SPACING } from '../../theme/metrics';
+import { formatExcerpt } from '../../utils/formatting';
 
 const MAX_TITLE_LENGTH = 100;
 

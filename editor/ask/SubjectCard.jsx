@@ -7,8 +7,9 @@ import { IconCaption } from '../../components/IconCaption';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { createStylesHook } from '../../context/ThemeContext';
-import { formatExcerpt, joinTextLines } from '../../model/pdf/passages';
+import { joinTextLines } from '../../model/pdf/passages';
 import { RADII, SPACING } from '../../theme/metrics';
+import { formatExcerpt } from '../../utils/formatting';
 
 const IMAGE_HEIGHT = 104;
 const THUMBNAIL = { width: 96, imageHeight: 40 };

@@ -2,10 +2,10 @@
 import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
+import { formatExcerpt } from '../../utils/formatting';
 import { createPassageBlock } from '../export/passageBlock';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformPoint } from '../geometry/transform';
-import { formatExcerpt } from '../pdf/passages';
 import { mediaFileSchema, pointSchema } from '../records/fieldSchemas';
 import { passageFields } from '../records/pdfTypes';
 import { constrainToSurface } from '../records/surfaceTypes';

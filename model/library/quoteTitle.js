@@ -1,4 +1,4 @@
-import { formatExcerpt } from '../pdf/passages';
+import { formatExcerpt } from '../../utils/formatting';
 
 const MAX_QUOTED_LENGTH = 40;
 

@@ -1,6 +1,6 @@
 // `pageLabels` holds the printed number of each physical page, such as ['i', 'ii', '1', '2'].
 
-/** Returns "142 of 912", or "xii · 14 of 912" where the printed number differs from the physical one. */
+/** Returns "142 of 912", or "p. xii · 14 of 912" where the printed number differs from the physical one. */
 export function formatPagePosition(pageLabels, pdfPage) {
   const position = `${pdfPage} of ${pageLabels.length}`;
   const label = pageLabels[pdfPage - 1];

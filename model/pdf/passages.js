@@ -59,12 +59,6 @@ export function joinTextLines(text) {
     .trim();
 }
 
-/** Returns `text` cut to `maxLength` code points, with an ellipsis if it is longer. */
-export function formatExcerpt(text, maxLength) {
-  const characters = Array.from(text);
-  return characters.length > maxLength ? `${characters.slice(0, maxLength).join('').trimEnd()}…` : text;
-}
-
 /** Compares two passages of one PDF. On a page without text, the higher one comes first. */
 export function compareByReadingOrder(first, second) {
   return (

@@ -58,13 +58,19 @@ export const LANGUAGE_NAMES = {
   'cy-GB': 'Welsh',
 };
 
+/** The codes of `LANGUAGE_NAMES` for languages that a device's locale names differently. */
+const LANGUAGE_CODE_ALIASES = { nb: 'no', nn: 'no', fil: 'tl' };
+const TRADITIONAL_CHINESE_PATTERN = /^zh[-_](Hant|HK|MO)/;
+
 export function getLanguageName(language) {
   return LANGUAGE_NAMES[language] ?? language;
 }
 
 /** Returns the offered language that is closest to `locale`, such as 'de-DE' for 'de-AT'. */
 export function findClosestLanguage(locale) {
-  const [languageCode, ...subtags] = locale.split(/[-_]/);
+  if (TRADITIONAL_CHINESE_PATTERN.test(locale)) return 'zh-TW';
+  const [localeCode, ...subtags] = locale.split(/[-_]/);
+  const languageCode = LANGUAGE_CODE_ALIASES[localeCode] ?? localeCode;
   const candidates = Object.keys(LANGUAGE_NAMES).filter((tag) => tag.startsWith(`${languageCode}-`));
   return candidates.find((tag) => subtags.includes(tag.split('-')[1])) ?? candidates[0] ?? 'en-GB';
 }

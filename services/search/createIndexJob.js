@@ -1,7 +1,7 @@
 import { assertNotAborted } from '../../utils/assertNotAborted';
 
 /** Returns what one run of indexing a notebook works with. Once `signal` is aborted, it writes nothing. */
-export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) {
+export function createIndexJob({ files, notebookId, signal, yieldIfDue }) {
   const usedNames = new Set();
   let hasUnsavedEntries = false;
   let deferredError = null;
@@ -12,7 +12,7 @@ export function createIndexJob({ files, notebookId, signal, yieldToEventLoop }) 
 
     /** Await it between small steps. It rejects with `cancelled` once `signal` is aborted. */
     async yieldIfDue() {
-      await yieldToEventLoop();
+      await yieldIfDue();
       assertNotAborted(signal);
     },
 

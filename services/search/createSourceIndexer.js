@@ -23,7 +23,7 @@ import { withNotebookSession } from '../notebook/openNotebookSession';
 export function createSourceIndexer({ source, index, store, library, cacheStore, onChange }) {
   const files = createIndexFiles(cacheStore, source.name);
   const queue = createJobQueue({ runJob, delayMs: source.delayMs, onChange });
-  const yieldToEventLoop = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer();
   const shardKeyPrefix = `${source.rank}/`;
   /** The notebooks that have changed since they were last indexed. */
   const staleIds = new Set();
@@ -78,7 +78,7 @@ export function createSourceIndexer({ source, index, store, library, cacheStore,
   }
 
   async function runJob(notebookId, signal) {
-    const job = createIndexJob({ files, notebookId, signal, yieldToEventLoop });
+    const job = createIndexJob({ files, notebookId, signal, yieldIfDue });
     await job.yieldIfDue();
     if (staleIds.has(notebookId) || !(await loadSavedShards(job))) await indexNotebook(job);
   }

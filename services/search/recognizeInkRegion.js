@@ -3,11 +3,10 @@ import { Skia } from '@shopify/react-native-skia';
 import { expandBounds } from '../../model/geometry/bounds';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { assertNotAborted } from '../../utils/assertNotAborted';
-import { createId } from '../../utils/createId';
 import { runWithTimeout } from '../../utils/runWithTimeout';
 import { drawItems } from '../rendering/drawSurface';
 import { renderPng } from '../rendering/skiaCanvas';
-import { RECOGNITION_DIRECTORY } from '../scan/recognizeImage';
+import { recognizeImageBytes } from '../scan/recognizeImage';
 
 const MARGIN = 24;
 const PIXELS_PER_POINT = 2;
@@ -40,13 +39,7 @@ export async function recognizeInkRegion(region, { cacheStore, textRecognizer, r
     assertNotAborted(job.signal);
   });
 
-  const imagePath = `${RECOGNITION_DIRECTORY}/${createId()}.png`;
-  try {
-    await cacheStore.write(imagePath, bytes);
-    const recognition = textRecognizer.recognizeText(await cacheStore.getUri(imagePath));
-    const { words } = await runWithTimeout(recognition, RECOGNITION_TIMEOUT);
-    return words.map(({ text, bounds }) => ({ text, bounds: toSurfaceBounds(bounds, imageBounds) }));
-  } finally {
-    await cacheStore.remove(imagePath);
-  }
+  const recognition = recognizeImageBytes({ cacheStore, textRecognizer }, { mimeType: 'image/png', bytes });
+  const { words } = await runWithTimeout(recognition, RECOGNITION_TIMEOUT);
+  return words.map(({ text, bounds }) => ({ text, bounds: toSurfaceBounds(bounds, imageBounds) }));
 }

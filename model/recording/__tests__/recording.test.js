@@ -91,6 +91,9 @@ test.each([
   ['en-US', 'en-US'],
   ['de-AT', 'de-DE'],
   ['zh-Hant-TW', 'zh-TW'],
+  ['zh-Hant-HK', 'zh-TW'],
+  ['nb-NO', 'no-NO'],
+  ['fil-PH', 'tl-PH'],
   ['zu-ZA', 'en-GB'],
 ])('the locale %s records in %s by default', (locale, expectedLanguage) => {
   expect(findClosestLanguage(locale)).toBe(expectedLanguage);

@@ -8,9 +8,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { Sheet } from '../../../components/Sheet';
 import { useRecords } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { compareByReadingOrder, formatExcerpt } from '../../../model/pdf/passages';
+import { compareByReadingOrder } from '../../../model/pdf/passages';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { groupBy } from '../../../utils/collections';
+import { formatExcerpt } from '../../../utils/formatting';
 import { formatNotePage } from '../formatNotePage';
 
 const BATCH_SIZE = 50;
