@@ -1,6 +1,6 @@
 import { expect, test as baseTest } from './support/fixtures';
 import { createStudyDriver } from './support/pdf/createStudyDriver';
-import { generateProtectedPdf, generateScannedPdf } from './support/pdf/generatePdfs';
+import { generateProtectedPdf, generateRotatedPdf, generateScannedPdf } from './support/pdf/generatePdfs';
 import { createTextbookPdf } from '../dev/samples/textbook/createTextbookPdf';
 
 const test = baseTest.extend({ study: ({ app }, use) => use(createStudyDriver(app)) });
@@ -161,7 +161,7 @@ test('marking: a highlight can span pages, be removed and be recolored', async (
 });
 
 test(
-  'an area links with its picture, a marked passage leads to its note, and the divider moves',
+  'notes beside a PDF: links lead both ways, the divider moves, and note pages are added and reordered',
   { tag: '@tablet-only' },
   async ({ app, page, study }) => {
     await study.openSample();
@@ -192,29 +192,68 @@ test(
       await expect.poll(async () => (await study.getPdfPage(4).boundingBox()).width).toBeGreaterThan(730);
       await expect(study.positionButton).toContainText('p. 143');
     });
+
+    await test.step('add a note page', async () => {
+      await app.tapButton('Add page');
+      await expect(app.getButton('Page 3 of 3')).toBeVisible();
+      await expect(study.getChip('p. 143')).toHaveCount(0);
+    });
+
+    await test.step('drag it to the front', async () => {
+      await app.tapButton('Page 3 of 3');
+      await app.dragTile('Page 3', 'Page 1', 0.3);
+      await app.tapButton('Close');
+      await app.waitForOverlays();
+      await expect(app.getButton('Page 1 of 3')).toBeVisible();
+    });
+
+    await test.step('delete it', async () => {
+      await app.chooseAction('Delete note page 1');
+      await expect(app.getButton('Page 1 of 2')).toBeVisible();
+      await expect(study.getChip('p. 142').first()).toBeVisible();
+    });
   },
 );
 
-test('import: a damaged file is refused, and a protected one opens after a wrong password', async ({
-  app,
-  page,
-  study,
-}) => {
+test('PDFs are imported, received from another app, switched and removed', async ({ app, page, study }) => {
   await app.createNotebook('study');
 
-  await study.pickFile('broken.pdf', Buffer.from('%PDF-1.7\nnot the body of a PDF\nstartxref\n0\n%%EOF'));
-  await expect(page.getByText('The PDF is damaged')).toBeVisible();
-  await app.tapButton('OK');
+  await test.step('a damaged file is refused', async () => {
+    await study.pickFile('broken.pdf', Buffer.from('%PDF-1.7\nnot the body of a PDF\nstartxref\n0\n%%EOF'));
+    await expect(page.getByText('The PDF is damaged')).toBeVisible();
+    await app.tapButton('OK');
+  });
 
-  await study.pickFile('熱力学 ΚΕΦ 6', await generateProtectedPdf('open sesame '));
-  await page.getByRole('textbox', { name: 'Password' }).fill('open sesame');
-  await app.tapButton('Unlock');
-  await expect(page.getByText('That password is wrong')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Password' }).fill('open sesame ');
-  await app.tapButton('Unlock');
+  await test.step('a protected file opens after a wrong password', async () => {
+    await study.pickFile('熱力学 ΚΕΦ 6', await generateProtectedPdf('open sesame '));
+    await page.getByRole('textbox', { name: 'Password' }).fill('open sesame');
+    await app.tapButton('Unlock');
+    await expect(page.getByText('That password is wrong')).toBeVisible();
+    await page.getByRole('textbox', { name: 'Password' }).fill('open sesame ');
+    await app.tapButton('Unlock');
+    await expect(study.getLine('6 Heat and work')).toBeVisible();
+    expect(await app.readRecords('pdfDoc')).toMatchObject([{ name: '熱力学 ΚΕΦ 6', pageCount: 6 }]);
+  });
 
-  await expect(study.getLine('6 Heat and work')).toBeVisible();
-  expect(await app.readRecords('pdfDoc')).toMatchObject([{ name: '熱力学 ΚΕΦ 6', pageCount: 6 }]);
+  await test.step('"Open in Nibfolio" adds a second PDF to the notebook', async () => {
+    await study.receiveFile('Handout.pdf', (await generateRotatedPdf()).bytes);
+    await app.tapButton('熱力学 ΚΕΦ 6');
+    await expect(study.getLine('offset crop box')).toBeVisible();
+  });
+
+  await test.step('switch to the first PDF', async () => {
+    await app.chooseAction('PDFs in this notebook');
+    await app.tapButton(/^熱力学.*6 pages/);
+    await expect(study.getLine('6 Heat and work')).toBeVisible();
+  });
+
+  await test.step('removing the open PDF shows the other', async () => {
+    await app.chooseAction('PDFs in this notebook');
+    await app.tapButton('Remove 熱力学 ΚΕΦ 6');
+    await app.tapButton('Remove');
+    await expect(study.getLine('offset crop box')).toBeVisible();
+    expect(await app.readRecords('pdfDoc')).toMatchObject([{ name: 'Handout.pdf' }]);
+  });
 });
 
 test('the words of a scanned page are recognized, found and linked', async ({ app, page, study }) => {

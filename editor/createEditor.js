@@ -36,6 +36,7 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
   }));
   const layers = createLayers({ session, renderer });
   const view = createViewportController(layers.setViewport);
+  const toolState = createToolState({ state, tools, settings });
 
   const editor = {
     session,
@@ -55,8 +56,8 @@ export function createEditor({ session, tools, itemBehaviors, services, adapters
     }),
     /** Shared value with the selection's bounds while it is dragged, otherwise null. */
     draggedBounds: makeMutable(null),
-    ...createToolState({ state, tools, settings }),
-    ...createItemOperations({ state, session, view }),
+    ...toolState,
+    ...createItemOperations({ state, session, view, getTool: toolState.getTool }),
     getDrawContext: () => state.getState().drawContext,
   };
   const dispatcher = createToolDispatcher(editor);

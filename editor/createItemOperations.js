@@ -1,4 +1,6 @@
 import { getCenter } from '../model/geometry/bounds';
+import { findClearBounds } from '../model/geometry/findClearBounds';
+import { centerSize } from '../model/geometry/sizes';
 import { createItem, getItemsBounds } from '../model/items/items';
 import { getNextOrder } from '../model/records/ordering';
 import { constrainToSurface } from '../model/records/surfaceTypes';
@@ -9,7 +11,7 @@ const CASCADE_OFFSET = 24;
 const MAX_CASCADE_COUNT = 8;
 
 /** The editor's methods for finding, adding and selecting items on the open surface. */
-export function createItemOperations({ state, session, view }) {
+export function createItemOperations({ state, session, view, getTool }) {
   const getScene = () => state.getState().scene;
   const getSurface = () => state.getState().surface;
 
@@ -28,6 +30,18 @@ export function createItemOperations({ state, session, view }) {
     return createItem(fields, getSurface(), order);
   }
 
+  /** Returns bounds of `size` at `center`, or offset from it so that an earlier insertion stays visible. */
+  function getCascadedBounds(size, center) {
+    const occupiedCenters = session
+      .getNonInkItems(getSurface().id)
+      .map((item) => getCenter(getItemsBounds([item], session.getRecord)));
+    const offsets = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) => index * CASCADE_OFFSET);
+    const isFree = (offset) =>
+      occupiedCenters.every(({ x, y }) => Math.hypot(x - center.x - offset, y - center.y - offset) > 2);
+    const offset = offsets.find(isFree) ?? 0;
+    return centerSize(size, { x: center.x + offset, y: center.y + offset });
+  }
+
   return {
     getScene,
     getSurface,
@@ -44,25 +58,20 @@ export function createItemOperations({ state, session, view }) {
     findItemsAtPoint: (sample) =>
       getScene().findItemsHitBy({ start: sample, end: sample, radius: TOUCH_RADIUS / sample.scale }),
 
-    /** Returns bounds of size `{w, h}` near the center of the view, not exactly on an earlier insertion. */
-    getInsertionBounds({ w, h }) {
-      const center = getCenter(view.getVisibleBounds());
-      const occupiedCenters = session
-        .getNonInkItems(getSurface().id)
-        .map((item) => getCenter(getItemsBounds([item], session.getRecord)));
-      const offsets = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) => index * CASCADE_OFFSET);
-      const isFree = (offset) =>
-        occupiedCenters.every(({ x, y }) => Math.hypot(x - center.x - offset, y - center.y - offset) > 2);
-      const offset = offsets.find(isFree) ?? 0;
-      const bounds = { x: center.x + offset - w / 2, y: center.y + offset - h / 2, w, h };
+    /** Returns bounds of `size` near the center of the view that, if there is room, cover no item. */
+    getInsertionBounds(size) {
+      const container = constrainToSurface(view.getVisibleBounds(), getSurface());
+      const isClear = (bounds) => getScene()?.findItemsInBounds(bounds).length === 0;
+      const bounds =
+        findClearBounds(size, { container, isClear }) ?? getCascadedBounds(size, getCenter(container));
       const { x, y } = constrainToSurface(bounds, getSurface());
-      return { x, y, w, h };
+      return { ...bounds, x, y };
     },
 
-    /** Selects items and activates the lasso. `lassoPolygon` is the loop that the user drew, if any. */
+    /** Selects items, with a tool that can move them. `lassoPolygon` is the loop that the user drew, if any. */
     selectItems(itemIds, lassoPolygon) {
       state.setState({
-        toolId: 'lasso',
+        toolId: getTool().handlesSelection ? getTool().id : 'lasso',
         toolPopover: null,
         selection: buildSelection(itemIds, lassoPolygon),
       });

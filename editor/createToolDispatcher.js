@@ -23,6 +23,7 @@ const TAP_SLOP = 6;
  * @property {boolean} [drawsInk] Whether the UI thread shows live ink for it.
  * @property {boolean} [acceptsFingerTap] Whether a finger tap reaches it while fingers only pan.
  * @property {boolean} [capturesItemTaps] Whether it gets the taps that an item's `onTap` would take.
+ * @property {boolean} [handlesSelection] Whether it stays active when items are selected, instead of the lasso.
  */
 
 /** Routes the input controller's events to the active tool, a tapped item or a pending point request. */

@@ -5,7 +5,6 @@ import { usePdfImport } from './usePdfImport';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useServices } from '../../context/ServicesContext';
-import { MAX_TITLE_LENGTH } from '../../model/records/libraryTypes';
 import { getEditTime } from '../../services/library/openEditTimes';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -35,14 +34,6 @@ function DestinationSheet({ name, notebooks, onClose }) {
   );
 }
 
-function toNotebookTitle(fileName) {
-  const title = fileName
-    .normalize('NFC')
-    .replace(/\.pdf$/i, '')
-    .slice(0, MAX_TITLE_LENGTH);
-  return title.trim() || undefined;
-}
-
 /** Imports each PDF that another app sends with "Open in Nibfolio", and opens it. */
 export function IncomingPdfHandler() {
   const { linking, incomingFiles } = useAdapters();
@@ -61,7 +52,7 @@ export function IncomingPdfHandler() {
     const choice =
       notebooks.length > 0 ? await showOverlay(DestinationSheet, { name, notebooks }) : NEW_NOTEBOOK;
     if (choice !== NEW_NOTEBOOK) return choice;
-    return (await library.createNotebook({ kind: 'study', title: toNotebookTitle(name) })).id;
+    return (await library.createNotebook({ kind: 'study' })).id;
   }
 
   const handleUrl = useEffectEvent(async (url) => {

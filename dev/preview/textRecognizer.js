@@ -4,9 +4,9 @@ let workerPromise;
 
 async function createWorker() {
   await loadScript('/tesseract/tesseract.min.js');
-  const { createWorker: createTesseractWorker, OEM } = globalThis.Tesseract;
+  const { createWorker: createTesseractWorker, OEM, PSM } = globalThis.Tesseract;
   // Each of the three paths defaults to a CDN.
-  return createTesseractWorker('eng', OEM.LSTM_ONLY, {
+  const worker = await createTesseractWorker('eng', OEM.LSTM_ONLY, {
     workerPath: '/tesseract/worker.min.js',
     corePath: '/tesseract/core.wasm.js',
     langPath: '/tesseract',
@@ -14,6 +14,9 @@ async function createWorker() {
     // Without a handler, a failed job throws globally as well as rejecting.
     errorHandler: console.warn,
   });
+  // The default mode assumes one block of text, so it drops headings and mixes columns.
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  return worker;
 }
 
 function getLineWords(line, lineIndex) {

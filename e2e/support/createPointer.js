@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 const STEP_LENGTH = 40;
 /** A finger that lifts while moving starts a fling, and Chromium then discards the next tap. */
 const FLING_TIMEOUT_MS = 120;
+const TAP_INTERVAL_MS = 60;
 
 function interpolatePath(points) {
   return points.flatMap((point, index) => {
@@ -50,8 +51,20 @@ export function createPointer(devTools) {
       await sendTouches('touchEnd', []);
     },
 
-    doubleTapFinger: (point) =>
-      devTools.send('Input.synthesizeTapGesture', { ...point, tapCount: 2, gestureSourceType: 'touch' }),
+    /** The events carry their own times, so a busy machine cannot turn them into two single taps. */
+    doubleTapFinger(point) {
+      const startTime = Date.now();
+      const tapEvents = [
+        { type: 'touchStart', touchPoints: [point] },
+        { type: 'touchEnd', touchPoints: [] },
+      ];
+      return Promise.all(
+        [...tapEvents, ...tapEvents].map((event, index) => {
+          const timestamp = (startTime + index * TAP_INTERVAL_MS) / 1000;
+          return devTools.send('Input.dispatchTouchEvent', { ...event, timestamp });
+        }),
+      );
+    },
 
     /** Drags the pen through `points`, each with an optional `pressure`. */
     async dragPen(points) {

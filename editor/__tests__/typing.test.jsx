@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { intersectsBounds } from '../../model/geometry/bounds';
 import { toViewBounds } from '../../model/geometry/viewport';
 import { STICKY_SIZE } from '../../model/items/sticky';
 import { createFrame } from '../../model/prototype/frames';
@@ -37,6 +38,15 @@ test('the canvas takes no touches during typing', async () => {
   await openTextBox();
 
   expect(screen.getByTestId('editor-canvas')).toHaveStyle({ pointerEvents: 'none' });
+});
+
+test.each(['canvas', 'study'])('a second sticky in a %s notebook does not cover the first', async (kind) => {
+  const { editor, getItems } = await openSticky(kind, { window: TABLET_WINDOW });
+  await pressButton('Done');
+
+  const bounds = editor.getInsertionBounds(STICKY_SIZE);
+
+  expect(intersectsBounds(bounds, getItems('sticky')[0].bounds)).toBe(false);
 });
 
 describe('text box', () => {

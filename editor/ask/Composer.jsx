@@ -88,7 +88,7 @@ function DeviceControls({ conversation, canSubmit }) {
         />
       </ListGroup>
       <Button
-        label="Ask · no credits"
+        label="Ask · 0 credits"
         aria-label="Ask"
         disabled={!canSubmit}
         onPress={conversation.submitQuestion}

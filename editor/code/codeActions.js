@@ -1,6 +1,6 @@
 import { CodeSheet } from './CodeSheet';
 import { layOutCodeBlock } from '../../model/code/layOutCodeBlock';
-import { constrainBounds } from '../../model/geometry/bounds';
+import { constrainBounds, getCenter } from '../../model/geometry/bounds';
 import { centerSize, fitSize } from '../../model/geometry/sizes';
 import { updateCodeBlock } from '../../model/items/codeBlock';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
@@ -8,6 +8,8 @@ import { createId } from '../../utils/createId';
 
 /** The fraction of the page or view that a new block may span. */
 const MAX_SIZE_FRACTION = 0.92;
+/** A block is positioned before it has any source. */
+const TYPICAL_SIZE = { w: 300, h: 160 };
 
 /**
  * Shows the sheet for `block`, and saves all that happens in it as one undo step. A block that is left without
@@ -36,9 +38,9 @@ function insertCode(editor) {
   const { renderer, settings } = editor.services;
   const pageBounds = getSurfaceBounds(editor.getSurface());
   const container = pageBounds ?? editor.view.getVisibleBounds();
-  const center = editor.getInsertionBounds({ w: 0, h: 0 });
+  const center = getCenter(editor.getInsertionBounds(TYPICAL_SIZE));
 
-  /** A new block grows from the center of the view. */
+  /** A new block grows about `center`. */
   function applyFields(block, fields) {
     const layout = layOutCodeBlock({ ...block, ...fields }, renderer.measureText);
     const size = fitSize(layout, {

@@ -9,8 +9,17 @@ import { NOTEBOOK_ACTIONS } from '../registry';
 /**
  * The header of a notebook. `children` are the kind's own buttons, and `menuActions` (see `MenuSheet`)
  * its own menu entries, which come before those of every kind. `center` replaces the titles.
+ * `isEditorHidden` leaves out the entries for the drawing surface.
  */
-export function EditorHeader({ editor, notebook, subtitle, center, menuActions = [], children }) {
+export function EditorHeader({
+  editor,
+  notebook,
+  subtitle,
+  center,
+  menuActions = [],
+  isEditorHidden,
+  children,
+}) {
   const { overlays, services } = editor;
   const [drawWithFinger, setDrawWithFinger] = useSetting('drawWithFinger');
 
@@ -24,13 +33,14 @@ export function EditorHeader({ editor, notebook, subtitle, center, menuActions =
       actions: [
         ...menuActions,
         ...bindActions(NOTEBOOK_ACTIONS, editor),
-        {
+        !isEditorHidden && {
           label: notebook.kind === 'canvas' ? 'Fit to content' : 'Fit to screen',
           icon: 'fit-to-screen-outline',
           onPress: editor.view.fitToScreen,
         },
-        {
+        !isEditorHidden && {
           label: 'Draw with finger',
+          detail: drawWithFinger ? 'On: two fingers move the page' : 'Off: one finger moves the page',
           icon: 'gesture-tap',
           isSelected: drawWithFinger,
           onPress: () => setDrawWithFinger(!drawWithFinger),

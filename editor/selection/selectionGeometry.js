@@ -1,4 +1,11 @@
-import { clampNumber, expandBounds, getCenter, getCorners, getDistance } from '../../model/geometry/bounds';
+import {
+  clampNumber,
+  containsPoint,
+  expandBounds,
+  getCenter,
+  getCorners,
+  getDistance,
+} from '../../model/geometry/bounds';
 import { createScaling, createTranslation } from '../../model/geometry/transform';
 import { getRecordType } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
@@ -25,6 +32,13 @@ export function findHandleIndex(selection, sample) {
   );
   const corners = getCorners(expandBounds(selection.bounds, SELECTION_PADDING / sample.scale));
   return corners.findIndex((corner) => getDistance(corner, sample) < touchRadius);
+}
+
+/** Whether a drag from `sample` moves or resizes `selection`, which may be null. */
+export function isOnSelection(selection, sample) {
+  if (!selection || selection.items.length === 0) return false;
+  const touchBounds = expandBounds(selection.bounds, (2 * SELECTION_PADDING) / sample.scale);
+  return containsPoint(touchBounds, sample) || findHandleIndex(selection, sample) >= 0;
 }
 
 /** Returns the translation by `offset`, limited so that the center of `bounds` stays on `surface`. */

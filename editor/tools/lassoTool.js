@@ -1,9 +1,9 @@
 import { findEnclosingItem } from './findEnclosingItem';
-import { containsPoint, expandBounds, getDistance, getPointsBounds } from '../../model/geometry/bounds';
+import { getDistance, getPointsBounds } from '../../model/geometry/bounds';
 import { listPolygonEdges } from '../../model/geometry/polyline';
 import { getRecordType } from '../../model/records/recordTypes';
 import { getLassoCommands } from '../selection/getLassoCommands';
-import { findHandleIndex, SELECTION_PADDING } from '../selection/selectionGeometry';
+import { findHandleIndex, isOnSelection } from '../selection/selectionGeometry';
 import { startSelectionDrag } from '../selection/startSelectionDrag';
 
 // In view points.
@@ -64,16 +64,9 @@ function startLasso(editor, startSample) {
 }
 
 function startDragOrLasso(editor, selection, sample) {
-  if (selection?.items.length > 0) {
-    const handleIndex = findHandleIndex(selection, sample);
-    const isInside = containsPoint(
-      expandBounds(selection.bounds, (2 * SELECTION_PADDING) / sample.scale),
-      sample,
-    );
-    if (handleIndex >= 0 || isInside)
-      return startSelectionDrag(editor, { selection, startSample: sample, handleIndex });
-  }
-  return startLasso(editor, sample);
+  if (!isOnSelection(selection, sample)) return startLasso(editor, sample);
+  const handleIndex = findHandleIndex(selection, sample);
+  return startSelectionDrag(editor, { selection, startSample: sample, handleIndex });
 }
 
 function startGesture(editor, startSample) {

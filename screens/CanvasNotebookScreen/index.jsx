@@ -1,15 +1,21 @@
-import { EmptyCanvasHint } from './components/EmptyCanvasHint';
 import { ZoomLabel } from './components/ZoomLabel';
 import { useLayout } from '../../components/hooks/useLayout';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { EditorHeader } from '../../editor/components/EditorHeader';
 import { EditorView } from '../../editor/components/EditorView';
+import { EmptySurfaceHint } from '../../editor/components/EmptySurfaceHint';
 import { UndoButtons } from '../../editor/components/UndoButtons';
 import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
 import { MentorButton } from '../../editor/mentor/MentorButton';
 import { PAGE_TOOLS } from '../../editor/registry';
+
+const EMPTY_HINT = {
+  icon: 'draw',
+  title: 'Write anywhere',
+  message: 'Tap + for sticky notes and more.\nUse two fingers to move and zoom.',
+};
 
 export function CanvasNotebookScreen({ notebook, session, target }) {
   const { activeSurface: page } = useActiveSurface({ session, type: 'page', target });
@@ -35,7 +41,7 @@ export function CanvasNotebookScreen({ notebook, session, target }) {
         <MentorButton editor={editor} />
       </EditorHeader>
       <EditorView editor={editor} />
-      <EmptyCanvasHint editor={editor} />
+      <EmptySurfaceHint editor={editor} {...EMPTY_HINT} />
     </Screen>
   );
 }

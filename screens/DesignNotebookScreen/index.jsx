@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlowMapButton } from './components/FlowMapButton';
 import { FrameStrip } from './components/FrameStrip';
 import { StripButtons } from './components/StripButtons';
+import { useOpenFrame } from './hooks/useOpenFrame';
 import { hotspotBehavior } from './hotspotBehavior';
 import { linkTool } from './linkTool';
 import { Button } from '../../components/Button';
@@ -14,8 +15,8 @@ import { Screen } from '../../components/Screen';
 import { useSetting } from '../../context/ServicesContext';
 import { EditorHeader } from '../../editor/components/EditorHeader';
 import { EditorView } from '../../editor/components/EditorView';
+import { EmptySurfaceHint } from '../../editor/components/EmptySurfaceHint';
 import { UndoButtons } from '../../editor/components/UndoButtons';
-import { useActiveSurface } from '../../editor/hooks/useActiveSurface';
 import { useEditor } from '../../editor/hooks/useEditor';
 import { MentorButton } from '../../editor/mentor/MentorButton';
 import { PlayButton } from '../../editor/prototype/PlayButton';
@@ -26,17 +27,17 @@ import { SPACING } from '../../theme/metrics';
 
 const TOOLS = [...FRAME_TOOLS, linkTool];
 const ITEM_BEHAVIORS = { hotspot: hotspotBehavior };
+const EMPTY_HINT = {
+  icon: 'draw',
+  title: 'Sketch a screen',
+  message: 'Then link its buttons\nand press Play.',
+};
 
 export function DesignNotebookScreen({ notebook, session, target }) {
   const navigation = useNavigation();
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscape, isLandscapePhone } = useLayout();
   const [isStripCollapsed, setIsStripCollapsed] = useSetting('isFrameStripCollapsed');
-  const {
-    surfaces: frames,
-    activeSurface: frame,
-    activeIndex,
-    openSurface: openFrame,
-  } = useActiveSurface({ session, type: 'frame', target });
+  const { frames, frame, activeIndex, openFrame } = useOpenFrame(session, target);
   const editor = useEditor({ session, surface: frame, tools: TOOLS, itemBehaviors: ITEM_BEHAVIORS, target });
   const { showAddMenu, showFrameGrid, showFrameMenu } = useFrameActions({
     session,
@@ -45,6 +46,8 @@ export function DesignNotebookScreen({ notebook, session, target }) {
   });
   const isStripVertical = isTablet || isLandscape;
   const isStripShown = isStripVertical || !isStripCollapsed;
+  // On a phone in landscape, the frame is narrower than the hint.
+  const hasHint = frames.length === 1 && !isLandscapePhone;
 
   function showFlowMap() {
     navigation.navigate('FlowMap', { notebookId: notebook.id });
@@ -98,24 +101,27 @@ export function DesignNotebookScreen({ notebook, session, target }) {
               />
             </FrameStrip>
           )}
-          <EditorView editor={editor}>
-            {!isStripVertical && (
-              <>
-                <MentorButton isFloating editor={editor} style={styles.mentorButton} />
-                <View style={styles.frameButtons}>
-                  {isStripCollapsed && (
-                    <IconButton
-                      isFloating
-                      icon="chevron-down"
-                      label="Show frames"
-                      onPress={() => setIsStripCollapsed(false)}
-                    />
-                  )}
-                  <FlowMapButton isFloating session={session} onPress={showFlowMap} />
-                </View>
-              </>
-            )}
-          </EditorView>
+          <View style={styles.body}>
+            <EditorView editor={editor}>
+              {!isStripVertical && (
+                <>
+                  <MentorButton isFloating editor={editor} style={styles.mentorButton} />
+                  <View style={styles.frameButtons}>
+                    {isStripCollapsed && (
+                      <IconButton
+                        isFloating
+                        icon="chevron-down"
+                        label="Show frames"
+                        onPress={() => setIsStripCollapsed(false)}
+                      />
+                    )}
+                    <FlowMapButton isFloating session={session} onPress={showFlowMap} />
+                  </View>
+                </>
+              )}
+            </EditorView>
+            {hasHint && <EmptySurfaceHint editor={editor} {...EMPTY_HINT} />}
+          </View>
         </View>
       ) : (
         <EmptyState

@@ -2,6 +2,7 @@ import { withNotebookPartitions } from './withNotebookPartitions';
 import { copyRecords } from '../../model/library/copyRecords';
 import { createCopyTitle } from '../../model/library/createCopyTitle';
 import { createFrame } from '../../model/prototype/frames';
+import { MAX_TITLE_LENGTH } from '../../model/records/libraryTypes';
 import { createPage } from '../../model/records/surfaceTypes';
 import { AppError } from '../../utils/AppError';
 import { createId } from '../../utils/createId';
@@ -32,6 +33,14 @@ export function createNotebookOperations({ store, clock, getRecord, getView, upd
       };
       await store.loadAndApplyChange({ upserts: [notebook, createFirstSurface(notebook)] });
       return getRecord(notebook.id);
+    },
+
+    /** Names a notebook that still has its default title. A `suggestion` over the length limit is cut. */
+    replaceDefaultTitle(notebookId, suggestion) {
+      const notebook = getRecord(notebookId);
+      const title = suggestion.slice(0, MAX_TITLE_LENGTH).trim();
+      if (title && notebook && notebook.title === DEFAULT_TITLES[notebook.kind])
+        updateRecords([notebookId], { title });
     },
 
     /** Copies a notebook and all its records as one change, and returns the new notebook record. */

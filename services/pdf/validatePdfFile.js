@@ -4,9 +4,9 @@ import { decodeLatin1 } from '../../utils/bytes';
 /** pdf.js allocates a buffer of the file's full length in its worker. */
 export const MAX_PDF_BYTE_COUNT = 250_000_000;
 export const MAX_PDF_PAGE_COUNT = 5000;
-/** Readers accept other bytes before the header, and padding after the end marker. */
+/** Readers accept other bytes before the header, and padding or a web page after the end marker. */
 const HEAD_BYTE_COUNT = 1024;
-const TAIL_BYTE_COUNT = 16_384;
+const TAIL_BYTE_COUNT = 262_144;
 
 export function assertByteCount(byteCount) {
   if (byteCount === 0) throw new AppError('pdf-empty', 'byteCount is 0');
@@ -36,7 +36,7 @@ export async function assertCompletePdf(fileStore, path) {
   }
   const tail = await readLatin1(Math.max(0, byteCount - TAIL_BYTE_COUNT), TAIL_BYTE_COUNT);
   const endOffset = Math.max(tail.lastIndexOf('startxref'), tail.lastIndexOf('%%EOF'));
-  if (endOffset <= tail.lastIndexOf(' obj')) {
+  if (endOffset < 0 || /\d obj\b/.test(tail.slice(endOffset))) {
     throw new AppError('pdf-truncated', `${path} has no end marker after its last object`);
   }
 }

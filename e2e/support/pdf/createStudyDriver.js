@@ -44,6 +44,16 @@ export function createStudyDriver(app) {
       await waitForOverlays();
     },
 
+    /** Sends the app a file as another app's "Open in Nibfolio" does. */
+    receiveFile: (name, bytes) =>
+      page.evaluate(
+        ([encodedName, byteValues]) => {
+          const url = URL.createObjectURL(new Blob([Uint8Array.from(byteValues)]));
+          window.nibfolioDev.adapters.linking.receiveUrl(`${url}#${encodedName}`);
+        },
+        [encodeURIComponent(name), [...bytes]],
+      ),
+
     async openSample() {
       await openSample(app, 'Thermodynamics');
       await expect(getLine('6.2 Entropy')).toBeInViewport({ timeout: 60_000 });

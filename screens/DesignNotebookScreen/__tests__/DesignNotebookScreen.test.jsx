@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createReorderChange } from '../../../model/records/ordering';
+import { renderNewNotebook } from '../../../test/editorDriver';
 import { advanceTime, pressButton } from '../../../test/renderApp';
 import { renderFlow } from '../../../test/renderFlow';
 import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
@@ -88,4 +90,48 @@ test('the frame grid opens with its first tiles and then mounts the rest', async
 
   await advanceTime(500);
   expect(screen.getByLabelText('Step 30')).toBeOnTheScreen();
+});
+
+test('a notebook reopens on the frame that was last open', async () => {
+  await renderLinkedFrames();
+  await pressButton('Frame 2');
+  await pressButton('Back');
+
+  await pressButton(/^Untitled design, Design/);
+
+  expect(await screen.findByText('Frame 2 · 2 of 2')).toBeOnTheScreen();
+});
+
+test('a new notebook says how to begin until its first stroke', async () => {
+  const { dragPointer } = await renderNewNotebook('design');
+  expect(screen.getByText('Sketch a screen')).toBeOnTheScreen();
+
+  await dragPointer([
+    [50, 50],
+    [150, 100],
+  ]);
+
+  expect(screen.queryByText('Sketch a screen')).toBeNull();
+});
+
+describe('after the open frame is moved from first to last', () => {
+  async function moveOpenFrame() {
+    const { session, frames } = await renderFlow({ Home: [], Detail: [], Search: [] });
+    await act(async () => session.commitChange(createReorderChange(session.getRecords('frame'), 0, 2)));
+    return { session, frame: session.getRecord(frames[0].id) };
+  }
+
+  test('it stays open', async () => {
+    await moveOpenFrame();
+
+    expect(screen.getByText('Home · 3 of 3')).toBeOnTheScreen();
+  });
+
+  test('deleting it opens its new neighbor', async () => {
+    const { session, frame } = await moveOpenFrame();
+
+    await act(() => session.deleteSurface(frame));
+
+    expect(screen.getByText('Search · 2 of 2')).toBeOnTheScreen();
+  });
 });

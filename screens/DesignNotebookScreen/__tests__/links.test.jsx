@@ -5,6 +5,7 @@ import { BACK_TARGET } from '../../../model/prototype/hotspots';
 import { buildStroke } from '../../../test/builders';
 import { advanceTime, pressButton } from '../../../test/renderApp';
 import { renderFlow } from '../../../test/renderFlow';
+import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
 
 async function openTargetPicker(targetsByName) {
   const notebook = await renderFlow(targetsByName);
@@ -16,6 +17,12 @@ async function openTargetPicker(targetsByName) {
 async function selectFirstHotspot() {
   const notebook = await renderFlow({ Home: ['Detail', 'Search'], Detail: [], Search: [] });
   act(() => notebook.editor.selectItems([notebook.hotspots[0].id]));
+  return notebook;
+}
+
+async function tapHotspotWithLinkTool() {
+  const notebook = await renderLinkedFrames();
+  await notebook.dragPointer([[100, 75]]);
   return notebook;
 }
 
@@ -86,4 +93,52 @@ test('a selected hotspot opens its target in the editor', async () => {
   await pressButton('Open linked frame');
 
   expect(editor.getSurface().name).toBe('Detail');
+});
+
+test('the area stays visible while its target is chosen', async () => {
+  const { editor, dragPointer } = await renderFlow({ Home: [] });
+  const [showPreview, clearPreview] = ['showPreview', 'clearPreview'].map((name) =>
+    jest.spyOn(editor.layers, name),
+  );
+  await pressButton('Link');
+
+  await dragPointer([[250, 600]]);
+
+  expect(showPreview.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    clearPreview.mock.invocationCallOrder.at(-1),
+  );
+});
+
+describe('with a hotspot that the Link tool selected', () => {
+  test('a drag on it moves it', async () => {
+    const { dragPointer, getItems } = await tapHotspotWithLinkTool();
+
+    await dragPointer([
+      [100, 75],
+      [100, 275],
+    ]);
+
+    expect(getItems('hotspot')).toMatchObject([{ bounds: { x: 50, y: 250 } }]);
+  });
+
+  test('a drag elsewhere adds another hotspot', async () => {
+    const { dragPointer, getItems } = await tapHotspotWithLinkTool();
+
+    await dragPointer([
+      [50, 400],
+      [150, 450],
+    ]);
+    await pressButton('New frame');
+
+    expect(getItems('hotspot')).toHaveLength(2);
+  });
+
+  test('a tap elsewhere only clears the selection', async () => {
+    const { editor, dragPointer } = await tapHotspotWithLinkTool();
+
+    await dragPointer([[250, 600]]);
+
+    expect(editor.getSelectedItems()).toEqual([]);
+    expect(screen.queryByText('Link to')).toBeNull();
+  });
 });

@@ -37,6 +37,32 @@ test.each([
   expect(file.release).toHaveBeenCalled();
 });
 
+test.each([
+  ['zero padding', Buffer.alloc(65_536)],
+  ['a web page', Buffer.from('<p>Week 2 objectives</p>'.repeat(2000))],
+])('a PDF followed by %s is imported', async (_, suffix) => {
+  const { adapters, session } = await renderStudy({ hasPdf: false });
+
+  await importFile(adapters, { bytes: Buffer.concat([buildFakePdf(), suffix]) });
+
+  expect(session.getRecords('pdfDoc')).toHaveLength(1);
+});
+
+test('an untitled notebook takes the name of its first PDF', async () => {
+  const { services, session } = await renderStudy();
+
+  expect(services.library.getRecord(session.notebookId).title).toBe('Heat');
+});
+
+test('an import keeps a title that the user chose', async () => {
+  const { adapters, services, session } = await renderStudy({ hasPdf: false });
+  await act(async () => services.library.updateRecord(session.notebookId, { title: 'Physics' }));
+
+  await importFile(adapters);
+
+  expect(services.library.getRecord(session.notebookId).title).toBe('Physics');
+});
+
 /** Starts an import whose copy stops halfway for two seconds. */
 async function startSlowImport() {
   const { adapters, session } = await renderStudy({ hasPdf: false });
@@ -105,7 +131,7 @@ describe('"Open in Nibfolio"', () => {
     const { adapters, session } = await renderStudy();
 
     await receiveFile(adapters, 'handout');
-    await pressButton('Untitled study');
+    await pressButton('Heat');
 
     expect(session.getRecords('pdfDoc').map(({ name }) => name)).toEqual(['Heat.pdf', 'handout']);
   });

@@ -110,6 +110,15 @@ test('a search counts the scanned pages whose recognition failed', async () => {
   expect(screen.getByText('Couldn’t search 1 scanned page')).toBeOnTheScreen();
 });
 
+test('the menu of the PDF pane has no entry for the hidden note page', async () => {
+  await renderStudy();
+
+  await pressButton('More');
+
+  expect(screen.getByText('PDFs in this notebook')).toBeOnTheScreen();
+  expect(screen.queryByText(/Fit to screen|Draw with finger/)).toBeNull();
+});
+
 test('a PDF without an outline says so', async () => {
   await renderStudy();
 

@@ -83,6 +83,7 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
       notebook={notebook}
       subtitle={pdfDoc?.name ?? 'Study'}
       center={isTablet ? undefined : <PaneSwitch study={study} editor={editor} pane={pane} />}
+      isEditorHidden={!showsPage}
       menuActions={[...pdfActions.slice(buttonCount), ...(showsPage ? notePages.menuActions : [])]}
     >
       {pdfActions.slice(0, buttonCount).map((action) => (
