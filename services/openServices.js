@@ -44,6 +44,7 @@ export async function openServices(adapters) {
     backups,
     exporter: await openExporter(adapters, core),
     canvasViewports: await openPersistentState(keyValueStore, 'canvasViewports'),
+    openFrameIds: await openPersistentState(keyValueStore, 'openFrameIds'),
     scanDrafts: await openScanDrafts({ store, fileStore, keyValueStore }),
     textDrafts: await openTextDrafts({ store, keyValueStore }),
     recognitionQueue: await openRecognitionQueue({ store, adapters }),

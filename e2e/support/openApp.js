@@ -11,6 +11,8 @@ export async function openApp(page, safeAreaInsets, fontScale) {
   await page.goto(fontScale ? `/?fontScale=${fontScale}` : '/');
   await waitForStartup();
 
+  const pointer = createPointer(devTools);
+
   function getButton(name, role = 'button') {
     return page.getByRole(role, { name, exact: true });
   }
@@ -29,7 +31,7 @@ export async function openApp(page, safeAreaInsets, fontScale) {
 
   return {
     page,
-    ...createPointer(devTools),
+    ...pointer,
     isTablet: Math.min(...Object.values(page.viewportSize())) >= 600,
     isLandscape: page.viewportSize().width > page.viewportSize().height,
     getButton,
@@ -58,6 +60,19 @@ export async function openApp(page, safeAreaInsets, fontScale) {
     async tapOver(locator, fractionX, fractionY) {
       const { x, y } = await getPointIn(locator, fractionX, fractionY);
       await page.touchscreen.tap(x, y);
+    },
+
+    /** In a sheet of frames or pages, holds the tile `name` and drops it at `fractionX` of the tile `targetName`. */
+    async dragTile(name, targetName, fractionX) {
+      const [tile, targetTile] = [name, targetName].map((tileName) =>
+        page.getByRole('dialog').getByRole('button', { name: tileName, exact: true }),
+      );
+      await tile.tap({ trial: true });
+      const getTileWidth = async () => (await tile.boundingBox()).width;
+      const restingWidth = await getTileWidth();
+      await pointer.dragFinger([await getPointIn(tile), await getPointIn(targetTile, fractionX)], {
+        afterPress: () => expect.poll(getTileWidth).toBeGreaterThan(restingWidth * 1.09),
+      });
     },
 
     /** Runs a notebook action, which is in the More menu where the layout has no button for it. */

@@ -84,7 +84,9 @@ export async function importPdf(options) {
     const fileUri = await services.media.commitFile(stagingPath);
     if (password) await services.pdf.passwords.setPassword(fileUri, password);
     const name = file.name.normalize('NFC').trim() || 'Untitled.pdf';
-    return await addPdfDoc(services.store, { notebookId, name, fileUri, pageCount });
+    const pdfDoc = await addPdfDoc(services.store, { notebookId, name, fileUri, pageCount });
+    services.library.replaceDefaultTitle(notebookId, name.replace(/\.pdf$/i, ''));
+    return pdfDoc;
   } finally {
     await fileStore.remove(stagingPath);
     file.release();

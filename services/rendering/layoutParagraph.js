@@ -7,6 +7,13 @@ const ELLIPSIS = '…';
 const TEXT_ALIGNMENTS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 /** Matches text whose first letter is in a right-to-left script (Hebrew to Arabic, and their presentation forms). */
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+/** Decides whether the fallback font for Han characters has Chinese, Japanese or Korean forms. */
+const DEVICE_LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
+
+/** Skia draws a control character as a box, and ends the text at a null. The length of `text` is kept. */
+function replaceControlCharacters(text) {
+  return text.replace(/\r(?!\n)|[\v\f\u0085\u2028\u2029]/g, '\n').replace(/(?!\n)\p{Cc}/gu, ' ');
+}
 
 /** Returns the laid-out Skia paragraph for a text draw command. The caller disposes it. */
 export function layoutParagraph(command, fontProvider) {
@@ -25,8 +32,9 @@ export function layoutParagraph(command, fontProvider) {
     fontSize,
     heightMultiplier: lineHeight ? lineHeight / fontSize : DEFAULT_LINE_HEIGHT_RATIO,
     halfLeading: true,
+    locale: DEVICE_LOCALE,
   });
-  builder.addText(text);
+  builder.addText(replaceControlCharacters(text));
   const paragraph = builder.build();
   paragraph.layout(width);
   return paragraph;
