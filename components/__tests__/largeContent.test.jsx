@@ -124,6 +124,16 @@ describe('a library of many folders', () => {
     expect(getProps('Open Course 1')).toBe(initialProps);
   });
 
+  test('does not render the list for further keys of a search', async () => {
+    await renderFolders();
+    fireEvent.changeText(screen.getByLabelText('Search the library'), 'e');
+    const initialProps = getProps(/^Course 1, folder/);
+
+    fireEvent.changeText(screen.getByLabelText('Search the library'), 'en');
+
+    expect(getProps(/^Course 1, folder/)).toBe(initialProps);
+  });
+
   test('shows folder tiles 24 at a time', async () => {
     await renderFolders();
 

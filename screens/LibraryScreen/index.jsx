@@ -4,6 +4,7 @@ import { Breadcrumbs } from './components/Breadcrumbs';
 import { FirstNotebookState } from './components/FirstNotebookState';
 import { LibraryHeader } from './components/LibraryHeader';
 import { LibraryList } from './components/LibraryList';
+import { LibrarySearchField } from './components/LibrarySearchField';
 import { SelectionBar } from './components/SelectionBar';
 import { SelectionHeader } from './components/SelectionHeader';
 import { Sidebar } from './components/Sidebar';
@@ -15,7 +16,6 @@ import { useSelection } from './hooks/useSelection';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useLibraryView } from '../../components/hooks/useLibraryView';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../theme/metrics';
 
 export function LibraryScreen() {
@@ -30,15 +30,7 @@ export function LibraryScreen() {
 
   const isLibraryEmpty =
     view.notebooks.length === 0 && view.tags.length === 0 && view.folderTree.getChildren(null).length === 0;
-  const searchField = (
-    <SearchField
-      label="Search the library"
-      placeholder="Search notes, PDFs and transcripts"
-      value={filter.searchText}
-      onChangeText={filter.setSearchText}
-      style={!isLandscapePhone && styles.searchField}
-    />
-  );
+  const searchField = <LibrarySearchField filter={filter} style={!isLandscapePhone && styles.searchField} />;
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} listedNotebooks={results.notebooks} />
   ) : (

@@ -7,14 +7,13 @@ import { listScopeNotebooks } from '../../../model/library/filterLibrary';
 const NO_MATCHES = { groups: [], isCorrected: false, pendingCount: 0, failures: [] };
 
 /** Returns the `findMatches` result for the notebooks that the filter selects, and how complete it is. */
-export function useContentMatches(view, { folderId, tagId, kind, query, searchText }) {
+export function useContentMatches(view, { folderId, tagId, kind, query, hasSearchText }) {
   const { search } = useServices();
-  const isActive = searchText !== '';
   const status = useStore(search.status, (state) => (query === '' ? null : state));
 
   useEffect(() => {
-    if (isActive) search.loadIndex();
-  }, [search, isActive]);
+    if (hasSearchText) search.loadIndex();
+  }, [search, hasSearchText]);
 
   return useMemo(() => {
     if (!status) return NO_MATCHES;
