@@ -5,10 +5,12 @@ import { Touchable } from './Touchable';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useLayout } from './hooks/useLayout';
 
 /** `options` is `[{value, label}]`. `background` is a key of the color palette. */
 export function SegmentedControl({ options, value, onChange, background = 'surfaceInset', style }) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors[background] }, style]}>
@@ -21,7 +23,11 @@ export function SegmentedControl({ options, value, onChange, background = 'surfa
             aria-selected={isSelected}
             hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              { flexBasis: isLargeText ? 'auto' : 0 },
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="label"
@@ -41,7 +47,8 @@ export function SegmentedControl({ options, value, onChange, background = 'surfa
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.pill },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,7 +11,6 @@ import { useLayout } from './hooks/useLayout';
 import { IconButton } from './IconButton';
 import { createStylesHook } from '../context/ThemeContext';
 import { SPACING } from '../theme/metrics';
-import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 /** The margin above a full-height sheet, plus its handle. */
 const TOP_CLEARANCE = 25;
@@ -35,9 +34,10 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
   );
   // Above the keyboard, a pinned footer would take the room of the focused field.
   const hasFooter = buttons && !isKeyboardVisible;
+  const footerClearance = footerHeight + (isOverflowing ? SPACING.md : 0);
 
   useEffect(() => {
-    if (endKey) scrollRef.current.scrollToEnd();
+    if (endKey) scrollRef.current.scrollToEnd({ animated: false });
   }, [endKey, scrollRef]);
 
   return (
@@ -54,8 +54,7 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
             <AppText
               role="heading"
               variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              numberOfLines={isLandscapePhone ? 1 : 2}
               style={styles.title}
             >
               {title}
@@ -69,7 +68,7 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
         </View>
-        <View style={[styles.content, { paddingBottom: hasFooter ? footerHeight : bottomPadding }]}>
+        <View style={[styles.content, { paddingBottom: hasFooter ? footerClearance : bottomPadding }]}>
           {Boolean(subtitle) && <AppText color="secondaryText">{subtitle}</AppText>}
           {children}
           {!hasFooter && buttons}

@@ -11,9 +11,11 @@ export function SurfaceThumbnail({ surface, maxWidth, maxHeight, borderRadius = 
   const uri = useThumbnailUri({ notebookId: surface.notebookId, surfaceId: surface.id });
   const scale = Math.min(maxWidth / surface.width, maxHeight / surface.height);
   const size = { width: Math.round(surface.width * scale), height: Math.round(surface.height * scale) };
+  // In the dark appearance, only the outline separates a page from a sheet.
+  const boxShadow = `0 0 0 1px ${colors.border}, ${SHADOWS.card}`;
 
   return (
-    <View style={[size, { borderRadius, backgroundColor: colors.pageBackground, boxShadow: SHADOWS.card }]}>
+    <View style={[size, { borderRadius, backgroundColor: colors.pageBackground, boxShadow }]}>
       {uri && (
         <Image
           source={{ uri }}

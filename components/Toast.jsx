@@ -9,12 +9,14 @@ import { Touchable } from './Touchable';
 import { useOverlays } from '../context/OverlaysContext';
 import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useLayout } from './hooks/useLayout';
 
 const TOAST_DURATION_MS = 5000;
 
 /** Sits above the toolbar, or with `isAtTop` clear of an open sheet. */
 export function Toast({ message, action, isAtTop }) {
   const { hideToast } = useOverlays();
+  const { isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -23,7 +25,8 @@ export function Toast({ message, action, isAtTop }) {
     return () => clearTimeout(timer);
   }, [hideToast, message]);
 
-  const position = isAtTop ? { top: insets.top + SPACING.xs } : { bottom: insets.bottom + CAPSULE_CLEARANCE };
+  const bottom = insets.bottom + (isLandscapePhone ? SPACING.md : CAPSULE_CLEARANCE);
+  const position = isAtTop ? { top: insets.top + SPACING.xs } : { bottom };
 
   function runAction() {
     hideToast();

@@ -2,6 +2,8 @@
 const SHARED_COLORS = {
   accent: '#EA580C',
   accentFill: '#C2410C',
+  /** Translucent, so that it shows on every background. */
+  accentTint: '#EA580C29',
   linkFill: '#2563EB',
   canvasKind: '#0D9488',
   mentor: '#7C3AED',
@@ -76,7 +78,7 @@ const DARK_COLORS = {
   mentorText: '#C4B5FD',
   danger: '#F87171',
   success: '#4ADE80',
-  capsule: '#171719',
+  capsule: '#242427',
   scrim: '#000000A6',
   designTint: '#2A1104',
   studyTint: '#0B1429',

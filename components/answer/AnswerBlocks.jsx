@@ -92,8 +92,8 @@ export function TableCell({ children }) {
 
 const useStyles = createStylesHook((colors) => ({
   prose: { lineHeight: LINE_HEIGHT },
-  listItem: { flexDirection: 'row', gap: SPACING.xs },
-  marker: { minWidth: SPACING.lg },
+  listItem: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { minWidth: SPACING.md },
   listContent: { flex: 1, gap: SPACING.xs },
   quote: { gap: SPACING.sm, paddingLeft: SPACING.md, borderLeftWidth: 3, borderColor: colors.control },
   divider: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { Text } from 'react-native';
 
 import { createStylesHook } from '../../context/ThemeContext';
-import { FONT_FAMILIES, TEXT_STYLES } from '../../theme/typography';
+import { FONT_FAMILIES } from '../../theme/typography';
 
 const CITATION_PATTERN = /^\[(\d+)\]$/;
 
@@ -21,7 +21,7 @@ export function AnswerLink({ href, text, children }) {
       role="link"
       aria-label={sourceNumber && `Source ${sourceNumber}`}
       onPress={() => openLink()}
-      style={[styles.link, sourceNumber ? styles.citation : styles.underlined]}
+      style={[styles.link, !sourceNumber && styles.underlined]}
     >
       {children}
     </Text>
@@ -31,5 +31,4 @@ export function AnswerLink({ href, text, children }) {
 const useStyles = createStylesHook((colors) => ({
   link: { color: colors.linkText, fontFamily: FONT_FAMILIES.semibold },
   underlined: { textDecorationLine: 'underline' },
-  citation: { fontSize: TEXT_STYLES.label.fontSize },
 }));

@@ -19,15 +19,25 @@ const MAX_CONTENT_FRACTION = 0.5;
  * in credits, and `children` appear above the groups.
  */
 export function ConsentSheet({ groups, cost, onClose, children }) {
-  const { height, isLandscapePhone } = useLayout();
-  // A landscape phone has no room for a nested list, which would hide rows, so the whole sheet scrolls.
-  const maxHeight = isLandscapePhone ? undefined : height * MAX_CONTENT_FRACTION;
+  const { height, isLandscapePhone, isLargeText } = useLayout();
+  // In landscape or with large text, a nested list would hide rows, so the whole sheet scrolls.
+  const maxHeight = isLandscapePhone || isLargeText ? undefined : height * MAX_CONTENT_FRACTION;
+  const statement = (
+    <AppText variant="caption" color="secondaryText">
+      {RETENTION_STATEMENT}
+    </AppText>
+  );
+  const declineButton = <Button variant="secondary" label="Don’t send" onPress={() => onClose(false)} />;
+  const sendButton = <Button label={`Send · ${formatCount(cost, 'credit')}`} onPress={() => onClose(true)} />;
+
   return (
     <Sheet
       title="Send this to the cloud?"
       subtitle="Only what you see here leaves your device."
       isContentDraggable={false}
+      {...(isLandscapePhone && { secondaryAction: declineButton, action: sendButton })}
     >
+      {isLandscapePhone && statement}
       <ScrollView
         nestedScrollEnabled
         persistentScrollbar
@@ -44,13 +54,15 @@ export function ConsentSheet({ groups, cost, onClose, children }) {
           </ListGroup>
         ))}
       </ScrollView>
-      <AppText variant="caption" color="secondaryText">
-        {RETENTION_STATEMENT}
-      </AppText>
-      <ButtonRow>
-        <Button variant="secondary" label="Don’t send" onPress={() => onClose(false)} />
-        <Button label={`Send · ${formatCount(cost, 'credit')}`} onPress={() => onClose(true)} />
-      </ButtonRow>
+      {!isLandscapePhone && (
+        <>
+          {statement}
+          <ButtonRow>
+            {declineButton}
+            {sendButton}
+          </ButtonRow>
+        </>
+      )}
     </Sheet>
   );
 }

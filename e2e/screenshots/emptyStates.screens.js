@@ -33,6 +33,9 @@ test('an empty canvas notebook', async ({ app, saveScreenshot }) => {
   await app.tapButton('Formula');
   await saveScreenshot('empty-formula');
   await app.tapButton('Close');
+  await app.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
   await app.tapButton('Insert');
   await app.tapButton('Record');
   await app.getButton('Open Settings').waitFor();

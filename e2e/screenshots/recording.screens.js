@@ -67,6 +67,7 @@ test('recording beside a PDF', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('recording-study');
   await app.runDevCommand('Fail on-device transcription');
   await app.tapButton('Stop recording');
+  await app.tapButton('Show');
   await getCard(page, 'Transcription stopped').waitFor();
   await saveScreenshot('recording-study-saved');
   await openCard(app, getCard(page));

@@ -5,6 +5,8 @@ import { openApp } from './openApp';
 
 /** Long enough for a sheet to finish opening, and for a stale thumbnail to be requested again. */
 const SCREENSHOT_DELAY_MS = 650;
+/** Chromium's software compositor skips the wrong part of a WebGL canvas behind an opaque layer. */
+const SCREENSHOT_STYLE = '[role=dialog] { opacity: 0.999 }';
 
 async function waitForThumbnails(page) {
   // The cache serves requests in order and renders nothing for an aborted one, so this drains its queue.
@@ -46,7 +48,7 @@ export const test = baseTest.extend({
         await waitForThumbnails(page);
         await prepare?.();
         const path = `build/screenshots/${name}-${device}-${colorScheme}.png`;
-        await page.screenshot({ path });
+        await page.screenshot({ path, style: SCREENSHOT_STYLE });
         expect.soft(await listAccessibilityViolations(page), path).toEqual([]);
       }
     });

@@ -1,10 +1,8 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useTheme } from '../../context/ThemeContext';
+import { Spinner } from '../../components/Spinner';
 
 const DEFAULT_NOTICE = {
   title: 'This device couldn’t answer',
@@ -24,7 +22,6 @@ const NOTICES_BY_CODE = {
 
 /** Shows the progress of a `useDeviceAction` result with Cancel, or its error with the offer of the cloud. */
 export function DeviceStatus({ action, onUseCloud }) {
-  const { colors } = useTheme();
   if (action.status === 'idle') return null;
   if (action.status === 'failed') {
     const notice = NOTICES_BY_CODE[action.error.code] ?? DEFAULT_NOTICE;
@@ -34,7 +31,7 @@ export function DeviceStatus({ action, onUseCloud }) {
     <ListGroup>
       <ListRow
         aria-live="polite"
-        leading={<ActivityIndicator color={colors.accent} />}
+        leading={<Spinner color="accent" />}
         title="Thinking…"
         detail="Nothing leaves this device"
       >

@@ -10,7 +10,7 @@ import { createStylesHook } from '../../context/ThemeContext';
 import { describeOutcome, STALE_NOTICE, TRUNCATION_NOTICE } from '../../model/code/codeRuns';
 import { RADII, SPACING } from '../../theme/metrics';
 
-const HEIGHT_FRACTION = 0.18;
+const HEIGHT_FRACTION = 0.45;
 
 function Stream({ label, text, color }) {
   if (text === '') return null;

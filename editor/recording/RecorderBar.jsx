@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { showLanguageMenu } from './showLanguageMenu';
@@ -6,10 +6,11 @@ import { TimeText } from './TimeText';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useServices } from '../../context/ServicesContext';
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { getLanguageName } from '../../model/recording/languages';
 import { MAX_LEVEL } from '../../model/recording/waveform';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
@@ -117,14 +118,13 @@ function CaptureControls({ recorder, phase }) {
 /** One row for the recorder's `phase`. In the 'idle' phase, it offers to retry audio that could not be saved. */
 export function RecorderBar({ phase }) {
   const { recorder } = useServices();
-  const { colors } = useTheme();
   const styles = useStyles();
 
   function renderContent() {
     if (phase === 'saving') {
       return (
         <>
-          <ActivityIndicator color={colors.capsuleAccent} />
+          <Spinner color="capsuleAccent" />
           <BarText>Saving the recording…</BarText>
         </>
       );
@@ -133,7 +133,7 @@ export function RecorderBar({ phase }) {
     return (
       <>
         <Icon name="alert-circle-outline" size={20} color="capsuleDanger" />
-        <BarText style={styles.flexible}>Free some space to save your audio</BarText>
+        <BarText style={styles.flexible}>Free storage to save audio</BarText>
         <Touchable
           aria-label="Retry saving"
           onPress={recorder.retrySaving}

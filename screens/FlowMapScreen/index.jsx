@@ -17,7 +17,7 @@ import { formatCount } from '../../utils/formatting';
 
 function FlowOverview({ session }) {
   const navigation = useNavigation();
-  const { isLandscapePhone } = useLayout();
+  const { isLandscape } = useLayout();
   const flow = useFlow(session);
 
   function openFrame(surfaceId, itemId) {
@@ -38,12 +38,12 @@ function FlowOverview({ session }) {
         </View>
       </StackHeader>
       {flow.frames.length > 0 ? (
-        <View style={[styles.body, isLandscapePhone && styles.row]}>
+        <View style={[styles.body, isLandscape && styles.row]}>
           <FlowMap flow={flow} onOpenFrame={openFrame} onShowFrameMenu={showFrameMenu} />
           <FlowChecks
             session={session}
             flow={flow}
-            isSidePanel={isLandscapePhone}
+            isSidePanel={isLandscape}
             onOpenProblem={({ frameId, hotspotId }) => openFrame(frameId, hotspotId)}
           />
         </View>

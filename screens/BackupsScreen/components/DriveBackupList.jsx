@@ -1,20 +1,17 @@
-import { ActivityIndicator } from 'react-native';
-
 import { DriveBackupRow } from './DriveBackupRow';
 import { describeBackupError } from '../../../components/backup/describeBackupError';
 import { Banner } from '../../../components/Banner';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { useTheme } from '../../../context/ThemeContext';
+import { Spinner } from '../../../components/Spinner';
 
 export function DriveBackupList({ driveBackups, error, onRetry, onRestore, onDelete }) {
-  const { colors } = useTheme();
   if (error)
     return <Banner {...describeBackupError(error)} action={{ label: 'Try again', onPress: onRetry }} />;
   if (!driveBackups) {
     return (
       <ListGroup>
-        <ListRow leading={<ActivityIndicator color={colors.secondaryText} />} title="Looking for backups…" />
+        <ListRow leading={<Spinner />} title="Looking for backups…" />
       </ListGroup>
     );
   }

@@ -11,7 +11,7 @@ import { SPACING } from '../../../theme/metrics';
 import { useStripScroll } from '../hooks/useStripScroll';
 
 const PHONE_TILE_SIZE = { width: 60, height: 96 };
-const TABLET_TILE_SIZE = { width: 116, height: 164 };
+const TABLET_TILE_SIZE = { width: 108, height: 164 };
 
 /** The notebook's frames, then `children`. A tap opens a frame; a second tap or a long press shows its menu. */
 export function FrameStrip({ session, frames, activeIndex, isVertical, onOpen, onShowMenu, children }) {
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.sm,
   },
-  column: { alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.xs },
+  column: { alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
   list: { flex: 1 },
 });

@@ -55,7 +55,7 @@ export function FlowChecks({ session, flow, isSidePanel, onOpenProblem }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  sidePanel: { flexGrow: 0, width: '44%' },
+  sidePanel: { flexGrow: 0, width: '44%', maxWidth: 360 },
   bottomPanel: { flexGrow: 0, maxHeight: '40%' },
   content: {
     width: '100%',

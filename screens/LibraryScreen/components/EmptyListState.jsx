@@ -34,6 +34,7 @@ export function EmptyListState({ view, filter, results, actions }) {
   return (
     <EmptyState
       icon="folder-open-outline"
+      hasTallActions
       title="This folder is empty"
       message="Start a notebook here, or move one in from its card’s menu."
     >

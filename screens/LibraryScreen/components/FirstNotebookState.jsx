@@ -10,6 +10,7 @@ export function FirstNotebookState({ onCreate }) {
   return (
     <EmptyState
       illustration={<SketchIllustration />}
+      hasTallActions
       title="Create your first notebook"
       message="It stays on this device. No account needed."
     >

@@ -94,7 +94,7 @@ export function LibraryList({ view, filter, results, selection, actions }) {
       }
       ListEmptyComponent={
         mayHaveContentMatches ? null : (
-          <View style={styles.emptyState}>
+          <View style={[styles.emptyState, !isLandscapePhone && styles.aboveTabBar]}>
             <EmptyListState view={view} filter={filter} results={results} actions={actions} />
           </View>
         )
@@ -108,5 +108,6 @@ export function LibraryList({ view, filter, results, selection, actions }) {
 
 const styles = StyleSheet.create({
   // The empty state has its own padding, so the list's is canceled.
-  emptyState: { marginTop: SPACING.lg, marginHorizontal: -GRID_PADDING, marginBottom: -CAPSULE_CLEARANCE },
+  emptyState: { marginTop: SPACING.lg, marginHorizontal: -GRID_PADDING },
+  aboveTabBar: { marginBottom: -CAPSULE_CLEARANCE },
 });

@@ -52,14 +52,16 @@ export function ListControls({ filter, results }) {
       <AppText role="heading" aria-live="polite" variant="headline" style={styles.heading}>
         {results.isFiltered ? formatCount(results.notebooks.length, 'notebook') : 'Notebooks'}
       </AppText>
-      <OptionPicker
-        title="Show"
-        options={KIND_OPTIONS}
-        value={filter.kind}
-        onChange={filter.setKind}
-        color={filter.kind ? 'accentText' : 'secondaryText'}
-      />
-      <OptionPicker title="Sort by" options={SORT_OPTIONS} value={sortOrder} onChange={setSortOrder} />
+      <View style={styles.pickers}>
+        <OptionPicker
+          title="Show"
+          options={KIND_OPTIONS}
+          value={filter.kind}
+          onChange={filter.setKind}
+          color={filter.kind ? 'accentText' : 'secondaryText'}
+        />
+        <OptionPicker title="Sort by" options={SORT_OPTIONS} value={sortOrder} onChange={setSortOrder} />
+      </View>
     </View>
   );
 }
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CELL_PADDING,
   },
   heading: { flexGrow: 1 },
+  pickers: { flexDirection: 'row', gap: SPACING.md },
   picker: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

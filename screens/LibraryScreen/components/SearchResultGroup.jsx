@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SearchHitRow } from './SearchHitRow';
+import { useLayout } from '../../../components/hooks/useLayout';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -20,6 +21,7 @@ export function SearchResultGroup({ group, actions }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_HIT_COUNT);
   const hits = useMemo(() => listHits(group, visibleCount), [group, visibleCount]);
   const nextCount = Math.min(hitCount - hits.length, HIT_COUNT_STEP);
+  const { isLargeText } = useLayout();
 
   function openTarget(target) {
     Keyboard.dismiss();
@@ -30,7 +32,7 @@ export function SearchResultGroup({ group, actions }) {
     <View testID="search-group">
       <ListGroup>
         <ListRow
-          leading={<NotebookCover notebook={notebook} style={styles.cover} />}
+          leading={!isLargeText && <NotebookCover notebook={notebook} style={styles.cover} />}
           title={notebook.title}
           detail={`${KIND_PRESENTATIONS[notebook.kind].label} · ${formatCount(hitCount, 'match', 'matches')}`}
           hasChevron

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SearchResultGroup } from './SearchResultGroup';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Spinner } from '../../../components/Spinner';
 import { useServices } from '../../../context/ServicesContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { CELL_PADDING } from '../../../theme/grid';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { groupBy } from '../../../utils/collections';
@@ -36,10 +36,9 @@ function ResultsHeading({ groups, isCorrected }) {
 }
 
 function IndexingProgress({ pendingCount }) {
-  const { colors } = useTheme();
   return (
     <View style={styles.progress}>
-      <ActivityIndicator aria-hidden color={colors.secondaryText} />
+      <Spinner />
       <AppText variant="caption" color="secondaryText" style={styles.progressText}>
         {`Still looking through ${formatCount(pendingCount, 'notebook')}…`}
       </AppText>

@@ -1,11 +1,12 @@
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Capsule } from '../../../components/Capsule';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { IconButton } from '../../../components/IconButton';
-import { createStylesHook, useTheme } from '../../../context/ThemeContext';
+import { Spinner } from '../../../components/Spinner';
+import { createStylesHook } from '../../../context/ThemeContext';
 import { MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
@@ -26,7 +27,6 @@ export function ScannerLayout({
   sidePanelWidth = DEFAULT_SIDE_PANEL_WIDTH,
   children,
 }) {
-  const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const styles = useStyles();
   const hasSidePanel = useLayout().isLandscapePhone;
@@ -76,7 +76,7 @@ export function ScannerLayout({
       {scanner.isBusy && (
         <View aria-modal style={styles.busyLayer} collapsable={false}>
           <Capsule style={styles.spinner}>
-            <ActivityIndicator aria-label="Working" size="large" color={colors.text} />
+            <Spinner label="Working" size="large" color="text" />
           </Capsule>
         </View>
       )}

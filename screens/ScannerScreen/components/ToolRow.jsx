@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { SPACING } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
 /** An icon above its label. With a boolean `isOn`, it is a switch. */
@@ -31,5 +31,12 @@ export function ToolRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  button: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  button: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
 });

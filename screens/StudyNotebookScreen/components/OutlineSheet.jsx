@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
+import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
-import { useTheme } from '../../../context/ThemeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 
 const MAX_INDENT_DEPTH = 5;
@@ -53,7 +53,6 @@ function OutlineEntry({ entry, path, isCurrent, reader, onChoose }) {
 
 /** Loads its entries when it mounts, because a textbook's whole outline can have thousands. */
 function OutlineLevel({ path, containsPosition, reader, onChoose }) {
-  const { colors } = useTheme();
   const [{ entries, error }, setResult] = useState({});
   const readEntries = useEffectEvent(() => reader.readOutline(path));
 
@@ -64,7 +63,7 @@ function OutlineLevel({ path, containsPosition, reader, onChoose }) {
     );
   }, []);
 
-  if (!entries) return <ActivityIndicator color={colors.secondaryText} style={styles.spinner} />;
+  if (!entries) return <Spinner label="Loading" style={styles.spinner} />;
   if (entries.length === 0) {
     return (
       <AppText color="secondaryText">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { Capsule } from '../../../components/Capsule';
 import { FadeView } from '../../../components/FadeView';
 import { IconButton } from '../../../components/IconButton';
-import { useTheme } from '../../../context/ThemeContext';
+import { Spinner } from '../../../components/Spinner';
 import { PointRequestBar } from '../../../editor/components/Toolbar';
 import { formatPagePosition } from '../../../model/pdf/pageLabels';
 import { findReturnPosition } from '../../../services/pdf/createReaderCommands';
@@ -17,14 +17,13 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
 function RecognitionNotice({ reader }) {
-  const { colors } = useTheme();
   const status = useStore(reader.state, (state) => state.recognitionStatus);
   if (status === 'idle') return null;
   return (
     <FadeView>
       {status === 'running' ? (
         <Capsule role="status" style={styles.notice}>
-          <ActivityIndicator color={colors.capsuleText} />
+          <Spinner color="capsuleText" />
           <AppText variant="caption" color="capsuleText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             Recognising text…
           </AppText>

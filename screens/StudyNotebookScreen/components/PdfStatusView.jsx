@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
@@ -6,8 +6,9 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { describePdfError } from '../../../components/pdf/describePdfError';
 import { PdfPasswordDialog } from '../../../components/pdf/PdfPasswordDialog';
+import { Spinner } from '../../../components/Spinner';
 import { useOverlays } from '../../../context/OverlaysContext';
-import { createStylesHook, useTheme } from '../../../context/ThemeContext';
+import { createStylesHook } from '../../../context/ThemeContext';
 import { SHADOWS, SPACING } from '../../../theme/metrics';
 import { usePdfActions } from '../hooks/usePdfActions';
 
@@ -28,7 +29,7 @@ function LoadingState({ pdfDoc }) {
   const styles = useStyles();
   return (
     <View role="status" style={styles.blankPage}>
-      <ActivityIndicator color={useTheme().colors.secondaryText} />
+      <Spinner />
       <AppText variant="caption" color="secondaryText" numberOfLines={2}>
         Opening {pdfDoc.name}
       </AppText>

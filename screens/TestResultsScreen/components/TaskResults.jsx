@@ -6,13 +6,16 @@ import { RunList } from './RunList';
 import { TaskSummary } from './TaskSummary';
 import { Chip } from '../../../components/Chip';
 import { useLayout } from '../../../components/hooks/useLayout';
-import { MAX_READABLE_WIDTH, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
+
+/** The width of four cards of phone frames. */
+const MAX_COLUMN_WIDTH = 824;
 
 /** Everything about `result`, under a chip for each of `results` when there are several tasks. */
 export function TaskResults({ session, results, result, onChooseTask }) {
   const insets = useSafeAreaInsets();
   // Rows that scroll sideways span the window, so the margin is padding inside each section.
-  const margins = { paddingHorizontal: Math.max(SPACING.lg, (useLayout().width - MAX_READABLE_WIDTH) / 2) };
+  const margins = { paddingHorizontal: Math.max(SPACING.lg, (useLayout().width - MAX_COLUMN_WIDTH) / 2) };
 
   return (
     <ScrollView contentContainerStyle={[styles.section, { paddingBottom: insets.bottom + SPACING.xl }]}>
