@@ -1,12 +1,14 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { useAdapters } from '../context/AdaptersContext';
 import { useTheme } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useLayout } from './hooks/useLayout';
 
 const VARIANTS = {
   primary: { background: 'text', foreground: 'background' },
@@ -30,6 +32,7 @@ export function Button({
 }) {
   const { haptics } = useAdapters();
   const { colors } = useTheme();
+  const { isLandscapePhone } = useLayout();
   const { background, foreground } = VARIANTS[variant];
 
   function handlePress() {
@@ -45,9 +48,15 @@ export function Button({
       {...touchableProps}
       onPress={handlePress}
       hitSlop={isCompact ? (MIN_TOUCH_SIZE - COMPACT_HEIGHT) / 2 : 0}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isLandscapePhone && styles.short,
+        isCompact && styles.compact,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant="label"
@@ -73,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  short: { minHeight: MIN_TOUCH_SIZE },
   compact: { minHeight: COMPACT_HEIGHT, gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -61,6 +61,8 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 400,
     gap: SPACING.lg,
     padding: SPACING.xl,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.floating,

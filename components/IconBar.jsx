@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { Capsule } from './Capsule';
+import { FadeView } from './FadeView';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useAdapters } from '../context/AdaptersContext';
+import { useOverlays } from '../context/OverlaysContext';
 import { createStylesHook } from '../context/ThemeContext';
 import { CAPSULE_HEIGHT, DURATIONS_MS, SPACING } from '../theme/metrics';
 
@@ -24,6 +27,8 @@ export function IconBar({
   role = 'toolbar',
 }) {
   const { haptics } = useAdapters();
+  // The bar would stick out from behind a sheet that is narrower than the window.
+  const isCovered = useStore(useOverlays().state, ({ entries }) => entries.some((entry) => !entry.isClosing));
   const styles = useStyles();
   const selectedIndex = slots.findIndex((slot) => slot.id === selectedId);
   const indicatorOffset = selectedIndex * slotLength + (slotLength - INDICATOR_SIZE) / 2;
@@ -40,23 +45,25 @@ export function IconBar({
   }
 
   return (
-    <Capsule style={isVertical ? styles.verticalBar : styles.horizontalBar}>
-      <View role={role} style={!isVertical && styles.row}>
-        {selectedIndex >= 0 && <Animated.View style={[styles.indicator, indicatorStyle]} />}
-        {slots.map((slot) => (
-          <Touchable
-            key={slot.id}
-            role={role === 'tablist' ? 'tab' : 'button'}
-            aria-label={slot.label}
-            aria-selected={slot.id === selectedId}
-            onPress={() => pressSlot(slot)}
-            style={[styles.slot, isVertical ? { height: slotLength } : { width: slotLength }]}
-          >
-            <Icon name={slot.icon} size={24} color={slot.id === selectedId ? 'onAccent' : 'capsuleIcon'} />
-          </Touchable>
-        ))}
-      </View>
-    </Capsule>
+    <FadeView isVisible={!isCovered}>
+      <Capsule style={isVertical ? styles.verticalBar : styles.horizontalBar}>
+        <View role={role} style={!isVertical && styles.row}>
+          {selectedIndex >= 0 && <Animated.View style={[styles.indicator, indicatorStyle]} />}
+          {slots.map((slot) => (
+            <Touchable
+              key={slot.id}
+              role={role === 'tablist' ? 'tab' : 'button'}
+              aria-label={slot.label}
+              aria-selected={slot.id === selectedId}
+              onPress={() => pressSlot(slot)}
+              style={[styles.slot, isVertical ? { height: slotLength } : { width: slotLength }]}
+            >
+              <Icon name={slot.icon} size={24} color={slot.id === selectedId ? 'onAccent' : 'capsuleIcon'} />
+            </Touchable>
+          ))}
+        </View>
+      </Capsule>
+    </FadeView>
   );
 }
 

@@ -1,8 +1,7 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeCloudError } from './describeCloudError';
 import { useAccount } from './hooks/useAccount';
-import { useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -10,6 +9,7 @@ import { KeepAwake } from '../KeepAwake';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { ProgressBar } from '../ProgressBar';
+import { Spinner } from '../Spinner';
 
 const SENDING_TITLES = {
   ask: 'Thinking…',
@@ -22,7 +22,6 @@ const SENDING_TITLES = {
 
 /** Shows the progress of a `useCloudAction` result with Cancel, or its error with Retry. Otherwise nothing. */
 export function CloudStatus({ action }) {
-  const { colors } = useTheme();
   const { entitlement } = useAccount();
   const { status, feature, fraction, error } = action;
 
@@ -38,7 +37,7 @@ export function CloudStatus({ action }) {
       <View aria-live="polite" style={styles.progress}>
         <KeepAwake />
         <ListRow
-          leading={<ActivityIndicator color={colors.accent} />}
+          leading={<Spinner color="accent" />}
           title={isSending ? SENDING_TITLES[feature] : 'Getting it ready…'}
           detail={isSending ? 'Cancelling uses no credits' : 'Nothing has been sent yet'}
         >

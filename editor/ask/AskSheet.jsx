@@ -1,3 +1,4 @@
+import { AskButton } from './AskButton';
 import { Composer } from './Composer';
 import { DeviceStatus } from './DeviceStatus';
 import { SubjectCard } from './SubjectCard';
@@ -13,6 +14,8 @@ export function AskSheet({ subject, textDraft, initialTurns, onChangeTurns, onCl
   const overlays = useOverlays();
   const conversation = useConversation({ subject, textDraft, initialTurns, onChangeTurns });
   const { turns, question, isAnswering, updateDraft } = conversation;
+  // While the user only reads an answer, it gets the button's room.
+  const isComposing = !isAnswering && (turns.length === 0 || question !== '');
 
   async function requestClose(linkedPage) {
     const isConfirmed =
@@ -28,6 +31,7 @@ export function AskSheet({ subject, textDraft, initialTurns, onChangeTurns, onCl
   return (
     <Sheet
       title="Ask"
+      action={isComposing && <AskButton conversation={conversation} />}
       isContentDraggable={false}
       onRequestClose={question === '' ? undefined : () => requestClose()}
     >

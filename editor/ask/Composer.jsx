@@ -1,10 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { CloudButton } from '../../components/cloud/CloudButton';
 import { useAccount } from '../../components/cloud/hooks/useAccount';
 import { usePlanCheck } from '../../components/cloud/hooks/usePlanCheck';
 import { PlanBadge } from '../../components/cloud/PlanBadge';
@@ -13,7 +10,6 @@ import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
-import { useAdapters } from '../../context/AdaptersContext';
 import { LIMITS } from '../../functions/contract/payloads';
 import { includesFeature } from '../../functions/contract/plans';
 import { SPACING } from '../../theme/metrics';
@@ -28,81 +24,55 @@ const SUGGESTIONS = [
   { label: 'Quiz me', text: 'Ask me three questions to check that I understand this.' },
 ];
 
-function CloudControls({ conversation, canSubmit }) {
+function WebSearchSwitch({ conversation }) {
   const { entitlement } = useAccount();
   const ensurePlan = usePlanCheck();
-  const { cloudAction, draft, updateDraft, submitQuestion } = conversation;
+  const { draft, updateDraft } = conversation;
 
   async function changeWebSearch(isEnabled) {
     if (!isEnabled || (await ensurePlan('search'))) updateDraft({ origin: isEnabled ? 'search' : 'ask' });
   }
 
   return (
-    <>
-      <ListGroup>
-        <SwitchRow
-          icon="web"
-          title="Search web"
-          aria-label="Search web"
-          detail="Answers with sources"
-          value={draft.origin === 'search'}
-          onChange={changeWebSearch}
-        >
-          {!includesFeature(entitlement.plan, 'search') && <PlanBadge planId="pro" />}
-        </SwitchRow>
-      </ListGroup>
-      <CloudButton
-        feature={cloudAction.feature}
-        label="Ask"
-        disabled={!canSubmit}
-        isBusy={cloudAction.isBusy}
-        onPress={submitQuestion}
-      />
-    </>
+    <ListGroup>
+      <SwitchRow
+        icon="web"
+        title="Search web"
+        aria-label="Search web"
+        detail="Answers with sources"
+        value={draft.origin === 'search'}
+        onChange={changeWebSearch}
+      >
+        {!includesFeature(entitlement.plan, 'search') && <PlanBadge planId="pro" />}
+      </SwitchRow>
+    </ListGroup>
   );
 }
 
-function DeviceControls({ conversation, canSubmit }) {
-  const { onDeviceAssistant } = useAdapters();
-  const [isAvailable] = useState(onDeviceAssistant.isAvailable);
-  if (!isAvailable) {
-    return (
-      <>
-        <Banner
-          icon="cellphone-off"
-          color="secondaryText"
-          title="Not available on this device"
-          message="It needs an iPhone or iPad with iOS 26 or later and Apple Intelligence turned on."
-        />
-        <Button label="Use cloud" onPress={() => conversation.updateDraft({ origin: 'ask' })} />
-      </>
-    );
-  }
-  return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon="shield-check-outline"
-          title="Private, and works offline"
-          detail="Reads typed and printed text only"
-        />
-      </ListGroup>
-      <Button
-        label="Ask · 0 credits"
-        aria-label="Ask"
-        disabled={!canSubmit}
-        onPress={conversation.submitQuestion}
+function DeviceNotice({ isAvailable }) {
+  return isAvailable ? (
+    <ListGroup>
+      <ListRow
+        icon="shield-check-outline"
+        title="Private, and works offline"
+        detail="Reads typed and printed text only"
       />
-    </>
+    </ListGroup>
+  ) : (
+    <Banner
+      icon="cellphone-off"
+      color="secondaryText"
+      title="Not available on this device"
+      message="It needs an iPhone or iPad with iOS 26 or later and Apple Intelligence turned on."
+    />
   );
 }
 
-/** The question field of `conversation` (see `useConversation`), the choice of assistant and the Ask button. */
+/** The question field of `conversation` (see `useConversation`) and the choice of assistant. */
 export function Composer({ conversation }) {
   const { turns, draft, question, updateDraft } = conversation;
   const isFollowUp = turns.length > 0;
   const isOnDevice = draft.origin === 'device';
-  const Controls = isOnDevice ? DeviceControls : CloudControls;
 
   return (
     <>
@@ -127,10 +97,11 @@ export function Composer({ conversation }) {
         value={isOnDevice ? 'device' : 'ask'}
         onChange={(origin) => updateDraft({ origin })}
       />
-      <Controls
-        conversation={conversation}
-        canSubmit={question !== '' && question.length <= LIMITS.questionLength}
-      />
+      {isOnDevice ? (
+        <DeviceNotice isAvailable={conversation.isDeviceAvailable} />
+      ) : (
+        <WebSearchSwitch conversation={conversation} />
+      )}
     </>
   );
 }

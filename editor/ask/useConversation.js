@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useDeviceAction } from './useDeviceAction';
 import { useCloudAction } from '../../components/cloud/hooks/useCloudAction';
 import { useDraftText } from '../../components/hooks/useDraftText';
+import { useAdapters } from '../../context/AdaptersContext';
 import { LIMITS } from '../../functions/contract/payloads';
 
 /**
@@ -11,6 +12,7 @@ import { LIMITS } from '../../functions/contract/payloads';
  * the callable 'ask' or 'search', or 'device'.
  */
 export function useConversation({ subject, textDraft, initialTurns, onChangeTurns }) {
+  const { onDeviceAssistant } = useAdapters();
   const [turns, setTurns] = useState(initialTurns);
   const [text, setText] = useDraftText(textDraft);
   const [origin, setOrigin] = useState(initialTurns.at(-1)?.origin ?? 'ask');
@@ -50,6 +52,7 @@ export function useConversation({ subject, textDraft, initialTurns, onChangeTurn
     question,
     cloudAction,
     deviceAction,
+    isDeviceAvailable: origin === 'device' && onDeviceAssistant.isAvailable(),
     isAnswering: cloudAction.status === 'sending' || deviceAction.status === 'generating',
     updateDraft,
     submitQuestion,

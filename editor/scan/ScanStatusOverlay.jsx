@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -7,8 +7,8 @@ import { useScanState } from './useScanState';
 import { AppText } from '../../components/AppText';
 import { Capsule } from '../../components/Capsule';
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
-import { useTheme } from '../../context/ThemeContext';
 import { toViewBounds } from '../../model/geometry/viewport';
 import { GESTURE_BLOCKING_STYLE, MIN_TOUCH_SIZE, SHADOWS, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -23,18 +23,18 @@ const CHIPS_BY_STATE = {
 };
 // In view points.
 const SLOT_WIDTH = 220;
+const OVERHANG = 14;
 const MIN_SCAN_WIDTH = 130;
 
 function ScanStatusChip({ editor, scan }) {
-  const { colors } = useTheme();
   const { label, icon, color = 'capsuleText' } = CHIPS_BY_STATE[useScanState(scan)];
   const { viewport } = editor.view;
   const { bounds } = scan;
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y, w, h } = toViewBounds(viewport.get(), bounds);
+    const { x, y, w } = toViewBounds(viewport.get(), bounds);
     return {
       display: w < MIN_SCAN_WIDTH ? 'none' : 'flex',
-      transform: [{ translateX: x + (w - SLOT_WIDTH) / 2 }, { translateY: y + h - MIN_TOUCH_SIZE }],
+      transform: [{ translateX: x + (w - SLOT_WIDTH) / 2 }, { translateY: y - OVERHANG }],
     };
   });
 
@@ -42,7 +42,7 @@ function ScanStatusChip({ editor, scan }) {
     <Animated.View style={[styles.slot, positionStyle]} pointerEvents="box-none">
       <Touchable aria-label={label} onPress={() => showScanText(editor, scan)} style={styles.touchArea}>
         <Capsule style={styles.chip}>
-          {icon ? <Icon name={icon} size={16} color={color} /> : <ActivityIndicator color={colors[color]} />}
+          {icon ? <Icon name={icon} size={16} color={color} /> : <Spinner color={color} />}
           <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {label}
           </AppText>
@@ -52,7 +52,7 @@ function ScanStatusChip({ editor, scan }) {
   );
 }
 
-/** A button with the recognition state on the lower edge of each scan. It is not part of the drawn page. */
+/** A button with the recognition state on each scan's top edge, which the selection's actions leave clear. */
 export function ScanStatusOverlay({ editor, surfaceId }) {
   const scans = useNonInkItems(editor.session, surfaceId).filter((item) => item.type === 'scan');
   const isHidden = useStore(

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useScanState } from './useScanState';
 import { AppText } from '../../components/AppText';
@@ -8,11 +8,12 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { confirmDiscard } from '../../components/confirmDiscard';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import { TextField } from '../../components/TextField';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useOverlays } from '../../context/OverlaysContext';
 import { useRecord, useServices } from '../../context/ServicesContext';
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { RADII, SPACING } from '../../theme/metrics';
 
 const NOTICES_BY_STATE = {
@@ -42,7 +43,6 @@ function ScanText({ scan, onEdit }) {
   const { clipboard } = useAdapters();
   const { recognitionQueue } = useServices();
   const { showToast } = useOverlays();
-  const { colors } = useTheme();
   const styles = useStyles();
   const state = useScanState(scan);
 
@@ -54,7 +54,7 @@ function ScanText({ scan, onEdit }) {
   if (state === 'pending') {
     return (
       <View style={[styles.card, styles.progress]}>
-        <ActivityIndicator color={colors.accent} />
+        <Spinner color="accent" />
         <AppText color="secondaryText">Reading the text on this device…</AppText>
       </View>
     );

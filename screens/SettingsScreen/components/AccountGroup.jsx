@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { describeCloudError } from '../../../components/cloud/describeCloudError';
 import { useAccount } from '../../../components/cloud/hooks/useAccount';
@@ -8,10 +7,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { MessageDialog } from '../../../components/MessageDialog';
+import { Spinner } from '../../../components/Spinner';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useTheme } from '../../../context/ThemeContext';
 
 const DELETION_MESSAGE =
   'Your sign-in and plan are removed from our server. A used trial can’t be started again. Your notebooks stay as they are. Apple will ask you to sign in once more.';
@@ -28,7 +27,6 @@ function getTitle({ isSignedIn, isExpired }) {
 export function AccountGroup() {
   const { account } = useServices();
   const { billing } = useAdapters();
-  const { colors } = useTheme();
   const { showOverlay, showToast } = useOverlays();
   const { isAvailable, isSignedIn, isExpired, entitlement } = useAccount();
   const [isBusy, setIsBusy] = useState(false);
@@ -99,7 +97,7 @@ export function AccountGroup() {
         disabled={isBusy}
         onPress={isSignedIn ? showMenu : () => runOperation(account.signIn)}
       >
-        {isBusy && <ActivityIndicator color={colors.text} />}
+        {isBusy && <Spinner color="text" />}
       </ListRow>
     </ListGroup>
   );

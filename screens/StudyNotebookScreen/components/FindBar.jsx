@@ -1,20 +1,20 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
 import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
 import { IconButton } from '../../../components/IconButton';
 import { SearchField } from '../../../components/SearchField';
-import { createStylesHook, useTheme } from '../../../context/ThemeContext';
+import { Spinner } from '../../../components/Spinner';
+import { createStylesHook } from '../../../context/ThemeContext';
 import { SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { formatCount } from '../../../utils/formatting';
 
 function FindResult({ reader, find: { matchNumber, matchCount, isPending }, isRecognizing }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   if ((isPending || isRecognizing) && matchCount === 0) {
-    return <ActivityIndicator aria-label="Searching" color={colors.secondaryText} style={styles.status} />;
+    return <Spinner label="Searching" style={styles.status} />;
   }
   return (
     <>
@@ -49,6 +49,7 @@ export function FindBar({ reader }) {
     <>
       <View style={styles.bar}>
         <SearchField
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           autoFocus={find.input === ''}
           label="Text to find"
           placeholder="Find in PDF"
