@@ -1,3 +1,4 @@
+import { FREE_ENTITLEMENT } from '../../../functions/contract/plans';
 import { deferNextCall, signInAs } from '../../../test/cloudDriver';
 import { buildPayloads } from '../../../test/cloudPayloads';
 import { createTestAdapters } from '../../../test/createTestAdapters';
@@ -65,6 +66,21 @@ test('an answer that arrives after signing out does not bring the plan back', as
   await sending;
 
   expect(account.getEntitlement().plan).toBe('free');
+});
+
+test('a refresh that started before a purchase does not undo it', async () => {
+  const { adapters, account } = await openAs('free');
+  let resolveRefresh;
+  jest
+    .spyOn(adapters.billing, 'getEntitlement')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveRefresh = resolve)));
+  const refreshing = account.refreshEntitlement();
+  await account.purchasePlan('pro');
+
+  resolveRefresh(FREE_ENTITLEMENT);
+  await refreshing;
+
+  expect(account.getEntitlement().plan).toBe('pro');
 });
 
 test('a paid purchase that the server could not confirm is submitted again at the next refresh', async () => {

@@ -166,6 +166,23 @@ describe('cache', () => {
     expect(await findHits('entropy')).toHaveLength(1);
   });
 
+  test('an edit whose shard did not fit on the disk is found after the restart', async () => {
+    const { adapters, sticky, saveRecords } = await openIndexedApp();
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { write } = adapters.cacheStore;
+    jest
+      .spyOn(adapters.cacheStore, 'write')
+      .mockImplementation((path, content) =>
+        path.endsWith('/shard') ? Promise.reject(new Error('ENOSPC')) : write(path, content),
+      );
+    await saveRecords({ ...sticky, text: 'gamma' });
+    await finishIndexing();
+
+    const { findHits } = await openTestSearch(adapters);
+
+    expect(await findHits('gamma')).toHaveLength(1);
+  });
+
   test('search works when the cache cannot be written', async () => {
     const { adapters, sticky, saveRecords, findHits } = await openIndexedApp();
     jest.spyOn(console, 'warn').mockImplementation();
