@@ -10,7 +10,7 @@ import { Sheet } from '../Sheet';
 import { describeContents } from './describeContents';
 
 /** Shows what `draft` holds and lacks. Closes with 'drive' (the saved `location`), 'pick' or 'share'. */
-export function BackupSheet({ draft, location, onClose }) {
+export function BackupSheet({ draft, location, isRecording, onClose }) {
   const { size, volumes, missingMediaCount, hasDamagedRecords } = draft;
   const isSplit = volumes.length > 1;
   const sizeText = `${prettyBytes(size)}${isSplit ? ` in ${volumes.length} parts` : ' unzipped'}`;
@@ -23,6 +23,14 @@ export function BackupSheet({ draft, location, onClose }) {
           color="accentText"
           title={`${formatCount(missingMediaCount, 'attachment')} will be left out`}
           message="A backup holds only what is on this device. Let sync finish first to include everything."
+        />
+      )}
+      {isRecording && (
+        <Banner
+          icon="microphone-outline"
+          color="accentText"
+          title="Your unfinished recording will be left out"
+          message="Back up again once it is saved."
         />
       )}
       {hasDamagedRecords && (

@@ -7,7 +7,7 @@ import { runWithProgress } from '../runWithProgress';
 
 /** Returns a function that takes the user through one backup, and resolves when that is over. */
 export function useBackUp() {
-  const { backups, library } = useServices();
+  const { backups, library, recorder } = useServices();
   const overlays = useOverlays();
   const runTask = useBackupTask('No backup was made.');
 
@@ -31,9 +31,15 @@ export function useBackUp() {
       });
       return;
     }
+    const { phase, hasUnsavedAudio } = recorder.state.getState();
+    const isRecording = phase !== 'idle' || hasUnsavedAudio;
     const draft = await runWithProgress(overlays, 'Preparing your backup…', backups.prepareBackup);
     try {
-      const destination = await overlays.showOverlay(BackupSheet, { draft, location: backups.getLocation() });
+      const destination = await overlays.showOverlay(BackupSheet, {
+        draft,
+        location: backups.getLocation(),
+        isRecording,
+      });
       if (destination === 'share') await shareBackup(draft);
       if (destination === 'drive' || (destination === 'pick' && (await backups.chooseLocation())))
         await saveToDrive(draft);

@@ -20,7 +20,7 @@ const SOURCE_PAGES = [
 
 /**
  * The controls for `options` (see `ExportOptions`) that apply to `contents`: `{hasCanvas, hasSources, hasLinks,
- * hasTestResults, optionalItemTypes}`. `onChange` receives the new options.
+ * hasAmbiguousBackLinks, hasTestResults, optionalItemTypes}`. `onChange` receives the new options.
  */
 export function ExportOptionFields({ contents, options, onChange }) {
   const isPdf = options.format === 'pdf';
@@ -40,6 +40,12 @@ export function ExportOptionFields({ contents, options, onChange }) {
         title: 'Show links',
         detail: 'They work in the PDF even when hidden',
         ...bindOption('showsLinkAreas'),
+      },
+    isPdf &&
+      contents.hasAmbiguousBackLinks && {
+        title: 'Exact Back links',
+        detail: 'Repeats a frame for each way to reach it',
+        ...bindOption('hasExactBackLinks'),
       },
     contents.hasTestResults && { title: 'Test results', ...bindOption('includesTestResults') },
     ...contents.optionalItemTypes.map(({ type, exportOptionLabel }) => ({

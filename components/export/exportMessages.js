@@ -40,6 +40,10 @@ const NOTICE_DESCRIBERS = {
     title: `“${name}” is included without its password`,
     detail: 'Anyone who has this export can read those pages.',
   }),
+  'records-damaged': () => ({
+    title: 'Some notes couldn’t be read',
+    detail: 'A file of this notebook is damaged, so the export may lack some of your work.',
+  }),
   'notebook-failed': ({ error }) => ({
     title: 'This notebook is left out',
     detail: getExportErrorMessage(error),

@@ -1,10 +1,12 @@
-import { collapseWhitespace, isWebUrl, prefixLines, splitLines } from './textLines';
+import { collapseWhitespace, isWebUrl, listPaddedRows, prefixLines, splitLines } from './textLines';
 
 const INLINE_MARKUP_PATTERN = /[\\`*_[\]<>#|~$]|&(?=#?\w+;)/g;
 /** What a reader without maths support would take for HTML, a link, code or a new block. */
 const MARKUP_IN_LATEX_PATTERN = /[$`\n\r]|<[a-z/!?]|\]\(/i;
 const HARD_LINE_BREAK = '  \n';
 const NO_BREAK_SPACE = '\u00a0';
+
+const escapeMarkup = (text) => text.replace(INLINE_MARKUP_PATTERN, '\\$&');
 
 /** Escapes only what would be read as markup, so that the file stays legible as plain text. */
 function escapeLine(line) {
@@ -46,7 +48,6 @@ function formatInlineMath(latex, fallbackText) {
 /** Escapes `text` except for its `$…$` spans, which are the odd-indexed parts. */
 function formatTextWithMath(text) {
   const parts = collapseWhitespace(text).split(/\$([^$]+)\$/);
-  const escapeMarkup = (part) => part.replace(INLINE_MARKUP_PATTERN, '\\$&');
   return parts
     .map((part, index) => (index % 2 === 1 ? formatInlineMath(part, part) : escapeMarkup(part)))
     .join('');
@@ -54,12 +55,22 @@ function formatTextWithMath(text) {
 
 function formatEntryValue({ text, latex, url, hasInlineMath }) {
   if (isWebUrl(url)) return `[${escapeInline(text)}](<${url}>)`;
-  return hasInlineMath ? formatTextWithMath(text) : formatInlineMath(latex, text);
+  if (hasInlineMath) return formatTextWithMath(text);
+  const isProse = latex?.startsWith('\\text{');
+  return isProse ? escapeInline(text) : formatInlineMath(latex, text);
 }
 
 function formatEntry(entry) {
   const label = entry.label ? `**${escapeInline(entry.label)}:** ` : '';
   return `- ${label}${formatEntryValue(entry)}`;
+}
+
+function formatTable({ columns }) {
+  const [header, ...rows] = listPaddedRows(
+    columns.map((cells) => cells.map(({ text }) => escapeMarkup(collapseWhitespace(text)))),
+  );
+  const delimiters = header.map((cell) => `:${'-'.repeat(cell.length - 2)}:`);
+  return [header, delimiters, ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');
 }
 
 const FORMATTERS_BY_KIND = {
@@ -70,10 +81,11 @@ const FORMATTERS_BY_KIND = {
   quote: ({ text, source }) => prefixLines(`${escapeParagraphs(text)}\n\n— ${escapeInline(source)}`, '> '),
   code: formatCode,
   math: formatMath,
+  table: formatTable,
   list: ({ entries }) => entries.map(formatEntry).join('\n'),
 };
 
-/** Returns `blocks` (see `TextBlock`) as a CommonMark document. */
+/** Returns `blocks` (see `TextBlock`) as a CommonMark document with GitHub's tables. */
 export function formatMarkdown(blocks) {
   return `${blocks.map((block) => FORMATTERS_BY_KIND[block.kind](block)).join('\n\n')}\n`;
 }

@@ -1,4 +1,4 @@
-import { collapseWhitespace, prefixLines } from './textLines';
+import { collapseWhitespace, listPaddedRows, prefixLines } from './textLines';
 
 const UNDERLINES_BY_LEVEL = { 1: '=', 2: '-' };
 
@@ -11,6 +11,11 @@ function formatEntry({ label, text, url }) {
   return ['•', label && `${label}:`, text, url && `(${url})`].filter(Boolean).join(' ');
 }
 
+function formatTable({ columns }) {
+  const rows = listPaddedRows(columns.map((cells) => cells.map(({ text }) => text)));
+  return rows.map((cells) => cells.join('  ').trimEnd()).join('\n');
+}
+
 const FORMATTERS_BY_KIND = {
   heading: formatHeading,
   paragraph: ({ text }) => text.trim(),
@@ -19,6 +24,7 @@ const FORMATTERS_BY_KIND = {
   quote: ({ text, source }) => `“${text.trim()}”\n— ${source}`,
   code: ({ text }) => prefixLines(text.trimEnd(), '    '),
   math: ({ text }) => text.trim(),
+  table: formatTable,
   list: ({ entries }) => entries.map(formatEntry).join('\n'),
 };
 

@@ -5,6 +5,7 @@ import { CONFLICT_LABEL } from '../records/conflictLabel';
 import { getRecordType, RECORD_TYPES } from '../records/recordTypes';
 
 function hasContent(block) {
+  if (block.kind === 'table') return true;
   return block.kind === 'list' ? block.entries.length > 0 : block.text.trim() !== '';
 }
 

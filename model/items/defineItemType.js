@@ -41,6 +41,7 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
  * | {kind: 'quote', text: string, source: string}
  * | {kind: 'code', text: string, language?: string}
  * | {kind: 'math', text: string}
+ * | {kind: 'table', columns: {text: string, latex: string}[][]}
  * | {kind: 'list', entries: {text: string, label?: string, latex?: string, url?: string,
  *   hasInlineMath?: boolean}[]}
  * } TextBlock

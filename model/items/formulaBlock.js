@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineItemType } from './defineItemType';
 import { getLayoutScale, resizeToLayout } from './scaledLayout';
 import { explanationSchema, getExplanation, getExplanationBlocks } from '../ask/explanation';
+import { getSignTableBlocks } from '../export/signTableBlocks';
 import { buildEllipsePath, buildRectanglePath } from '../geometry/pathData';
 import { getGraphCommands } from '../math/graph/getGraphCommands';
 import { createPlot, isPlottable } from '../math/graph/plots';
@@ -128,8 +129,12 @@ function getDrawCommands(block, { colors, measureText }) {
 }
 
 function getDetailBlocks(block) {
-  const entries = block.studyResult ? getStudyRows(getFunctionStudy(block)) : [];
-  return [{ kind: 'list', entries }, ...getExplanationBlocks(getExplanation(block), entries)];
+  const study = block.studyResult ? getFunctionStudy(block) : {};
+  const entries = getStudyRows(study);
+  const tableBlocks = study.signTable
+    ? getSignTableBlocks(study.signTable, createPlot(block.latex, study).symbol)
+    : [];
+  return [{ kind: 'list', entries }, ...tableBlocks, ...getExplanationBlocks(getExplanation(block), entries)];
 }
 
 export const formulaBlockType = defineItemType({

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
-import { constrainBounds } from '../geometry/bounds';
+import { clampNumber, constrainBounds } from '../geometry/bounds';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformBounds } from '../geometry/transform';
 import { fitHotspotBounds, getTargetName, isBackHotspot, TRANSITIONS } from '../prototype/hotspots';
 import { boundsSchema, idSchema } from '../records/fieldSchemas';
 import { getSurfaceBounds } from '../records/surfaceTypes';
 
-const LABEL = { height: 34, padding: 13, maxTextWidth: 210, fontSize: 21 };
+const LABEL = { height: 34, padding: 13, maxTextWidth: 210, fontSize: 21, minScale: 0.7 };
 
 /** Returns the draw commands of the tinted rectangle that marks a tappable area. */
 export function getHotspotAreaCommands(bounds, colors) {
@@ -30,15 +30,25 @@ function getLabelCommands(hotspot, { colors, getRecord, measureText }) {
     maxLines: 1,
     color: colors.onAccent,
   };
-  const width = measureText(text).width + 2 * LABEL.padding;
   const { x, y, w } = hotspot.bounds;
+  const fullWidth = measureText(text).width + 2 * LABEL.padding;
+  // The labels of narrow links, as in a tab bar, would otherwise cover each other.
+  const scale = clampNumber((w + LABEL.padding) / fullWidth, LABEL.minScale, 1);
+  const [width, height, padding] = [fullWidth, LABEL.height, LABEL.padding].map((length) => length * scale);
   const bounds = constrainBounds(
-    { x: x + w + LABEL.padding - width, y: y - LABEL.height * 0.6, w: width, h: LABEL.height },
+    { x: x + w + padding - width, y: y - height * 0.6, w: width, h: height },
     getSurfaceBounds(getRecord(hotspot.frameId)),
   );
   return [
-    { kind: 'path', path: buildRectanglePath(bounds, LABEL.height / 2), fill: colors.linkFill },
-    { ...text, x: bounds.x + LABEL.padding, y: bounds.y },
+    { kind: 'path', path: buildRectanglePath(bounds, height / 2), fill: colors.linkFill },
+    {
+      ...text,
+      x: bounds.x + padding,
+      y: bounds.y,
+      width: text.width * scale,
+      fontSize: text.fontSize * scale,
+      lineHeight: height,
+    },
   ];
 }
 

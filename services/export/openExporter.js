@@ -16,9 +16,19 @@ const EXPORTS_DIRECTORY = 'exports';
  * rejects, with `cancelled` if that is the cause, and leaves no file.
  */
 export async function openExporter(adapters, { store, library, renderer }) {
-  const { fileStore, cacheStore, secureStore, assets, printer, clock } = adapters;
+  const { fileStore, cacheStore, secureStore, assets, printer, textRecognizer, clock } = adapters;
   const passwords = createPasswordStore(secureStore);
-  const dependencies = { store, library, renderer, passwords, fileStore, cacheStore, assets, printer };
+  const dependencies = {
+    store,
+    library,
+    renderer,
+    passwords,
+    fileStore,
+    cacheStore,
+    assets,
+    printer,
+    textRecognizer,
+  };
   await cacheStore.remove(EXPORTS_DIRECTORY);
 
   function createContext(options, { onProgress, isCanceled } = {}) {

@@ -1,5 +1,6 @@
 import { listSurfaces } from './listExportedSurfaces';
 import { listOptionalItemTypes } from '../../model/export/itemBlocks';
+import { planRepeatedFrames } from '../../model/export/planRepeatedFrames';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
 /** Resolves to the `surfaces` of a notebook, and to the facts that decide which export options apply to it. */
@@ -12,6 +13,8 @@ export function readNotebookContents(store, notebookId) {
       hasCanvas: surfaces.some(({ isUnbounded }) => isUnbounded),
       hasSources: hasRecords('pdfDoc'),
       hasLinks: hasRecords('hotspot'),
+      hasAmbiguousBackLinks:
+        planRepeatedFrames(session.getRecords('frame'), session.getRecords('hotspot')).length > 0,
       hasTestResults: hasRecords('usabilityTestRun'),
       optionalItemTypes: listOptionalItemTypes().filter(({ type }) => hasRecords(type)),
     };

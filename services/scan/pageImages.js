@@ -88,6 +88,10 @@ function whitenPage(page) {
   );
 }
 
+export function readImageSize(imageBytes) {
+  return withImage(decodeImage(imageBytes), getImageSize);
+}
+
 /** Returns the corners of the page in the encoded photo, in its pixels, or null if none is found. */
 export function findPageCorners(photoBytes) {
   return withImage(decodeImage(photoBytes), (photo) => {

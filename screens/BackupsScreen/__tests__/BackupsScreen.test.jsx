@@ -97,6 +97,16 @@ describe('backing up', () => {
     expect(screen.getByText('1 attachment will be left out')).toBeOnTheScreen();
   });
 
+  test('warns about a recording in progress', async () => {
+    const { services, notebook, page } = await renderSettings();
+    const bounds = { x: 0, y: 0, w: 300, h: 120 };
+    await act(() => services.recorder.startRecording({ notebookId: notebook.id, pageId: page.id, bounds }));
+
+    await pressButton(/Back up now/);
+
+    expect(screen.getByText('Your unfinished recording will be left out')).toBeOnTheScreen();
+  });
+
   test('saves to the drive without turning sync on', async () => {
     const { adapters, services } = await renderSettings();
 

@@ -36,6 +36,41 @@ test('links each hotspot to its target, and Back to the frame nearest the start'
   expect(notices).toEqual([]);
 });
 
+describe('with exact Back links', () => {
+  const options = { hasExactBackLinks: true };
+
+  test('repeats a frame for each further frame that leads to it', async () => {
+    const { exportPdf } = await openFlow({ Home: ['List', 'Detail'], List: ['Detail'], Detail: ['back'] });
+
+    const { pages } = await exportPdf(options);
+
+    expect(listLinkTargets(pages)).toEqual([[2, 3], [4], [1], [2]]);
+  });
+
+  test('goes back along the whole route', async () => {
+    const flow = { Home: ['List', 'Search'], Search: ['List'], List: ['Detail', 'back'], Detail: ['back'] };
+    const { exportPdf } = await openFlow(flow);
+
+    const { pages } = await exportPdf(options);
+
+    expect(listLinkTargets(pages)).toEqual([[3, 2], [5], [4, 1], [3], [6, 2], [5]]);
+  });
+
+  test('repeats no frame twice on one route', async () => {
+    const { exportPdf } = await openFlow();
+
+    const { pages } = await exportPdf(options);
+
+    expect(listLinkTargets(pages)).toEqual([[3], [3, 4], [2, 1], [2, 2]]);
+  });
+
+  test('repeats no frame outside the range', async () => {
+    const { exportPdf } = await openFlow();
+
+    expect((await exportPdf({ ...options, pageNumbers: [1, 2] })).pages).toHaveLength(2);
+  });
+});
+
 test('places a link over its hotspot, measured from the bottom of the page', async () => {
   const { exportPdf } = await openFlow();
 

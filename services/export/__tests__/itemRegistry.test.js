@@ -112,3 +112,14 @@ test('embeds the images on this device, and counts those that have not arrived',
   expect(html).toContain(`href="data:image/png;base64,${btoa('image')}"`);
   expect(notices).toEqual([{ code: 'images-missing', count: 1 }]);
 });
+
+test('says that a notebook with a damaged file may be incomplete', async () => {
+  const { exporter, library, store, fileStore } = await openTestExporter('canvas');
+  const notebook = await library.createNotebook({ kind: 'canvas' });
+  await store.flush();
+  await fileStore.write(`notebooks/${notebook.id}/items/99.journal`, 'damaged\n');
+
+  const { notices } = await exporter.exportNotebook(notebook, { format: 'text' });
+
+  expect(notices).toEqual([{ code: 'records-damaged' }]);
+});

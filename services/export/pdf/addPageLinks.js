@@ -5,6 +5,8 @@ import { getQuadBounds, getQuadsBounds, listPassageSegments } from '../../../mod
 /** The space that stays visible above the target of a link. */
 const SCROLL_MARGIN = 48;
 
+const getRoute = ({ route, surfaceId }) => route ?? [surfaceId];
+
 /**
  * Turns the `links` of `pages` (the `PrintPage`s at the start of `pdf`) into annotations. `findSourcePage(pdfId,
  * pdfPage)` returns an appended source page, if any. Returns the number of links to frames that are not exported.
@@ -12,11 +14,11 @@ const SCROLL_MARGIN = 48;
 export function addPageLinks(pdf, { session, pages, findSourcePage }) {
   const backTargets = findBackTargets(session.getRecords('frame'), session.getRecords('hotspot'));
   const pdfPages = pdf.getPages();
-  const pdfPagesBySurfaceId = new Map(pages.map(({ surfaceId }, index) => [surfaceId, pdfPages[index]]));
+  const pdfPagesByRoute = new Map(pages.map((page, index) => [getRoute(page).join(), pdfPages[index]]));
   let unresolvedLinkCount = 0;
 
-  function linkToSurface(page, bounds, surfaceId) {
-    const targetPage = pdfPagesBySurfaceId.get(surfaceId);
+  function linkToRoute(page, bounds, route) {
+    const targetPage = pdfPagesByRoute.get(route.join()) ?? pdfPagesByRoute.get(route.at(-1));
     if (targetPage) addLink(page, bounds, { destination: createPageDestination(targetPage) });
     else unresolvedLinkCount += 1;
   }
@@ -35,14 +37,17 @@ export function addPageLinks(pdf, { session, pages, findSourcePage }) {
     }
   }
 
-  pages.forEach(({ size, links, surfaceId }, index) => {
+  pages.forEach((printPage, index) => {
+    const { size, links, surfaceId } = printPage;
+    const route = getRoute(printPage);
     const page = pdfPages[index];
     for (const { target, bounds: pageBounds } of links) {
       const bounds = { ...pageBounds, y: size.h - pageBounds.y - pageBounds.h };
       if (target.kind === 'url') addLink(page, bounds, target);
       else if (target.kind === 'passage') linkWithPassage(page, bounds, target.passage);
-      else if (target.kind === 'surface') linkToSurface(page, bounds, target.surfaceId);
-      else if (backTargets.has(surfaceId)) linkToSurface(page, bounds, backTargets.get(surfaceId));
+      else if (target.kind === 'surface') linkToRoute(page, bounds, [...route, target.surfaceId]);
+      else if (route.length > 1) linkToRoute(page, bounds, route.slice(0, -1));
+      else if (backTargets.has(surfaceId)) linkToRoute(page, bounds, [backTargets.get(surfaceId)]);
     }
   });
   return unresolvedLinkCount;

@@ -1,4 +1,5 @@
 import { createRowLayout } from './createRowLayout';
+import { PRINT_COLORS } from './printColors';
 import { PAPER_SIZES } from '../../../model/export/pageLayouts';
 import { createTimeSlicer } from '../../../utils/createTimeSlicer';
 
@@ -7,8 +8,9 @@ const BLOCK_GAP = 8;
 const SECTION_GAP = 18;
 /** The space that must remain under a row with `keepsWithNext`. */
 const MIN_FOLLOWING_HEIGHT = 56;
-/** With less space than this left on a page, a section starts on the next. */
+/** A section that is longer than a page starts on the next one only with less space than this left. */
 const MIN_SECTION_HEIGHT = 160;
+const FOOTER_STYLE = { kind: 'text', x: 0, align: 'center', fontSize: 8, color: PRINT_COLORS.secondaryText };
 
 /** Flows text blocks and rows (see `Row`) over as many `PrintPage`s as they need, under the heading `title`. */
 export function createAppendix({ renderer, options }, title) {
@@ -22,7 +24,13 @@ export function createAppendix({ renderer, options }, title) {
 
   function ensureSpace(height) {
     if (y + height <= size.h - MARGIN) return;
-    pages.push({ size, commands: [], links: [], title: pages.length === 0 ? title : undefined });
+    const footer = {
+      ...FOOTER_STYLE,
+      text: `${title} · ${pages.length + 1}`,
+      y: size.h - MARGIN * 0.7,
+      width: size.w,
+    };
+    pages.push({ size, commands: [footer], links: [], title: pages.length === 0 ? title : undefined });
     y = MARGIN;
   }
 
@@ -37,12 +45,28 @@ export function createAppendix({ renderer, options }, title) {
     isKeptWithPrevious = keepsWithNext;
   }
 
-  async function addBlock(block) {
-    for (const row of generateRows(block)) {
-      addRow(row);
-      await yieldIfDue();
+  async function layOutBlocks(blocks) {
+    const rowGroups = [];
+    for (const block of blocks) {
+      const rows = [];
+      for (const row of generateRows(block)) {
+        rows.push(row);
+        await yieldIfDue();
+      }
+      rowGroups.push(rows);
     }
+    return rowGroups;
+  }
+
+  function addRowGroup(rows) {
+    rows.forEach(addRow);
     y += BLOCK_GAP;
+  }
+
+  /** Starts a new page for a section that would then not be split. */
+  function ensureSectionSpace(rowGroups) {
+    const height = rowGroups.flat().reduce((sum, row) => sum + row.height, rowGroups.length * BLOCK_GAP);
+    ensureSpace(height <= size.h - 2 * MARGIN ? height : MIN_SECTION_HEIGHT);
   }
 
   return {
@@ -52,10 +76,12 @@ export function createAppendix({ renderer, options }, title) {
     addRow,
 
     async addSection(blocks) {
-      if (pages.length === 0) await addBlock({ kind: 'heading', level: 1, text: title });
+      const rowGroups = await layOutBlocks(blocks);
+      const isFirstSection = pages.length === 0;
+      if (isFirstSection) addRowGroup(generateRows({ kind: 'heading', level: 1, text: title }));
       y += SECTION_GAP;
-      ensureSpace(MIN_SECTION_HEIGHT);
-      for (const block of blocks) await addBlock(block);
+      if (!isFirstSection) ensureSectionSpace(rowGroups);
+      rowGroups.forEach(addRowGroup);
     },
   };
 }

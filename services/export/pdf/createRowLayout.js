@@ -1,3 +1,4 @@
+import { layOutTable } from './layOutTable';
 import { PRINT_COLORS } from './printColors';
 import { isWebUrl } from '../../../model/export/textLines';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
@@ -20,7 +21,8 @@ const STYLES = {
   code: { ...BODY_STYLE, font: 'monospace', fontSize: 9, lineHeight: 14 },
 };
 const INDENT = 12;
-const LABEL_COLUMN_WIDTH = 124;
+const MAX_LABEL_WIDTH = 112;
+const LABEL_GAP = 18;
 const ENTRY_GAP = 9;
 const FORMULA = { fontSize: 15, maxHeight: 400 };
 
@@ -62,12 +64,23 @@ export function createRowLayout({ fontProvider, columnWidth }) {
     return keepWithNext([{ height: formula.height * fontSize, commands: [command] }]);
   }
 
+  /** Returns the width of the longest label, with room for a shorter one that has wider letters. */
+  function measureLabels(entries) {
+    const text = entries.reduce(
+      (longest, { label = '' }) => (label.length > longest.length ? label : longest),
+      '',
+    );
+    const { lines } = layoutTextLines({ ...STYLES.note, text, width: columnWidth }, fontProvider);
+    return Math.min(MAX_LABEL_WIDTH, (lines[0]?.width ?? 0) + INDENT);
+  }
+
   function* generateListRows({ entries }) {
+    const labelWidth = measureLabels(entries);
     for (const { label = '', text, url } of entries) {
       const isLink = isWebUrl(url);
       const columns = [
-        layOutText(label, STYLES.note, { width: LABEL_COLUMN_WIDTH - INDENT }),
-        layOutText(text, isLink ? STYLES.link : BODY_STYLE, { x: label ? LABEL_COLUMN_WIDTH : 0 }),
+        layOutText(label, STYLES.note, { width: labelWidth }),
+        layOutText(text, isLink ? STYLES.link : BODY_STYLE, { x: label ? labelWidth + LABEL_GAP : 0 }),
       ];
       const divider = getRuleCommand({ x: 0, y: ENTRY_GAP / 2, w: columnWidth, h: 0.5 });
       yield { height: ENTRY_GAP, commands: [divider], keepsWithNext: true };
@@ -89,6 +102,7 @@ export function createRowLayout({ fontProvider, columnWidth }) {
     ],
     code: ({ text }) => layOutIndentedText(text.trimEnd().replaceAll('\t', '    '), STYLES.code),
     math: layOutFormula,
+    table: (block) => [layOutTable(block, columnWidth)],
     list: generateListRows,
   };
 

@@ -1,5 +1,6 @@
 import { addPageLinks } from './addPageLinks';
 import { appendPrintedPages } from './appendPrintedPages';
+import { appendRepeatedFrames } from './appendRepeatedFrames';
 import { appendSourcePages } from './appendSourcePages';
 import { loadPdfLib } from './loadPdfLib';
 import { setOutline, setStartPage } from './pdfNavigation';
@@ -22,7 +23,7 @@ function addNavigation(pdf, { session, pages, sourceEntries }) {
 }
 
 async function buildPdf(context, title) {
-  const { session, printer, reportProgress } = context;
+  const { session, options, printer, reportProgress } = context;
   const pdf = await loadPdfLib().PDFDocument.create();
   pdf.setTitle(title);
   pdf.setCreator('Nibfolio');
@@ -33,6 +34,7 @@ async function buildPdf(context, title) {
   );
   reportProgress(PROGRESS.printed);
 
+  if (options.hasExactBackLinks) pages.push(...appendRepeatedFrames(pdf, session, pages));
   const { findSourcePage, outlineEntries, notices } = await appendSourcePages(pdf, context, pages);
   const unresolvedLinkCount = addPageLinks(pdf, { session, pages, findSourcePage });
   addNavigation(pdf, { session, pages, sourceEntries: outlineEntries });

@@ -1,3 +1,4 @@
+import { loadScanTextCommands } from './loadScanTextCommands';
 import { PRINT_COLORS } from './printColors';
 import { isItemExported } from '../../../model/export/itemBlocks';
 import { planPageLayouts, TILE_MARGIN } from '../../../model/export/pageLayouts';
@@ -15,6 +16,7 @@ import { withNotebookSession } from '../../notebook/openNotebookSession';
  * @property {{bounds: object, target: LinkTarget | {kind: 'url', url: string}}[]} links Bottom first.
  * @property {string} [title] Its entry in the outline.
  * @property {string} [surfaceId]
+ * @property {string[]} [route] For a repeated frame; see `planRepeatedFrames`.
  */
 
 /** Resolves to the exported items of `surface` in drawing order. Its own session releases the ink at once. */
@@ -25,14 +27,19 @@ export async function loadExportedItems({ store, options }, surface) {
   return sortItems(items.filter((item) => isItemExported(item, options.optionalTypes)));
 }
 
-/** Yields the commands of the paper and `items`, so that only one ink outline is in memory at a time. */
-export function* generateSurfaceCommands({ renderer, session, options }, surface, items) {
+/**
+ * Yields the commands of the paper and `items`, so that only one ink outline is in memory at a time.
+ * `hiddenCommandsById` maps an item's id to the commands that it covers.
+ */
+export function* generateSurfaceCommands({ renderer, session, options }, surface, items, hiddenCommandsById) {
   const drawContext = renderer.createDrawContext(session, PRINT_COLORS);
   if (!surface.isUnbounded) yield* getPaperCommands(surface, PRINT_COLORS);
   for (const item of items) {
     const isDrawn = options.showsLinkAreas || item.type !== 'hotspot';
     // Sync may have deleted a referenced record since the items were loaded.
-    if (isDrawn && session.isVisible(item)) yield* getItemCommands(item, drawContext);
+    if (!isDrawn || !session.isVisible(item)) continue;
+    yield* hiddenCommandsById?.get(item.id) ?? [];
+    yield* getItemCommands(item, drawContext);
   }
 }
 
@@ -63,6 +70,10 @@ function getCaptionCommand({ caption, size }) {
 export async function loadSurfacePages(context, { surface, title }) {
   const { session, options } = context;
   const items = (await loadExportedItems(context, surface)).filter(session.isVisible);
+  const hiddenCommandsById = new Map();
+  for (const scan of items.filter(({ type }) => type === 'scan')) {
+    hiddenCommandsById.set(scan.id, await loadScanTextCommands(context, scan));
+  }
   const layouts = planPageLayouts({
     surface,
     items,
@@ -75,7 +86,7 @@ export async function loadSurfacePages(context, { surface, title }) {
       kind: 'group',
       matrix: [scaleX, 0, 0, scaleY, dx, dy],
       clipPath: buildRectanglePath(layout.area),
-      commands: generateSurfaceCommands(context, surface, layout.items),
+      commands: generateSurfaceCommands(context, surface, layout.items, hiddenCommandsById),
     };
     return {
       size: layout.size,
