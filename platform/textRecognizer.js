@@ -1,3 +1,7 @@
+import { runWithTimeout } from '../utils/runWithTimeout';
+
+const TIMEOUT = { timeoutMs: 60_000, code: 'recognition-timeout', description: 'text recognition' };
+
 /**
  * @typedef {object} RecognizedText
  * @property {string} text Lines separated by line feeds; empty if the image has no text.
@@ -23,7 +27,7 @@ export const textRecognizer = {
    * @returns {Promise<RecognizedText>}
    */
   async recognizeText(imageUri) {
-    const { text, blocks } = await require('expo-mlkit-ocr').recognizeText(imageUri);
+    const { text, blocks } = await runWithTimeout(require('expo-mlkit-ocr').recognizeText(imageUri), TIMEOUT);
     return { text, words: blocks.flatMap((block) => block.lines).flatMap(getLineWords) };
   },
 };

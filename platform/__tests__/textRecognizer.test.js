@@ -28,3 +28,13 @@ test('omits a word that has no position', async () => {
 
   expect(await textRecognizer.recognizeText('file:///page.jpg')).toEqual({ text: 'Cell', words: [] });
 });
+
+test('rejects if the native call never settles', async () => {
+  jest.useFakeTimers();
+  recognizeText.mockReturnValue(new Promise(() => {}));
+
+  const recognition = textRecognizer.recognizeText('file:///page.jpg');
+  jest.runAllTimers();
+
+  await expect(recognition).rejects.toMatchObject({ code: 'recognition-timeout' });
+});
