@@ -6,7 +6,7 @@ import { createDraftChange } from '../../model/records/createDraftChange';
 import { createEmitter } from '../../utils/createEmitter';
 import { createTypeIndex } from '../storage/createTypeIndex';
 
-const THROTTLE_INTERVAL_MS = 1000;
+const THROTTLE_INTERVAL_MS = 2000;
 
 /** Reads and edits the library partition: notebooks, folders and tags. It is always in memory. */
 export function createLibrary({ store, clock }) {

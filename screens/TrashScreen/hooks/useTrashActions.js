@@ -38,8 +38,9 @@ export function useTrashActions() {
         message: 'The notebook and everything in it will be deleted. This can’t be undone.',
       }),
 
+    // Purging from the end of the list keeps the cards in view, so no further covers are rendered.
     emptyTrash: (notebooks) =>
-      confirmAndPurge(notebooks, {
+      confirmAndPurge([...notebooks].reverse(), {
         title: 'Empty Trash?',
         message: `${formatCount(notebooks.length, 'notebook')} will be deleted. This can’t be undone.`,
       }),
