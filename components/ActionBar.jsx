@@ -27,7 +27,11 @@ function renderAction({ label, icon, isIconOnly, color = 'capsuleText', disabled
 export function ActionBar({ label, actions }) {
   const iconGroupIndex = actions.findLastIndex((action) => !action.isIconOnly) + 1;
   return (
-    <Capsule role="toolbar" aria-label={label} style={[styles.group, styles.bar]}>
+    <Capsule
+      role="toolbar"
+      aria-label={label}
+      style={[styles.group, styles.bar, iconGroupIndex < actions.length && styles.endingInIcon]}
+    >
       {actions.slice(0, iconGroupIndex).map(renderAction)}
       <View style={styles.group}>{actions.slice(iconGroupIndex).map(renderAction)}</View>
     </Capsule>
@@ -36,6 +40,7 @@ export function ActionBar({ label, actions }) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.sm, borderRadius: MIN_TOUCH_SIZE / 2 + 1 },
+  endingInIcon: { paddingRight: SPACING.xs },
   group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: {
     minWidth: MIN_TOUCH_SIZE,
@@ -44,6 +49,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: 7,
   },
 });

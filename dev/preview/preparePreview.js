@@ -9,7 +9,7 @@ import { LIGHT_COLORS } from '../../theme/colors';
 const PAGE_STYLE = `
   input, textarea { outline: none; caret-color: ${LIGHT_COLORS.accent} }
   body { user-select: none }
-  #root, [role='dialog'] > div { overflow: clip !important }
+  #root, [data-testid='editor'], [role='dialog'] > div { overflow: clip !important }
   [role='dialog'][aria-hidden='true'] * { pointer-events: none !important }`;
 
 /** Gives the browser what the app expects of a phone before any app module loads. */

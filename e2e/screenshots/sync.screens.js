@@ -69,4 +69,19 @@ test('a recovered frame and an image that is downloading', async ({ app, page, s
   await saveScreenshot('sync-recovered');
   await app.tapButton('Open Plant care app');
   await saveScreenshot('sync-downloading');
+  await app.tapButton('Back');
+  await page.getByTestId('conflict-card').getByText('Keep', { exact: true }).tap();
+  await page.getByText('No conflicts').waitFor();
+  await saveScreenshot('sync-no-conflicts');
+});
+
+test('a notebook whose pages have not arrived', async ({ app, page, saveScreenshot }) => {
+  const notebook = await app.runDevCommand('Add Calculus, week 6');
+  await page.evaluate((original) => {
+    const copy = { ...original, id: crypto.randomUUID(), title: 'Calculus, week 7' };
+    return window.nibfolioDev.services.store.loadAndApplyChange({ upserts: [copy] });
+  }, notebook);
+  await app.tapButton(/^Calculus, week 7/);
+  await page.getByText('Downloading notebook').waitFor();
+  await saveScreenshot('sync-downloading-notebook');
 });

@@ -44,15 +44,19 @@ export function OptionDivider() {
   return <View style={[styles.divider, { backgroundColor: useTheme().colors.capsuleBorder }]} />;
 }
 
-function Dot({ size, color }) {
-  return <View style={{ width: size, height: size, borderRadius: RADII.pill, backgroundColor: color }} />;
+function Dot({ size, color, style }) {
+  return (
+    <View style={[{ width: size, height: size, borderRadius: RADII.pill, backgroundColor: color }, style]} />
+  );
 }
 
 function ColorSwatch({ color, palette = 'ink', size = 22, ...optionProps }) {
   const { colors } = useTheme();
+  // Without it, black ink is barely visible on the dark capsule.
+  const outlineStyle = color === 'black' && { borderWidth: 1, borderColor: colors.capsuleIcon };
   return (
     <OptionButton {...optionProps} label={COLOR_LABELS[color]} size={size}>
-      <Dot size={size} color={colors[palette][color]} />
+      <Dot size={size} color={colors[palette][color]} style={outlineStyle} />
     </OptionButton>
   );
 }

@@ -11,7 +11,7 @@ import { groupBy } from '../../utils/collections';
 import { formatCount } from '../../utils/formatting';
 
 /** A longer list scrolls by itself, so that the controls below it stay in view. */
-const HEIGHT_FRACTION = 0.45;
+const HEIGHT_FRACTION = 0.52;
 
 export function QuestionList({ editor, surfaces, notes, onOpen }) {
   const { maxHeight } = useSheetListSize(HEIGHT_FRACTION);

@@ -11,7 +11,8 @@ import { createStylesHook } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
 
 const TILE_SIZE = GRID_TILE_SIZES.frame;
-const HEIGHT_FRACTION = 0.48;
+/** On a small phone this cuts the third row, which shows that the grid scrolls. */
+const HEIGHT_FRACTION = 0.56;
 
 function ActionTile({ label, icon, isActive, onPress }) {
   const styles = useStyles();
