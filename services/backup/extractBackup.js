@@ -9,6 +9,11 @@ import { groupBy } from '../../utils/collections';
 /** JSZip needs a whole archive in memory. */
 export const MAX_ARCHIVE_BYTE_COUNT = 2 * VOLUME_BYTE_COUNT;
 
+export function assertArchiveSize(size) {
+  if (size > MAX_ARCHIVE_BYTE_COUNT)
+    throw new AppError('backup-file-too-large', `size ${size} exceeds ${MAX_ARCHIVE_BYTE_COUNT}`);
+}
+
 /** Verifies each entry of `volume`, and writes those that this device lacks to the extraction directory. */
 async function extractVolume({ fileStore, directory, localFileNames }, volume, reportProgress) {
   const totalByteCount = sumSizes(volume.manifest.entries);
@@ -35,8 +40,7 @@ async function extractVolume({ fileStore, directory, localFileNames }, volume, r
 
 async function extractSource(extraction, source, reportProgress) {
   const { manifests } = extraction;
-  if (source.size > MAX_ARCHIVE_BYTE_COUNT)
-    throw new AppError('backup-file-too-large', `size ${source.size} exceeds ${MAX_ARCHIVE_BYTE_COUNT}`);
+  assertArchiveSize(source.size);
   for (const volume of await openArchive(await source.readBytes())) {
     const { backupId, volumeNumber } = volume.manifest;
     if (manifests.some((manifest) => manifest.backupId !== backupId))

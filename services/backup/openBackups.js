@@ -4,7 +4,7 @@ import { applyRestorePlan } from './applyRestorePlan';
 import { planVolumes, sumSizes, VOLUME_BYTE_COUNT } from './archiveLayout';
 import { createProgressReporter, scaleProgress } from './createProgressReporter';
 import { parseDriveBackups, removeVolumes, uploadVolumes } from './driveBackups';
-import { extractBackup } from './extractBackup';
+import { assertArchiveSize, extractBackup } from './extractBackup';
 import { planRestore } from './planRestore';
 import { finishInterruptedRestore } from './restoreJournal';
 import { stageLibrary } from './stageLibrary';
@@ -75,6 +75,8 @@ export async function openBackups(
   async function readPickedFile({ uri }, directory) {
     const path = `${directory}/picked.zip`;
     await fileStore.importFile(uri, path);
+    // A drive on Android may not report the size of a picked file.
+    assertArchiveSize(await fileStore.getSize(path));
     return fileStore.readBytes(path).finally(() => fileStore.remove(path));
   }
 

@@ -154,6 +154,14 @@ test('rejects a file that is too large before reading it', async () => {
   await expect(backups.planFromFiles([file])).rejects.toMatchObject({ code: 'backup-file-too-large' });
 });
 
+test('rejects a file of unknown size that proves too large', async () => {
+  const { backups, fileStore } = await openBackupDevice();
+  const file = { ...createPickedFile(fileStore, new Uint8Array()), size: undefined };
+  jest.spyOn(fileStore, 'getSize').mockResolvedValue(MAX_ARCHIVE_BYTE_COUNT + 1);
+
+  await expect(backups.planFromFiles([file])).rejects.toMatchObject({ code: 'backup-file-too-large' });
+});
+
 test('rejects an invalid record before it restores any notebook', async () => {
   const { device, stroke } = await createBackup();
   await addNotebook(device, { title: 'Valid' });
