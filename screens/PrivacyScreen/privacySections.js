@@ -5,7 +5,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'cellphone-lock',
         title: 'They stay on this device',
-        text: 'Writing, drawing, PDFs and recording need no account. Scanned text is recognised on the device, and graphs are worked out here too.',
+        text: 'Writing, drawing, PDFs and recording need no account. Scanned text is recognised on the device, and graphs are worked out here too. On Android, the recogniser sends Google usage statistics, but never your pages.',
       },
       {
         icon: 'folder-sync-outline',
