@@ -40,7 +40,7 @@ export function ActionBar({ label, actions }) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.sm, borderRadius: MIN_TOUCH_SIZE / 2 + 1 },
-  endingInIcon: { paddingRight: SPACING.xs },
+  endingInIcon: { paddingRight: 2 },
   group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: {
     minWidth: MIN_TOUCH_SIZE,
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 3,
     paddingHorizontal: 7,
   },
 });

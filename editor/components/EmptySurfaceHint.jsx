@@ -5,17 +5,18 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 
-function Hint({ scene, icon, title, message }) {
+function Hint({ scene, icon, title, message, maxFontScale = MAX_FONT_SCALE }) {
   const isEmpty = useSyncExternalStore(scene.subscribe, () => scene.getContentBounds() === null);
   if (!isEmpty) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.hint]}>
       <Icon name={icon} size={36} color="secondaryText" />
-      <AppText variant="headline" color="secondaryText">
+      <AppText variant="headline" color="secondaryText" maxFontSizeMultiplier={maxFontScale}>
         {title}
       </AppText>
-      <AppText color="secondaryText" style={styles.message}>
+      <AppText color="secondaryText" maxFontSizeMultiplier={maxFontScale} style={styles.message}>
         {message}
       </AppText>
     </View>

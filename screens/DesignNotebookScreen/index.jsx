@@ -28,6 +28,8 @@ import { SPACING } from '../../theme/metrics';
 const TOOLS = [...FRAME_TOOLS, linkTool];
 const ITEM_BEHAVIORS = { hotspot: hotspotBehavior };
 const EMPTY_HINT = {
+  // Larger text would cross the edges of the frame.
+  maxFontScale: 1.15,
   icon: 'draw',
   title: 'Sketch a screen',
   message: 'Then link its buttons\nand press Play.',
