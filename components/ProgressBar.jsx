@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../context/ThemeContext';
-import { clampNumber } from '../model/geometry/bounds';
 import { RADII } from '../theme/metrics';
+import { clampNumber } from '../utils/clampNumber';
 
 /** `fraction` runs from 0 to 1. */
 export function ProgressBar({ fraction, label }) {

@@ -5,8 +5,8 @@ import Sortable from 'react-native-sortables';
 
 import { SurfaceTile } from './SurfaceTile';
 import { useAdapters } from '../context/AdaptersContext';
-import { clampNumber } from '../model/geometry/bounds';
 import { DURATIONS_MS, SPACING } from '../theme/metrics';
+import { clampNumber } from '../utils/clampNumber';
 
 export const GRID_TILE_SIZES = { frame: { width: 80, height: 168 }, page: { width: 106, height: 168 } };
 const DRAG_DELAY_MS = 300;

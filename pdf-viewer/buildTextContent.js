@@ -1,6 +1,7 @@
 import { Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { clampNumber, uniteBounds } from '../model/geometry/bounds';
+import { uniteBounds } from '../model/geometry/bounds';
+import { clampNumber } from '../utils/clampNumber';
 import { groupBy } from '../utils/collections';
 
 const FONT_NAME = 'recognized';

@@ -2,8 +2,8 @@ import { PixelsPerInch } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { createDebouncer } from './createDebouncer';
 import { getClientBounds, toClientBounds } from './pageGeometry';
-import { clampNumber } from '../model/geometry/bounds';
 import { CAPSULE_CLEARANCE, SPACING } from '../theme/metrics';
+import { clampNumber } from '../utils/clampNumber';
 
 /** Zoom is relative to the scale at which a typical page fits the width. */
 const MIN_ZOOM = 0.5;

@@ -1,4 +1,4 @@
-import { createTestAdapters } from './createTestAdapters';
+import { createTestAdapters } from './fakes/createTestAdapters';
 import { readPixels } from './readPixels';
 import { createImageCache } from '../services/rendering/createImageCache';
 import { createSkiaRenderer } from '../services/rendering/createSkiaRenderer';

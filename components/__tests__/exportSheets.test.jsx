@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { withNotebookSession } from '../../services/notebook/openNotebookSession';
-import { buildFlow } from '../../test/buildFlow';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { renderSeededLibrary } from '../../test/libraryDriver';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { buildFlow } from '../../test/builders/buildFlow';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { renderSeededLibrary } from '../../test/drivers/libraryDriver';
+import { pressButton, renderApp } from '../../test/drivers/renderApp';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
 

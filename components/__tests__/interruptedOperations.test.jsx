@@ -3,13 +3,13 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import { createNotebookUrl } from '../../model/search/notebookUrls';
-import { askCloud, renderAskSheet } from '../../test/askDriver';
 import { runImmediatesAsOnPhone } from '../../test/backup/runImmediatesAsOnPhone';
-import { changeAppState } from '../../test/changeAppState';
-import { deferNextCall } from '../../test/cloudDriver';
 import { deferMockCall } from '../../test/deferMockCall';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { LONG_OPERATIONS } from '../../test/longOperations';
+import { askCloud, renderAskSheet } from '../../test/drivers/askDriver';
+import { changeAppState } from '../../test/drivers/changeAppState';
+import { deferNextCall } from '../../test/drivers/cloudDriver';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { LONG_OPERATIONS } from '../../test/drivers/longOperations';
 import {
   advanceTime,
   pressButton,
@@ -18,8 +18,8 @@ import {
   resizeWindow,
   SETTLE_DURATION_MS,
   TABLET_WINDOW,
-} from '../../test/renderApp';
-import { importFile, renderStudy } from '../../test/studyDriver';
+} from '../../test/drivers/renderApp';
+import { importFile, renderStudy } from '../../test/drivers/studyDriver';
 import { DURATIONS_MS } from '../../theme/metrics';
 import { REPEATED_PRESS_TIMEOUT_MS } from '../hooks/usePressGuard';
 

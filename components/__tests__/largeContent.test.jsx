@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderNewNotebook } from '../../test/editorDriver';
-import { buildItem } from '../../test/itemBuilders';
+import { buildItem } from '../../test/builders/itemBuilders';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
 import {
   advanceTime,
   pressAndSettle,
@@ -10,8 +10,8 @@ import {
   renderApp,
   SETTLE_DURATION_MS,
   TABLET_WINDOW,
-} from '../../test/renderApp';
-import { renderFlow } from '../../test/renderFlow';
+} from '../../test/drivers/renderApp';
+import { renderFlow } from '../../test/drivers/renderFlow';
 import { isolateWorklet } from '../../test/worklets';
 
 const ITEM_COUNT = 60;

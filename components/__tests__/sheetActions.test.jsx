@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { renderNewNotebook } from '../../test/editorDriver';
-import { pressAndSettle } from '../../test/renderApp';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { pressAndSettle } from '../../test/drivers/renderApp';
 
 async function openFormulaSheet({ window, isKeyboardVisible = false } = {}) {
   useKeyboardState.mockImplementation((selector) => selector({ isVisible: isKeyboardVisible }));

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
-import { createTestAdapters } from '../../test/createTestAdapters';
-import { openTestNotebook } from '../../test/openTestNotebook';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { openTestNotebook } from '../../test/drivers/openTestNotebook';
+import { pressButton, renderApp } from '../../test/drivers/renderApp';
+import { createTestAdapters } from '../../test/fakes/createTestAdapters';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 

@@ -15,10 +15,10 @@ import {
 } from './AnswerBlocks';
 import { AnswerLink } from './AnswerLink';
 import { mathPlugin, MAX_INLINE_WIDTH_EM } from './mathPlugin';
-import { clampNumber } from '../../model/geometry/bounds';
 import { typesetLatex } from '../../model/math/latex/typesetLatex';
 import { SPACING } from '../../theme/metrics';
 import { FONT_FAMILIES } from '../../theme/typography';
+import { clampNumber } from '../../utils/clampNumber';
 import { Latex } from '../Latex';
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { decodePoints } from '../../model/ink/pointCodec';
-import { attachEditor, renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
+import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, pressButton, renderApp } from '../../test/drivers/renderApp';
 
 const LINE = [
   [50, 100],

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { PROGRESS_DELAY_MS } from '../../components/runWithProgress';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { buildSourceImage } from '../../test/imageAdapters';
-import { advanceTime, pressButton } from '../../test/renderApp';
-import { PHOTO_SIZE, renderPagePhoto } from '../../test/renderPagePhoto';
+import { PHOTO_SIZE, renderPagePhoto } from '../../test/builders/renderPagePhoto';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../test/drivers/renderApp';
+import { buildSourceImage } from '../../test/fakes/imageAdapters';
 
 const PHOTO = buildSourceImage(renderPagePhoto(), PHOTO_SIZE);
 

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getTranscriptFields } from '../../model/recording/transcript';
-import { buildFrame } from '../../test/builders';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { buildItem } from '../../test/itemBuilders';
-import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/remoteEdits';
-import { advanceTime, pressButton, pressTwice } from '../../test/renderApp';
-import { renderStudy } from '../../test/studyDriver';
+import { buildItem } from '../../test/builders/itemBuilders';
+import { buildFrame } from '../../test/builders/recordBuilders';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/drivers/remoteEdits';
+import { advanceTime, pressButton, pressTwice } from '../../test/drivers/renderApp';
+import { renderStudy } from '../../test/drivers/studyDriver';
 
 async function renderSelectedItem(type) {
   const app = await renderNewNotebook('canvas');

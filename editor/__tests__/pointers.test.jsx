@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { decodePoints } from '../../model/ink/pointCodec';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime } from '../../test/renderApp';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime } from '../../test/drivers/renderApp';
 import { isolateWorklet } from '../../test/worklets';
 
 const STYLUS = { id: 5, pointerType: 'stylus' };

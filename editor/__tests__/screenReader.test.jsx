@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { containsPoint, getCenter } from '../../model/geometry/bounds';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, SETTLE_DURATION_MS } from '../../test/renderApp';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, SETTLE_DURATION_MS } from '../../test/drivers/renderApp';
 
 const NEAR_BOUNDS = { x: -50, y: 20, w: 100, h: 100 };
 const FAR_BOUNDS = { x: 3000, y: 4000, w: 100, h: 100 };

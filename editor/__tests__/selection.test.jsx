@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { buildStroke } from '../../test/builders';
-import { attachEditor, renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, pressButton } from '../../test/renderApp';
+import { buildStroke } from '../../test/builders/recordBuilders';
+import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../test/drivers/renderApp';
 
 const LASSO = [
   [60, 60],

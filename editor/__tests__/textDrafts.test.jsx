@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { askCloud, giveConsent, renderAskSheet, renderCanvas } from '../../test/askDriver';
-import { createMemoryFileStore } from '../../test/createMemoryFileStore';
-import { renderNewNotebook, restartInNotebook } from '../../test/editorDriver';
-import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/remoteEdits';
-import { advanceTime, pressAndSettle, pressButton } from '../../test/renderApp';
+import { askCloud, giveConsent, renderAskSheet, renderCanvas } from '../../test/drivers/askDriver';
+import { renderNewNotebook, restartInNotebook } from '../../test/drivers/editorDriver';
+import { mergeRemoteDeletion, mergeRemoteEdit } from '../../test/drivers/remoteEdits';
+import { advanceTime, pressAndSettle, pressButton } from '../../test/drivers/renderApp';
+import { createMemoryFileStore } from '../../test/fakes/createMemoryFileStore';
 
 const restartApp = ({ adapters }) => restartInNotebook(adapters, /^Untitled/);
 const queryResumeButton = () => screen.queryByRole('button', { name: /^Resume/ });

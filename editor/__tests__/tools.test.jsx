@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { decodePoints } from '../../model/ink/pointCodec';
-import { renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, pressButton } from '../../test/renderApp';
+import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../test/drivers/renderApp';
 import { ToolSlots } from '../components/ToolSlots';
 
 const DIAGONAL = [

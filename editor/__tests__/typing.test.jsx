@@ -5,8 +5,8 @@ import { intersectsBounds } from '../../model/geometry/bounds';
 import { toViewBounds } from '../../model/geometry/viewport';
 import { STICKY_SIZE } from '../../model/items/sticky';
 import { createFrame } from '../../model/prototype/frames';
-import { attachEditor, renderNewNotebook } from '../../test/editorDriver';
-import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from '../../test/renderApp';
+import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
+import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from '../../test/drivers/renderApp';
 
 function setKeyboardHeight(height) {
   useKeyboardState.mockImplementation((selector) => selector({ isVisible: height > 0, height }));

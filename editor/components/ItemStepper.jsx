@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAdjustableProps } from '../../components/getAdjustableProps';
-import { clampNumber } from '../../model/geometry/bounds';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { clampNumber } from '../../utils/clampNumber';
 import { formatCount } from '../../utils/formatting';
 
 const compareByPosition = ({ bounds: first }, { bounds: second }) => first.y - second.y || first.x - second.x;

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { ActionBar } from '../../components/ActionBar';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
-import { clampNumber } from '../../model/geometry/bounds';
 import { toViewBounds } from '../../model/geometry/viewport';
 import { RADII, SPACING } from '../../theme/metrics';
+import { clampNumber } from '../../utils/clampNumber';
 import { bindActions } from '../bindActions';
 import { EMPTY_SELECTION_ACTIONS, SELECTION_ACTIONS } from '../registry';
 import { getLassoCommands } from '../selection/getLassoCommands';

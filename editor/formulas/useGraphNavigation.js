@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { clampNumber } from '../../model/geometry/bounds';
 import { panWindow, zoomWindow } from '../../model/math/graph/graphWindow';
 import { isNearCurve, tracePlot } from '../../model/math/graph/plots';
+import { clampNumber } from '../../utils/clampNumber';
 
 /** A drag that starts on the curve traces it, and any other pans. A tap traces one point, and a pinch zooms. */
 function createNavigation(plot, size, setState) {

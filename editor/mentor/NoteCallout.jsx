@@ -12,10 +12,10 @@ import { useHardwareBack } from '../../components/hooks/useHardwareBack';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { createStylesHook } from '../../context/ThemeContext';
-import { clampNumber } from '../../model/geometry/bounds';
 import { PIN_SIZE } from '../../model/items/mentorNote';
 import { isOpenNote } from '../../model/mentor/mentorNotes';
 import { RADII, SHADOWS, SPACING } from '../../theme/metrics';
+import { clampNumber } from '../../utils/clampNumber';
 
 const MAX_WIDTH = 320;
 const TITLES_BY_STATUS = { open: 'Mentor', checked: 'Mentor · Checked', dismissed: 'Mentor · Dismissed' };

@@ -6,11 +6,11 @@ import { TimeText } from './TimeText';
 import { usePlaybackCommands, usePlaybackValue } from './usePlayback';
 import { getAdjustableProps } from '../../components/getAdjustableProps';
 import { createStylesHook } from '../../context/ThemeContext';
-import { clampNumber } from '../../model/geometry/bounds';
 import { formatTime } from '../../model/recording/formatTime';
 import { countPlayedBars, getBarFractions } from '../../model/recording/waveform';
 import { SKIP_SEC } from '../../services/recording/createPlayer';
 import { RADII, SPACING } from '../../theme/metrics';
+import { clampNumber } from '../../utils/clampNumber';
 
 const HEIGHT = 56;
 const MAX_BAR_HEIGHT = 44;

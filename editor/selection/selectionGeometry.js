@@ -1,14 +1,8 @@
-import {
-  clampNumber,
-  containsPoint,
-  expandBounds,
-  getCenter,
-  getCorners,
-  getDistance,
-} from '../../model/geometry/bounds';
+import { containsPoint, expandBounds, getCenter, getCorners, getDistance } from '../../model/geometry/bounds';
 import { createScaling, createTranslation } from '../../model/geometry/transform';
 import { getRecordType } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { clampNumber } from '../../utils/clampNumber';
 
 // In view points.
 export const SELECTION_PADDING = 6;

@@ -4,8 +4,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { FUNCTIONS_URL, STAND_IN_URL } from '../../dev/backendAddresses';
 import { buildAppleCredential } from '../../dev/fakes/buildAppleCredential';
 import { firebaseApp } from '../../dev/functions/firebaseApp';
-import { buildCallData, buildPayloads } from '../../test/cloudPayloads';
-import { createEmulatorUser } from '../../test/serverDriver';
+import { buildCallData, buildPayloads } from '../../test/builders/cloudPayloads';
+import { createEmulatorUser } from '../../test/drivers/serverDriver';
 import { createId } from '../../utils/createId';
 import { STATUSES } from '../appStore/subscriptions';
 

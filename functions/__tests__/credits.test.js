@@ -1,5 +1,5 @@
-import { buildPayloads } from '../../test/cloudPayloads';
-import { createInProcessUser } from '../../test/serverDriver';
+import { buildPayloads } from '../../test/builders/cloudPayloads';
+import { createInProcessUser } from '../../test/drivers/serverDriver';
 import { createId } from '../../utils/createId';
 import { DAY_MS } from '../accounts/account';
 import { identifyUser } from '../accounts/identifyUser';

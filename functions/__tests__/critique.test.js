@@ -1,5 +1,5 @@
-import { buildPayloads } from '../../test/cloudPayloads';
-import { createInProcessUser } from '../../test/serverDriver';
+import { buildPayloads } from '../../test/builders/cloudPayloads';
+import { createInProcessUser } from '../../test/drivers/serverDriver';
 import { isQuestion } from '../contract/replies';
 import { hasLeadingStatement } from '../openai/hasLeadingStatement';
 

@@ -1,6 +1,6 @@
 import { STAND_IN_URL } from '../../dev/backendAddresses';
-import { buildAdtsAudio, buildPayloads, buildWavAudio } from '../../test/cloudPayloads';
-import { createInProcessUser } from '../../test/serverDriver';
+import { buildAdtsAudio, buildPayloads, buildWavAudio } from '../../test/builders/cloudPayloads';
+import { createInProcessUser } from '../../test/drivers/serverDriver';
 import { createId } from '../../utils/createId';
 import { MAX_STREAM_BYTES } from '../openai/runCode';
 import { numberCitations } from '../openai/searchWeb';

@@ -1,4 +1,4 @@
-import { createInProcessUser } from '../../test/serverDriver';
+import { createInProcessUser } from '../../test/drivers/serverDriver';
 import { DAY_MS } from '../accounts/account';
 import { STATUSES } from '../appStore/subscriptions';
 

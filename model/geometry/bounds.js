@@ -1,9 +1,5 @@
 // Bounds are `{x, y, w, h}` and points are `{x, y}`, with y increasing downward.
-
-export function clampNumber(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
+import { clampNumber } from '../../utils/clampNumber';
 
 export function getDistance(first, second) {
   'worklet';

@@ -1,6 +1,6 @@
 // A viewport is `{x, y, scale}`, where view point = surface point × scale + (x, y).
 // `area` is the part of the view, in view coordinates, that no toolbar covers.
-import { clampNumber } from './bounds';
+import { clampNumber } from '../../utils/clampNumber';
 
 export const MIN_SCALE = 0.1;
 export const MAX_SCALE = 8;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
-import { clampNumber, constrainBounds } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
+import { constrainBounds } from '../geometry/bounds';
 import { buildRectanglePath } from '../geometry/pathData';
 import { transformBounds } from '../geometry/transform';
 import { fitHotspotBounds, getTargetName, isBackHotspot, TRANSITIONS } from '../prototype/hotspots';

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { clampNumber } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
 
 export const TRASH_RETENTION_DAYS = 30;
 

@@ -1,4 +1,4 @@
-import { clampNumber } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
 import { PIN_SIZE } from '../items/mentorNote';
 
 /** The touch target of a pin. No two of them overlap. */

@@ -2,7 +2,7 @@
 import { formatTime } from './formatTime';
 import { findSegmentIndex } from './transcript';
 import { countPlayedBars, getBarFractions } from './waveform';
-import { clampNumber } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
 import { buildEllipsePath, buildRectanglePath } from '../geometry/pathData';
 import { getLayoutScale } from '../items/scaledLayout';
 

@@ -1,4 +1,4 @@
-import { clampNumber } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
 
 export const WAVEFORM_BAR_COUNT = 40;
 export const MAX_LEVEL = 100;

@@ -1,5 +1,6 @@
 // A curve is the four control points of a cubic Bézier.
-import { clampNumber, getCenter } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
+import { getCenter } from '../geometry/bounds';
 
 const END_GAP = 5;
 const MIN_HANDLE_LENGTH = 12;

@@ -1,4 +1,5 @@
-import { clampNumber, constrainBounds } from '../geometry/bounds';
+import { clampNumber } from '../../utils/clampNumber';
+import { constrainBounds } from '../geometry/bounds';
 import { MAX_SCALE, MIN_SCALE, toViewBounds } from '../geometry/viewport';
 
 /** In view points. */

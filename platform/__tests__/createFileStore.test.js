@@ -4,10 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { createMemoryFileStore } from '../../test/createMemoryFileStore';
+import { createMemoryFileStore } from '../../test/fakes/createMemoryFileStore';
 import { createFileStore } from '../createFileStore';
 
-jest.mock('expo-file-system', () => require('../../test/expoFileSystemOnNode'));
+jest.mock('expo-file-system', () => require('../../test/fakes/expoFileSystemOnNode'));
 
 let temporaryDirectory;
 

@@ -9,7 +9,7 @@ import { arrayBuffer, json } from 'node:stream/consumers';
 import { createHttpMediaStore } from '../../dev/fakes/createHttpMediaStore';
 import { withDriveFaults } from '../../dev/fakes/withDriveFaults';
 import { createDriveServer } from '../../dev/servers/createDriveServer';
-import { createMemoryMediaStore } from '../../test/createTestDrive';
+import { createMemoryMediaStore } from '../../test/fakes/createTestDrive';
 import { drive } from '../drive';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));

@@ -7,12 +7,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { createTestAdapters } from '../../test/createTestAdapters';
-import { attachEditor } from '../../test/editorDriver';
-import { pressButton } from '../../test/renderApp';
+import { attachEditor } from '../../test/drivers/editorDriver';
+import { pressButton } from '../../test/drivers/renderApp';
+import { createTestAdapters } from '../../test/fakes/createTestAdapters';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-file-system', () => require('../../test/expoFileSystemOnNode'));
+jest.mock('expo-file-system', () => require('../../test/fakes/expoFileSystemOnNode'));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove() {} }),
@@ -23,7 +23,7 @@ jest.mock('expo-audio', () => ({ AudioQuality: {}, IOSOutputFormat: {} }));
 jest.mock('expo-speech-recognition', () => ({}));
 // Jest turns every asset module into a placeholder that has no file.
 jest.mock('../assets', () => ({
-  assets: require('../../test/createTestAdapters').createTestAdapters().assets,
+  assets: require('../../test/fakes/createTestAdapters').createTestAdapters().assets,
 }));
 
 const sandboxPath = mkdtempSync(path.join(tmpdir(), 'nibfolio-'));

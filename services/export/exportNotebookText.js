@@ -1,4 +1,4 @@
-import { listExportedSurfaces, listSurfaces } from './listExportedSurfaces';
+import { listExportedSurfaces } from './listExportedSurfaces';
 import { listTaskResults } from './listTaskResults';
 import { formatMarkdown } from '../../model/export/formatMarkdown';
 import { formatPlainText } from '../../model/export/formatPlainText';
@@ -7,6 +7,7 @@ import { createPassageBlock } from '../../model/export/passageBlock';
 import { getTaskResultBlocks } from '../../model/export/usabilityBlocks';
 import { compareByReadingOrder } from '../../model/pdf/passages';
 import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
+import { listSurfaces } from '../notebook/listSurfaces';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
 const NO_TEXT_NOTE = { kind: 'note', text: 'No typed text. Handwriting and drawings are in the PDF export.' };

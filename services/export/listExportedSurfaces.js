@@ -2,11 +2,7 @@ import { isItemExported } from '../../model/export/itemBlocks';
 import { ITEM_TYPES } from '../../model/items/itemTypes';
 import { getSurfaceId } from '../../model/records/recordTypes';
 import { groupBy } from '../../utils/collections';
-
-/** Returns the frames or pages of the notebook in `session`. A notebook has only one of the two. */
-export function listSurfaces(session) {
-  return [...session.getRecords('frame'), ...session.getRecords('page')];
-}
+import { listSurfaces } from '../notebook/listSurfaces';
 
 /**
  * Returns `{surface, title, nonInkItems}` for the surfaces with the 1-based `pageNumbers`, or for all of them.

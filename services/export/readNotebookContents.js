@@ -1,6 +1,6 @@
-import { listSurfaces } from './listExportedSurfaces';
 import { listOptionalItemTypes } from '../../model/export/itemBlocks';
 import { planRepeatedFrames } from '../../model/export/planRepeatedFrames';
+import { listSurfaces } from '../notebook/listSurfaces';
 import { withNotebookSession } from '../notebook/openNotebookSession';
 
 /** Resolves to the `surfaces` of a notebook, and to the facts that decide which export options apply to it. */

@@ -2,7 +2,7 @@ import { containsPoint, expandBounds, intersectsBounds } from '../../model/geome
 import { getPaintBounds } from '../../model/items/items';
 import { splitIntoAreas } from '../../model/mentor/splitIntoAreas';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
-import { listSurfaces } from '../export/listExportedSurfaces';
+import { listSurfaces } from '../notebook/listSurfaces';
 import { loadContentItems } from '../rendering/drawSurface';
 
 /**

@@ -1,7 +1,7 @@
 // Mentor notes bypass the undo history: undoing a stroke must not take a paid critique or a reply with it.
 import { getPartSurfaceId } from './loadCritiqueParts';
 import { createMentorNotes } from '../../model/mentor/mentorNotes';
-import { listSurfaces } from '../export/listExportedSurfaces';
+import { listSurfaces } from '../notebook/listSurfaces';
 
 /** Saves the validated `reply` of `critique`. Only its anchors and texts are read, and only mentor notes are created. */
 export function saveCritique({ store, session, clock }, reply) {

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { getAudioSize } from './audioFiles';
-import { clampNumber } from '../../model/geometry/bounds';
 import { AppError } from '../../utils/AppError';
+import { clampNumber } from '../../utils/clampNumber';
 
 export const SKIP_SEC = 15;
 const RATES = [1, 1.25, 1.5, 2, 0.75];

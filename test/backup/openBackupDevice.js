@@ -5,11 +5,11 @@ import { withNotebookSession } from '../../services/notebook/openNotebookSession
 import { openSettings } from '../../services/openSettings';
 import { compareStrings } from '../../utils/collections';
 import { createId } from '../../utils/createId';
-import { buildStroke } from '../builders';
-import { createMemoryFileStore } from '../createMemoryFileStore';
-import { createPickedFile } from '../createPickedFile';
-import { createMemoryKeyValueStore } from '../createTestAdapters';
-import { buildItem, buildPdfDoc } from '../itemBuilders';
+import { createPickedFile } from '../builders/createPickedFile';
+import { buildItem, buildPdfDoc } from '../builders/itemBuilders';
+import { buildStroke } from '../builders/recordBuilders';
+import { createMemoryFileStore } from '../fakes/createMemoryFileStore';
+import { createMemoryKeyValueStore } from '../fakes/createTestAdapters';
 import { openNewDevice } from '../sync/openSyncedDevices';
 
 /** Returns `byteCount` bytes that differ from block to block. */

@@ -3,7 +3,7 @@ import { createPage } from '../../model/records/surfaceTypes';
 import { createConflictResolver } from '../../services/sync/conflicts/createConflictResolver';
 import { indexById } from '../../utils/collections';
 import { createId } from '../../utils/createId';
-import { buildStroke } from '../builders';
+import { buildStroke } from '../builders/recordBuilders';
 
 /** Every edit writes a new serial number to one field of its record, which identifies that edit. */
 const SERIAL_FIELDS = {

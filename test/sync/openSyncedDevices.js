@@ -1,9 +1,9 @@
 import { openSyncDevice } from './openSyncDevice';
-import { buildStroke } from '../builders';
-import { createMemoryFileStore } from '../createMemoryFileStore';
-import { createTestClock } from '../createTestAdapters';
-import { createTestDrive } from '../createTestDrive';
-import { describeStrokes } from '../openTestReplicas';
+import { buildStroke } from '../builders/recordBuilders';
+import { describeStrokes } from '../drivers/openTestReplicas';
+import { createMemoryFileStore } from '../fakes/createMemoryFileStore';
+import { createTestClock } from '../fakes/createTestAdapters';
+import { createTestDrive } from '../fakes/createTestDrive';
 
 /** Opens a device with its own disk, clock and drive faults on the drive that holds `files`. */
 export function openNewDevice(deviceId, files) {

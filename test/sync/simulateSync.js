@@ -7,7 +7,7 @@ import { createSimulatedUser, getSerial, isEditable, readReachableRecords } from
 import { launchSimulatedDevice } from './launchSimulatedDevice';
 import { getContent } from '../../model/records/revisions';
 import { compareStrings } from '../../utils/collections';
-import { createMemoryFileStore } from '../createMemoryFileStore';
+import { createMemoryFileStore } from '../fakes/createMemoryFileStore';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 50;

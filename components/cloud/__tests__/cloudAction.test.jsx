@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { deferNextCall, failNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
-import { buildPayloads } from '../../../test/cloudPayloads';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { buildPayloads } from '../../../test/builders/cloudPayloads';
+import { deferNextCall, failNextCall, getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
+import { advanceTime, pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { AppError } from '../../../utils/AppError';
 import { CloudButton } from '../CloudButton';
 import { CloudStatus } from '../CloudStatus';

@@ -6,7 +6,7 @@ import { removeNewerApis } from './removeNewerApis';
 import { createPdfReader } from '../../../services/pdf/createPdfReader';
 import { openPdfService } from '../../../services/pdf/openPdfService';
 import { openMediaFiles } from '../../../services/storage/openMediaFiles';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 
 const EMPTY_STORE = { getItem: async () => null, setItem: async () => {} };
 

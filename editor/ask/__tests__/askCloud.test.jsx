@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { askCloud, getLastPayload, giveConsent, renderAskSheet, typeQuestion } from '../../../test/askDriver';
-import { deferNextCall, failNextCall, getModelMock } from '../../../test/cloudDriver';
-import { pressAndSettle, pressButton } from '../../../test/renderApp';
+import {
+  askCloud,
+  getLastPayload,
+  giveConsent,
+  renderAskSheet,
+  typeQuestion,
+} from '../../../test/drivers/askDriver';
+import { deferNextCall, failNextCall, getModelMock } from '../../../test/drivers/cloudDriver';
+import { pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 
 describe('the conversation', () => {
   test('continues from the paywall once a free user has started the trial', async () => {

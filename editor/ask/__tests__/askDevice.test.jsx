@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { LARGE_SCAN, renderAskSheet, submitQuestion } from '../../../test/askDriver';
-import { pressButton } from '../../../test/renderApp';
+import { LARGE_SCAN, renderAskSheet, submitQuestion } from '../../../test/drivers/askDriver';
+import { pressButton } from '../../../test/drivers/renderApp';
 
 const getCreditsLeft = (app) => app.services.account.getEntitlement().creditsLeft;
 

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { askCloud, getLastPayload } from '../../../test/askDriver';
-import { getModelMock, signInAs } from '../../../test/cloudDriver';
-import { pressAndSettle, pressButton } from '../../../test/renderApp';
+import { askCloud, getLastPayload } from '../../../test/drivers/askDriver';
+import { getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
+import { pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 import {
   buildPassage,
   emitViewerEvent,
   getViewerMethods,
   renderStudy,
   selectPassage,
-} from '../../../test/studyDriver';
+} from '../../../test/drivers/studyDriver';
 
 const PAGE_TEXT = 'The entropy of an isolated system never decreases.';
 

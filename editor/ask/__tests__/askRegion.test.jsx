@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { askCloud, getLastPayload, LARGE_SCAN, renderAskSheet, renderCanvas } from '../../../test/askDriver';
 import { countPixels } from '../../../test/countPixels';
-import { pressButton } from '../../../test/renderApp';
+import {
+  askCloud,
+  getLastPayload,
+  LARGE_SCAN,
+  renderAskSheet,
+  renderCanvas,
+} from '../../../test/drivers/askDriver';
+import { pressButton } from '../../../test/drivers/renderApp';
 
 const isRed = ([red, green]) => red - green > 40;
 const isBlue = ([red, , blue]) => blue - red > 40;

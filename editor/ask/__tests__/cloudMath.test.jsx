@@ -4,10 +4,10 @@ import { formatMarkdown } from '../../../model/export/formatMarkdown';
 import { containsPoint, intersectsBounds } from '../../../model/geometry/bounds';
 import { formulaBlockType } from '../../../model/items/formulaBlock';
 import { getItemBounds } from '../../../model/items/items';
-import { getLastPayload, giveConsent, renderCanvas } from '../../../test/askDriver';
-import { deferNextCall, failNextCall, getModelMock } from '../../../test/cloudDriver';
 import { countPixels } from '../../../test/countPixels';
-import { pressAndSettle, pressButton } from '../../../test/renderApp';
+import { getLastPayload, giveConsent, renderCanvas } from '../../../test/drivers/askDriver';
+import { deferNextCall, failNextCall, getModelMock } from '../../../test/drivers/cloudDriver';
+import { pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 
 describe('handwriting to LaTeX', () => {
   const INK = [

@@ -2,9 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STALE_NOTICE, TRUNCATION_NOTICE } from '../../../model/code/codeRuns';
 import { MAX_CODE_LENGTH } from '../../../model/items/codeBlock';
-import { failNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
-import { renderNewNotebook } from '../../../test/editorDriver';
-import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
+import { failNextCall, getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import {
+  advanceTime,
+  pressAndSettle,
+  pressButton,
+  SETTLE_DURATION_MS,
+} from '../../../test/drivers/renderApp';
 
 const mockOnPrismLoad = jest.fn();
 jest.mock('prismjs/components/prism-core', () => {

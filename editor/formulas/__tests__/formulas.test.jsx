@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getItemCommands } from '../../../model/items/items';
-import { renderNewNotebook } from '../../../test/editorDriver';
-import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import {
+  advanceTime,
+  pressAndSettle,
+  pressButton,
+  SETTLE_DURATION_MS,
+} from '../../../test/drivers/renderApp';
 
 const mockOnMathJaxLoad = jest.fn();
 jest.mock('../../../model/math/latex/mathJax', () => {

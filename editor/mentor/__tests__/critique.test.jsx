@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRun, recordTap } from '../../../model/usability/runs';
-import { deferNextCall, failNextCall } from '../../../test/cloudDriver';
-import { buildItem } from '../../../test/itemBuilders';
-import { openSketch, queryPins } from '../../../test/mentorDriver';
-import { pressAndSettle, pressButton } from '../../../test/renderApp';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { deferNextCall, failNextCall } from '../../../test/drivers/cloudDriver';
+import { openSketch, queryPins } from '../../../test/drivers/mentorDriver';
+import { pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 
 async function openSheet(options) {
   const app = await openSketch(options);

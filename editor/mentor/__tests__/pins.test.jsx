@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { buildItem } from '../../../test/itemBuilders';
-import { openSketch, PIN_NAME, queryPins } from '../../../test/mentorDriver';
-import { advanceTime, pressAndSettle, pressButton, SETTLE_DURATION_MS } from '../../../test/renderApp';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openSketch, PIN_NAME, queryPins } from '../../../test/drivers/mentorDriver';
+import {
+  advanceTime,
+  pressAndSettle,
+  pressButton,
+  SETTLE_DURATION_MS,
+} from '../../../test/drivers/renderApp';
 
 async function openSketchWithNote(options) {
   const app = await openSketch(options);

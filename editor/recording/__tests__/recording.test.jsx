@@ -1,8 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderNewNotebook } from '../../../test/editorDriver';
-import { captureAudio, renderRecording, startRecording, tapCard } from '../../../test/recordingScreenDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import {
+  captureAudio,
+  renderRecording,
+  startRecording,
+  tapCard,
+} from '../../../test/drivers/recordingScreenDriver';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import { AppError } from '../../../utils/AppError';
 import { UNWRITTEN_INK_OPACITY } from '../followPlayback';
 

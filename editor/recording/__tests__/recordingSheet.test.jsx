@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { deferNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
-import { renderNewNotebook } from '../../../test/editorDriver';
-import { captureAudio, renderRecording, startRecording, tapCard } from '../../../test/recordingScreenDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { deferNextCall, getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import {
+  captureAudio,
+  renderRecording,
+  startRecording,
+  tapCard,
+} from '../../../test/drivers/recordingScreenDriver';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import { AppError } from '../../../utils/AppError';
 
 const getPlayerState = (app) => app.services.player.state.getState();

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { exportNotebookMarkdown } from '../../../services/export/exportNotebookText';
 import { assertProperty } from '../../../test/assertProperty';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { createCodeRun, STALE_NOTICE } from '../codeRuns';
 import { highlightCode, MAX_HIGHLIGHTED_LENGTH } from '../highlightCode';

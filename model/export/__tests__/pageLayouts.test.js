@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
-import { buildItem } from '../../../test/itemBuilders';
+import { buildItem } from '../../../test/builders/itemBuilders';
 import { containsPoint, expandBounds, getCorners } from '../../geometry/bounds';
 import { transformPoint } from '../../geometry/transform';
 import { createPage } from '../../records/surfaceTypes';

@@ -1,5 +1,5 @@
-import { buildFrame, buildStroke } from '../../../test/builders';
-import { buildItem } from '../../../test/itemBuilders';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
 import { createId } from '../../../utils/createId';
 import { createTranslation } from '../../geometry/transform';
 import { createHotspot } from '../../prototype/hotspots';

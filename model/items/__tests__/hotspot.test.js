@@ -1,5 +1,5 @@
-import { buildFrame } from '../../../test/builders';
-import { buildItem } from '../../../test/itemBuilders';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { buildFrame } from '../../../test/builders/recordBuilders';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { getItemCommands } from '../items';
 

@@ -3,7 +3,7 @@
 import { createListFormatter } from './createListFormatter';
 import { formatQuantity } from './formatQuantity';
 import { getValueSymbol } from './notation';
-import { clampNumber } from '../../geometry/bounds';
+import { clampNumber } from '../../../utils/clampNumber';
 import { SEARCH_INTERVAL } from '../solving/findOscillatingRoots';
 import { COMPLETE, getWeakestCoverage, PARTIAL, RESTRICTED } from '../study/coverage';
 import { isInDomain } from '../study/createPointFactory';

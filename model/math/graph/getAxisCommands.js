@@ -1,5 +1,5 @@
 import { toViewPoint } from './graphWindow';
-import { clampNumber } from '../../geometry/bounds';
+import { clampNumber } from '../../../utils/clampNumber';
 import { formatPoint } from '../../geometry/pathData';
 import { formatDecimal } from '../display/formatQuantity';
 import { getValueSymbol } from '../display/notation';

@@ -1,6 +1,6 @@
 // A window `{xMin, xMax, yMin, yMax}` is the part of the plane that a graph of size `{w, h}` shows. View
 // coordinates start at the graph's top left corner.
-import { clampNumber } from '../../geometry/bounds';
+import { clampNumber } from '../../../utils/clampNumber';
 import { evaluateTree } from '../parsing/evaluateTree';
 
 const DEFAULT_RADIUS = 4;

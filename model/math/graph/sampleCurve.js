@@ -1,5 +1,5 @@
 import { toPlaneX, toViewPoint } from './graphWindow';
-import { clampNumber } from '../../geometry/bounds';
+import { clampNumber } from '../../../utils/clampNumber';
 import { evaluateTree } from '../parsing/evaluateTree';
 
 // In view units.

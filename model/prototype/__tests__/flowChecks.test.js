@@ -1,4 +1,4 @@
-import { buildFlow } from '../../../test/buildFlow';
+import { buildFlow } from '../../../test/builders/buildFlow';
 import { findFlowProblems } from '../flowChecks';
 
 function describeProblems(flow, kind) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
-import { buildFlow } from '../../../test/buildFlow';
+import { buildFlow } from '../../../test/builders/buildFlow';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { constrainBounds, intersectsBounds } from '../../geometry/bounds';
 import { getFlowCommands } from '../flowArrows';

@@ -1,6 +1,6 @@
-import { buildStroke } from '../../../test/builders';
-import { buildFlow } from '../../../test/buildFlow';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildFlow } from '../../../test/builders/buildFlow';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { planFrameDuplication, planTargetFrame } from '../frameChanges';
 
 async function openFlow(targetsByName) {

@@ -1,4 +1,4 @@
-import { buildFrame } from '../../../test/builders';
+import { buildFrame } from '../../../test/builders/recordBuilders';
 import { createFrame, createStartFrameChange, findStartFrame } from '../frames';
 
 test('the first frame is the start frame by default', () => {

@@ -1,4 +1,4 @@
-import { buildStroke } from '../../../test/builders';
+import { buildStroke } from '../../../test/builders/recordBuilders';
 import { createId } from '../../../utils/createId';
 import { getCorners } from '../../geometry/bounds';
 import { createFrame } from '../frames';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
-import { buildStroke } from '../../../test/builders';
-import { buildFlow } from '../../../test/buildFlow';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildFlow } from '../../../test/builders/buildFlow';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { compareStrings } from '../../../utils/collections';
 import { copyItems } from '../../items/copyItems';
 import { transformItem } from '../../items/items';

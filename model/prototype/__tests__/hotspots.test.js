@@ -1,4 +1,4 @@
-import { buildFrame } from '../../../test/builders';
+import { buildFrame } from '../../../test/builders/recordBuilders';
 import { createHotspot, findHotspotAtPoint } from '../hotspots';
 
 const BOUNDS = { x: 10, y: 10, w: 100, h: 40 };

@@ -1,4 +1,4 @@
-import { buildFlow } from '../../../test/buildFlow';
+import { buildFlow } from '../../../test/builders/buildFlow';
 import { findMissClusters } from '../missClusters';
 import { getMissesByFrame, getTaskResults } from '../results';
 import { formatRunDuration } from '../resultText';

@@ -1,4 +1,4 @@
-import { buildFrame } from '../../../test/builders';
+import { buildFrame } from '../../../test/builders/recordBuilders';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { getTaskResults } from '../results';
 import { createRun, extendRun, recordTap } from '../runs';

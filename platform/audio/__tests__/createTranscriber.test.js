@@ -2,7 +2,7 @@ import { AppleTranscription } from '@react-native-ai/apple';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { createTranscriber } from '../createTranscriber';
 
 jest.mock('@react-native-ai/apple', () => ({ AppleTranscription: {} }));

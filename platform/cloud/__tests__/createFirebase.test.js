@@ -1,5 +1,5 @@
 // Runs the SDK's React Native build against a mocked `fetch`.
-import { createMemoryKeyValueStore } from '../../../test/createTestAdapters';
+import { createMemoryKeyValueStore } from '../../../test/fakes/createTestAdapters';
 import { createFirebase } from '../createFirebase';
 
 const CREDENTIAL = {

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { VOLUME_BYTE_COUNT } from '../../../services/backup/archiveLayout';
 import { addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
 import { runImmediatesAsOnPhone } from '../../../test/backup/runImmediatesAsOnPhone';
-import { createPickedFile } from '../../../test/createPickedFile';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { createPickedFile } from '../../../test/builders/createPickedFile';
+import { pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 
 beforeEach(runImmediatesAsOnPhone);
 

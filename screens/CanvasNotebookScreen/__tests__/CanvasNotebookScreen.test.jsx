@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { containsPoint, getCorners } from '../../../model/geometry/bounds';
 import { getItemBounds } from '../../../model/items/items';
-import { renderNewNotebook } from '../../../test/editorDriver';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import { rasterizeDrawing } from '../../../test/pixels';
-import { advanceTime, pressButton } from '../../../test/renderApp';
 
 const BETWEEN_NOTES = [
   [70, 70],

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createReorderChange } from '../../../model/records/ordering';
-import { renderNewNotebook } from '../../../test/editorDriver';
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { renderFlow } from '../../../test/renderFlow';
-import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
+import { renderNewNotebook } from '../../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { renderFlow } from '../../../test/drivers/renderFlow';
+import { renderLinkedFrames } from '../../../test/drivers/renderLinkedFrames';
 
 test('linking to a new frame is one undo step', async () => {
   const { session } = await renderLinkedFrames();

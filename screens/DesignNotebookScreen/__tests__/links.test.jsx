@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SurfaceThumbnail } from '../../../components/SurfaceThumbnail';
 import { BACK_TARGET } from '../../../model/prototype/hotspots';
-import { buildStroke } from '../../../test/builders';
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { renderFlow } from '../../../test/renderFlow';
-import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { renderFlow } from '../../../test/drivers/renderFlow';
+import { renderLinkedFrames } from '../../../test/drivers/renderLinkedFrames';
 
 async function openTargetPicker(targetsByName) {
   const notebook = await renderFlow(targetsByName);

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { renderFlow } from '../../../test/renderFlow';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { renderFlow } from '../../../test/drivers/renderFlow';
 import { isolateWorklet } from '../../../test/worklets';
 
 async function openFlowMap(targetsByName) {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PROGRESS_DELAY_MS } from '../../../components/runWithProgress';
-import { getCardTitles, renderSeededLibrary } from '../../../test/libraryDriver';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { getCardTitles, renderSeededLibrary } from '../../../test/drivers/libraryDriver';
+import { advanceTime, pressButton, renderApp } from '../../../test/drivers/renderApp';
 import { SEARCH_DELAY_MS } from '../hooks/useLibraryFilter';
 
 async function openCardMenu() {

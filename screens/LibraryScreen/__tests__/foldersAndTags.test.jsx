@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getCardTitles, renderSeededLibrary } from '../../../test/libraryDriver';
-import { pressButton, TABLET_WINDOW } from '../../../test/renderApp';
+import { getCardTitles, renderSeededLibrary } from '../../../test/drivers/libraryDriver';
+import { pressButton, TABLET_WINDOW } from '../../../test/drivers/renderApp';
 
 async function enterNewName(buttonName, fieldLabel, name) {
   await pressButton('New');

@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createNotebookUrl } from '../../../model/search/notebookUrls';
 import { withNotebookSession } from '../../../services/notebook/openNotebookSession';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { buildFakePdf } from '../../../test/FakeViewerWebView';
-import { buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { getCardTitles, renderSeededLibrary } from '../../../test/libraryDriver';
-import { openTestNotebook } from '../../../test/openTestNotebook';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { getViewerMethods } from '../../../test/studyDriver';
+import { buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { getCardTitles, renderSeededLibrary } from '../../../test/drivers/libraryDriver';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
+import { advanceTime, pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { getViewerMethods } from '../../../test/drivers/studyDriver';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
+import { buildFakePdf } from '../../../test/fakes/FakeViewerWebView';
 
 afterEach(() => jest.restoreAllMocks());
 

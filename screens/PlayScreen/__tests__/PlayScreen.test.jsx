@@ -3,9 +3,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { followLink, renderFlow } from '../../../test/renderFlow';
-import { renderLinkedFrames } from '../../../test/renderLinkedFrames';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { followLink, renderFlow } from '../../../test/drivers/renderFlow';
+import { renderLinkedFrames } from '../../../test/drivers/renderLinkedFrames';
 
 jest.mock('expo-keep-awake');
 

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderNewNotebook, restartInNotebook } from '../../../test/editorDriver';
-import { buildSourceImage } from '../../../test/imageAdapters';
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { PHOTO_SIZE, renderPagePhoto } from '../../../test/renderPagePhoto';
+import { PHOTO_SIZE, renderPagePhoto } from '../../../test/builders/renderPagePhoto';
+import { renderNewNotebook, restartInNotebook } from '../../../test/drivers/editorDriver';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { buildSourceImage } from '../../../test/fakes/imageAdapters';
 import { isolateWorklet } from '../../../test/worklets';
 
 const PHOTO = buildSourceImage(renderPagePhoto(), PHOTO_SIZE);

@@ -3,10 +3,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../../context/ThemeContext';
-import { clampNumber } from '../../../model/geometry/bounds';
 import { toViewPoint } from '../../../model/geometry/viewport';
 import { isConvexQuad } from '../../../model/scan/perspective';
 import { RADII } from '../../../theme/metrics';
+import { clampNumber } from '../../../utils/clampNumber';
 
 // In view points.
 const TOUCH_SIZE = 56;

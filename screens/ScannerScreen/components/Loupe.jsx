@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../../context/ThemeContext';
-import { clampNumber } from '../../../model/geometry/bounds';
 import { toViewPoint } from '../../../model/geometry/viewport';
 import { RADII } from '../../../theme/metrics';
+import { clampNumber } from '../../../utils/clampNumber';
 
 const MAGNIFICATION = 2.5;
 // In view points.

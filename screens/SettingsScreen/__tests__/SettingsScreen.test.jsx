@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import appConfig from '../../../app.json';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton, renderApp } from '../../../test/drivers/renderApp';
 
 // On the phone, the build embeds app.json for expo-constants.
 jest.mock('expo-constants', () => {

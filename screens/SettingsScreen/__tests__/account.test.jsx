@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FREE_ENTITLEMENT } from '../../../functions/contract/plans';
 import { createBilling } from '../../../platform/cloud/createBilling';
-import { signInAs } from '../../../test/cloudDriver';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { signInAs } from '../../../test/drivers/cloudDriver';
+import { pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { AppError } from '../../../utils/AppError';
 
 const PLAN_CARD = /^Nibfolio (Free|Plus|Pro),/;

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFakePdf } from '../../../test/FakeViewerWebView';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { createPickedPdf, importFile, renderStudy } from '../../../test/studyDriver';
+import { advanceTime, pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { createPickedPdf, importFile, renderStudy } from '../../../test/drivers/studyDriver';
+import { buildFakePdf } from '../../../test/fakes/FakeViewerWebView';
 
 function listStoredPdfs(fileStore) {
   return [...fileStore.files.keys()].filter((path) => path.endsWith('.pdf'));

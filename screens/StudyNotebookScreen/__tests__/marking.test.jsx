@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import {
   buildPassage,
   getViewerMethods,
@@ -8,7 +8,7 @@ import {
   renderStudy,
   selectPassage,
   tapMarks,
-} from '../../../test/studyDriver';
+} from '../../../test/drivers/studyDriver';
 
 async function pressToastUndo() {
   fireEvent.press(screen.getByText('Undo'));

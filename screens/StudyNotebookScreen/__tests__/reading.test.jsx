@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFakePdf } from '../../../test/FakeViewerWebView';
-import { advanceTime, pressButton } from '../../../test/renderApp';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import {
   emitViewerEvent,
   getViewerMethods,
   getWebView,
   importFile,
   renderStudy,
-} from '../../../test/studyDriver';
+} from '../../../test/drivers/studyDriver';
+import { buildFakePdf } from '../../../test/fakes/FakeViewerWebView';
 import { createId } from '../../../utils/createId';
 
 async function typePageNumber(text) {

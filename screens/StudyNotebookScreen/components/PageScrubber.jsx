@@ -12,10 +12,10 @@ import { IconButton } from '../../../components/IconButton';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { useOverlays } from '../../../context/OverlaysContext';
 import { createStylesHook } from '../../../context/ThemeContext';
-import { clampNumber } from '../../../model/geometry/bounds';
 import { areLabelsNumeric, findPdfPage, formatPagePosition } from '../../../model/pdf/pageLabels';
 import { MAX_SHEET_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
+import { clampNumber } from '../../../utils/clampNumber';
 
 const THUMB_SIZE = 22;
 const TRACK_INSET = SPACING.xxl;

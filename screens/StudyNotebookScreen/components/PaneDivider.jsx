@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { createStylesHook } from '../../../context/ThemeContext';
-import { clampNumber } from '../../../model/geometry/bounds';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/metrics';
+import { clampNumber } from '../../../utils/clampNumber';
 
 const HANDLE_HEIGHT = 88;
 const STEP_LENGTH = 60;

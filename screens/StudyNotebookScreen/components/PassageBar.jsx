@@ -8,9 +8,9 @@ import { IconButton } from '../../../components/IconButton';
 import { useRecord, useSetting } from '../../../context/ServicesContext';
 import { bindActions } from '../../../editor/bindActions';
 import { ColorOptions, OptionDivider } from '../../../editor/components/InkOptions';
-import { clampNumber } from '../../../model/geometry/bounds';
 import { HIGHLIGHT_COLORS } from '../../../model/records/pdfTypes';
 import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import { clampNumber } from '../../../utils/clampNumber';
 import { linkToNoteAction, PASSAGE_ACTIONS } from '../passageActions';
 
 /** Leaves room for the system's selection handles. */

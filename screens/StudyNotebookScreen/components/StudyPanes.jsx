@@ -5,7 +5,7 @@ import { PaneDivider } from './PaneDivider';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { useServices } from '../../../context/ServicesContext';
 import { createStylesHook } from '../../../context/ThemeContext';
-import { clampNumber } from '../../../model/geometry/bounds';
+import { clampNumber } from '../../../utils/clampNumber';
 
 const MIN_PANE_WIDTH = 300;
 

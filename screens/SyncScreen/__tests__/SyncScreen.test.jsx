@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { POLL_INTERVAL_MS } from '../../../services/sync/createSyncScheduler';
-import { buildStroke } from '../../../test/builders';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { createTestDrive } from '../../../test/createTestDrive';
-import { attachEditor } from '../../../test/editorDriver';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { attachEditor } from '../../../test/drivers/editorDriver';
+import { advanceTime, pressButton, renderApp } from '../../../test/drivers/renderApp';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
+import { createTestDrive } from '../../../test/fakes/createTestDrive';
 import { openSyncedDevices, readColors } from '../../../test/sync/openSyncedDevices';
 
 const SWITCH_NAME = /Sync with your cloud drive/;

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { followLink, renderFlow, tapInPlay } from '../../../test/renderFlow';
+import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { followLink, renderFlow, tapInPlay } from '../../../test/drivers/renderFlow';
 import { LAST_FRAME_DISPLAY_MS } from '../../PlayScreen/components/RecordedRun';
 
 const FLOW = { Home: ['Detail'], Detail: ['Done'], Done: [], Unlinked: [] };

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getItemsKey } from '../../../services/storage/partitionKeys';
-import { getCardTitles, renderSeededLibrary } from '../../../test/libraryDriver';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { getCardTitles, renderSeededLibrary } from '../../../test/drivers/libraryDriver';
+import { pressButton, renderApp } from '../../../test/drivers/renderApp';
 
 /** Opens the Trash with "Algebra" and "Thermodynamics" in it. */
 async function renderTrash() {

@@ -1,10 +1,10 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import { getCorners } from '../../../model/geometry/bounds';
+import { buildItem } from '../../../test/builders/itemBuilders';
 import { countPixels } from '../../../test/countPixels';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { createTestRenderer } from '../../../test/pixels';
 import { createId } from '../../../utils/createId';
 import { beginBitmap } from '../../rendering/skiaCanvas';

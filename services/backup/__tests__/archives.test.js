@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 
 import { assertProperty } from '../../../test/assertProperty';
 import { addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
-import { createPickedFile } from '../../../test/createPickedFile';
+import { createPickedFile } from '../../../test/builders/createPickedFile';
 import { createId } from '../../../utils/createId';
 import { MAX_ARCHIVE_BYTE_COUNT } from '../extractBackup';
 

@@ -2,8 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_TITLE_LENGTH } from '../../../model/records/libraryTypes';
 import { addBackups, addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
-import { buildStroke } from '../../../test/builders';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
+import { withInterruption } from '../../../test/fakes/withInterruption';
 import { openSyncDevice } from '../../../test/sync/openSyncDevice';
 import {
   openNewDevice,
@@ -11,7 +12,6 @@ import {
   readColors,
   syncDevices,
 } from '../../../test/sync/openSyncedDevices';
-import { withInterruption } from '../../../test/withInterruption';
 import { createId } from '../../../utils/createId';
 
 const COPY_TITLE = 'Notes (backup 15 Jan 2027)';

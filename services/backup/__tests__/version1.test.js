@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { addBackups, openBackupDevice } from '../../../test/backup/openBackupDevice';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { readColors } from '../../../test/sync/openSyncedDevices';
 
 const BACKUP_PATH = require.resolve('../../../test/fixtures/version1/backup.zip');

@@ -1,7 +1,7 @@
 import { FREE_ENTITLEMENT } from '../../../functions/contract/plans';
-import { deferNextCall, signInAs } from '../../../test/cloudDriver';
-import { buildPayloads } from '../../../test/cloudPayloads';
-import { createTestAdapters } from '../../../test/createTestAdapters';
+import { buildPayloads } from '../../../test/builders/cloudPayloads';
+import { deferNextCall, signInAs } from '../../../test/drivers/cloudDriver';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { AppError } from '../../../utils/AppError';
 import { createId } from '../../../utils/createId';
 import { createCloud } from '../createCloud';

@@ -1,10 +1,10 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 import { createRun, recordTap, recordVisit } from '../../../model/usability/runs';
-import { buildFlow } from '../../../test/buildFlow';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { openTestExporter } from '../../../test/openTestExporter';
-import { openConflictingReplicas } from '../../../test/openTestReplicas';
+import { buildFlow } from '../../../test/builders/buildFlow';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
+import { openConflictingReplicas } from '../../../test/drivers/openTestReplicas';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { createTestRenderer } from '../../../test/pixels';
 import { openExporter } from '../openExporter';
 

@@ -1,8 +1,8 @@
 import { getFunctionStudy } from '../../../model/math/storedStudy';
 import { createPage } from '../../../model/records/surfaceTypes';
-import { buildHighlight, buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
-import { openTestReplicas } from '../../../test/openTestReplicas';
+import { buildHighlight, buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
+import { openTestReplicas } from '../../../test/drivers/openTestReplicas';
 import { exportNotebookMarkdown, exportNotebookPlainText } from '../exportNotebookText';
 
 const getRowBounds = (rowIndex) => ({ x: 0, y: rowIndex * 200, w: 168, h: 148 });

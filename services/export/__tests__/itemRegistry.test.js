@@ -1,7 +1,7 @@
 import { ITEM_TYPES } from '../../../model/items/itemTypes';
 import { getRecordType } from '../../../model/records/recordTypes';
-import { buildItem, buildPdfDoc, IMAGE_FILE_NAME } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
+import { buildItem, buildPdfDoc, IMAGE_FILE_NAME } from '../../../test/builders/itemBuilders';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { exportNotebookMarkdown, exportNotebookPlainText } from '../exportNotebookText';
 import { readNotebookContents } from '../readNotebookContents';
 
@@ -23,7 +23,7 @@ async function openCanvasWithSticky() {
   return opened;
 }
 
-// A new type fails here until `test/itemBuilders.js` has its default fields.
+// A new type fails here until `test/builders/itemBuilders.js` has its default fields.
 describe.each(ITEM_TYPES)('a $type item', ({ type, parentField, getPlainText }) => {
   const options = { optionalTypes: [type] };
   const openNotebook = () => openTestExporter(parentField === 'frameId' ? 'design' : 'study');

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-import { openTestExporter } from '../../../test/openTestExporter';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 
 async function openLibrary() {
   const opened = await openTestExporter('design');

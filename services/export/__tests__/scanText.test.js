@@ -1,6 +1,6 @@
-import { buildItem, IMAGE_FILE_NAME } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
-import { PHOTO_SIZE, renderPagePhoto } from '../../../test/renderPagePhoto';
+import { buildItem, IMAGE_FILE_NAME } from '../../../test/builders/itemBuilders';
+import { PHOTO_SIZE, renderPagePhoto } from '../../../test/builders/renderPagePhoto';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 
 const RECOGNIZED_WORDS = [
   { text: 'Entrophy', bounds: { x: 40, y: 100, w: 100, h: 20 }, lineIndex: 0 },

@@ -1,7 +1,7 @@
 import { createItem } from '../../../model/items/items';
 import { getFunctionStudy } from '../../../model/math/storedStudy';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { exportNotebookMarkdown, exportNotebookPlainText } from '../exportNotebookText';
 
 async function openStudiedFormula(latex) {

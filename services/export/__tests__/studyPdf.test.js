@@ -1,7 +1,7 @@
 import { PDFDocument, PDFPageLeaf } from '@cantoo/pdf-lib';
 
-import { buildHighlight, buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
+import { buildHighlight, buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { createPasswordStore } from '../../pdf/createPasswordStore';
 import { addLink, createPageDestination } from '../pdf/pdfNavigation';
 

@@ -1,7 +1,7 @@
 import { copySourcePages } from './copySourcePages';
 import { loadPdfLib } from './loadPdfLib';
-import { PRINT_COLORS } from './printColors';
 import { getQuadBounds, listPassageSegments } from '../../../model/pdf/passages';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { AppError } from '../../../utils/AppError';
 import { groupBy } from '../../../utils/collections';
 

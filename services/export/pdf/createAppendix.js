@@ -1,6 +1,6 @@
 import { createRowLayout } from './createRowLayout';
-import { PRINT_COLORS } from './printColors';
 import { PAPER_SIZES } from '../../../model/export/pageLayouts';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { createTimeSlicer } from '../../../utils/createTimeSlicer';
 
 const MARGIN = 52;

@@ -1,8 +1,8 @@
 import { layOutTable } from './layOutTable';
-import { PRINT_COLORS } from './printColors';
 import { isWebUrl } from '../../../model/export/textLines';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
 import { typesetFormula } from '../../../model/math/latex/typesetLatex';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { layoutTextLines } from '../../rendering/layoutParagraph';
 
 /**

@@ -1,6 +1,6 @@
-import { PRINT_COLORS } from './printColors';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
 import { typesetLatex } from '../../../model/math/latex/typesetLatex';
+import { PRINT_COLORS } from '../../../theme/printColors';
 
 const FONT_SIZE = 12;
 const ROW_HEIGHT = 28;

@@ -1,6 +1,7 @@
 import { createAppendix } from './createAppendix';
 import { listItemBlocks } from '../../../model/export/itemBlocks';
-import { listExportedSurfaces, listSurfaces } from '../listExportedSurfaces';
+import { listSurfaces } from '../../notebook/listSurfaces';
+import { listExportedSurfaces } from '../listExportedSurfaces';
 
 /** Resolves to the `PrintPage`s with what the items' drawings leave out (see `getDetailBlocks`), if anything. */
 export async function loadDetailPages(context) {

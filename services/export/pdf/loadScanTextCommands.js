@@ -1,6 +1,6 @@
-import { PRINT_COLORS } from './printColors';
 import { transformBounds } from '../../../model/geometry/transform';
 import { alignTextToLines } from '../../../model/scan/alignTextToLines';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { readImageSize } from '../../scan/pageImages';
 
 const FONT_SIZE = 12;

@@ -1,11 +1,11 @@
 import { createAppendix } from './createAppendix';
-import { PRINT_COLORS } from './printColors';
 import { generateSurfaceCommands, loadExportedItems } from './surfacePages';
 import { getTaskResultBlocks } from '../../../model/export/usabilityBlocks';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
 import { getSurfaceBounds } from '../../../model/records/surfaceTypes';
 import { formatFrameName } from '../../../model/usability/resultText';
 import { getTapMarkCommands } from '../../../model/usability/tapMarks';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { formatCount } from '../../../utils/formatting';
 import { listTaskResults } from '../listTaskResults';
 

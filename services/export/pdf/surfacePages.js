@@ -1,5 +1,4 @@
 import { loadScanTextCommands } from './loadScanTextCommands';
-import { PRINT_COLORS } from './printColors';
 import { isItemExported } from '../../../model/export/itemBlocks';
 import { planPageLayouts, TILE_MARGIN } from '../../../model/export/pageLayouts';
 import { buildRectanglePath } from '../../../model/geometry/pathData';
@@ -7,6 +6,7 @@ import { transformBounds } from '../../../model/geometry/transform';
 import { getItemBounds, getItemCommands, sortItems } from '../../../model/items/items';
 import { getPaperCommands } from '../../../model/items/paper';
 import { getRecordType } from '../../../model/records/recordTypes';
+import { PRINT_COLORS } from '../../../theme/printColors';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 
 /**

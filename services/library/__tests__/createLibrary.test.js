@@ -1,7 +1,7 @@
 import { createFrame } from '../../../model/prototype/frames';
 import { createHotspot } from '../../../model/prototype/hotspots';
-import { buildStroke } from '../../../test/builders';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
 import { openNotebookSession } from '../../notebook/openNotebookSession';
 import { createLibrary } from '../createLibrary';
 

@@ -1,10 +1,10 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
-import { buildStroke } from '../../../test/builders';
-import { fillDisk } from '../../../test/fillDisk';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
-import { readRevisions } from '../../../test/openTestReplicas';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
+import { readRevisions } from '../../../test/drivers/openTestReplicas';
+import { fillDisk } from '../../../test/fakes/fillDisk';
 import { createId } from '../../../utils/createId';
 import { createSessionPool } from '../../notebook/createSessionPool';
 import { withNotebookSession } from '../../notebook/openNotebookSession';

@@ -1,8 +1,8 @@
 import { planFrameDuplication } from '../../../model/prototype/frameChanges';
-import { buildStroke } from '../../../test/builders';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestExporter } from '../../../test/openTestExporter';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { createTestRenderer } from '../../../test/pixels';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { LIGHT_COLORS } from '../../../theme/colors';

@@ -2,11 +2,11 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { LIMITS, parsePayload } from '../../../functions/contract/payloads';
 import { createRun, recordTap } from '../../../model/usability/runs';
-import { buildFrame, buildStroke } from '../../../test/builders';
-import { buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
-import { listSurfaces } from '../../export/listExportedSurfaces';
+import { listSurfaces } from '../../notebook/listSurfaces';
 import { prepareCritique } from '../prepareCritique';
 
 async function openNotebook(kind) {

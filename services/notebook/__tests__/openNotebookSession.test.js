@@ -1,6 +1,6 @@
 import { createHotspot } from '../../../model/prototype/hotspots';
-import { buildFrame, buildStroke } from '../../../test/builders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 
 async function openLinkedFrames() {
   const { store, session, surface } = await openTestNotebook();

@@ -1,7 +1,7 @@
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
-import { describeStrokes, openTestReplicas } from '../../../test/openTestReplicas';
-import { mergeRemoteDeletion, mergeRemoteEdit } from '../../../test/remoteEdits';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
+import { describeStrokes, openTestReplicas } from '../../../test/drivers/openTestReplicas';
+import { mergeRemoteDeletion, mergeRemoteEdit } from '../../../test/drivers/remoteEdits';
 
 async function openStickyNotebook() {
   const { store, session, surface } = await openTestNotebook({ kind: 'canvas' });

@@ -1,6 +1,6 @@
 import { createPage } from '../../../model/records/surfaceTypes';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 
 async function addPage() {
   const { store, session, notebook } = await openTestNotebook({ kind: 'study' });

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { openPdfService } from '../openPdfService';
 
 const FILE_NAME = 'media/scan.pdf';

@@ -5,8 +5,8 @@ import { buildSilentM4a } from '../../../dev/samples/buildSilentM4a';
 import { getTranscriptionCost } from '../../../functions/contract/plans';
 import { remuxAudio } from '../../../functions/openai/remuxAudio';
 import { assertProperty } from '../../../test/assertProperty';
-import { buildAdtsFrame } from '../../../test/buildAdtsFrame';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { buildAdtsFrame } from '../../../test/builders/buildAdtsFrame';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { convertToM4a, indexFrames } from '../audioFiles';
 import { openAudioChunks } from '../openAudioChunks';
 

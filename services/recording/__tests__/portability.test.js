@@ -3,7 +3,7 @@ import { createItem } from '../../../model/items/items';
 import { CARD_SIZE } from '../../../model/recording/card';
 import { getTranscriptFields } from '../../../model/recording/transcript';
 import { addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
-import { openTestExporter } from '../../../test/openTestExporter';
+import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 
 const AUDIO_BYTES = buildSilentM4a(90);

@@ -1,8 +1,8 @@
 import { intersectsBounds } from '../../../model/geometry/bounds';
 import { MAX_RECORDING_SEC } from '../../../model/items/recording';
 import { getAudioTimeSec } from '../../../model/recording/timeAnchors';
-import { buildStroke } from '../../../test/builders';
-import { flushTasks, openRecordingDevice } from '../../../test/recordingDriver';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { flushTasks, openRecordingDevice } from '../../../test/drivers/recordingDriver';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 import { openAudioChunks } from '../openAudioChunks';
 

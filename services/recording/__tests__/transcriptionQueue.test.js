@@ -1,5 +1,5 @@
-import { deferNextCall, failNextCall, getModelMock, signInAs } from '../../../test/cloudDriver';
-import { flushTasks, openRecordingDevice } from '../../../test/recordingDriver';
+import { deferNextCall, failNextCall, getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
+import { flushTasks, openRecordingDevice } from '../../../test/drivers/recordingDriver';
 import { createId } from '../../../utils/createId';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 import { getItemsKey, LIBRARY_KEY } from '../../storage/partitionKeys';

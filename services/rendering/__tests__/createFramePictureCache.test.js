@@ -1,6 +1,6 @@
-import { buildFrame, buildStroke } from '../../../test/builders';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { installFakeTimers } from '../../../test/installFakeTimers';
-import { openTestNotebook } from '../../../test/openTestNotebook';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { createFramePictureCache, MAX_PICTURE_COUNT } from '../createFramePictureCache';

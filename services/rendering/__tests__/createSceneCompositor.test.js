@@ -1,5 +1,5 @@
-import { buildStroke } from '../../../test/builders';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { createScene } from '../../notebook/createScene';

@@ -1,6 +1,6 @@
-import { buildStroke } from '../../../test/builders';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
-import { openTestNotebook } from '../../../test/openTestNotebook';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook } from '../../../test/drivers/openTestNotebook';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { createTestRenderer } from '../../../test/pixels';
 import { createThumbnailCache } from '../createThumbnailCache';
 

@@ -1,5 +1,5 @@
 import { getItemCommands } from '../../../model/items/items';
-import { buildFrame, buildStroke } from '../../../test/builders';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { LIGHT_COLORS } from '../../../theme/colors';
 

@@ -1,7 +1,7 @@
 // Hermes counts each live image at its decoded size and each live paragraph as 1 MB, up to a 3 GB heap.
 import { Skia } from '@shopify/react-native-skia';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
 import { createDrawableCache, MAX_DRAWABLE_COUNT } from '../createDrawableCache';
 import { MAX_IMAGE_COUNT } from '../createImageCache';

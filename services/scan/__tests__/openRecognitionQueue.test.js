@@ -1,6 +1,6 @@
 import { createItem } from '../../../model/items/items';
-import { createMemoryKeyValueStore } from '../../../test/createTestAdapters';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
+import { createMemoryKeyValueStore } from '../../../test/fakes/createTestAdapters';
 import { createId } from '../../../utils/createId';
 import { openNotebookSession } from '../../notebook/openNotebookSession';
 import { openRecognitionQueue } from '../openRecognitionQueue';

@@ -2,8 +2,8 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { getCorners, getDistance } from '../../../model/geometry/bounds';
 import { rotateCorners } from '../../../model/scan/perspective';
+import { PAGE_CORNERS, PHOTO_SIZE, renderPagePhoto } from '../../../test/builders/renderPagePhoto';
 import { rasterizeDrawing } from '../../../test/pixels';
-import { PAGE_CORNERS, PHOTO_SIZE, renderPagePhoto } from '../../../test/renderPagePhoto';
 import { findPageCorners, renderCorrectedPage } from '../pageImages';
 
 const DIAGONAL_CORNERS = [

@@ -1,5 +1,5 @@
-import { buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { finishIndexing, openTestSearch } from '../../../test/openTestSearch';
+import { buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { finishIndexing, openTestSearch } from '../../../test/drivers/openTestSearch';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

@@ -1,6 +1,6 @@
-import { buildStroke } from '../../../test/builders';
-import { buildItem, buildPdfDoc } from '../../../test/itemBuilders';
-import { buildRecognizedText, finishIndexing, openTestSearch } from '../../../test/openTestSearch';
+import { buildItem, buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { buildRecognizedText, finishIndexing, openTestSearch } from '../../../test/drivers/openTestSearch';
 import { AppError } from '../../../utils/AppError';
 import { PAGES_PER_SHARD } from '../createPdfSource';
 

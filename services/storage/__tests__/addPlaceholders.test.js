@@ -1,7 +1,7 @@
 import { parseRevision } from '../../../model/records/parseRevision';
-import { buildStroke } from '../../../test/builders';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
-import { readRevisions } from '../../../test/openTestReplicas';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
+import { readRevisions } from '../../../test/drivers/openTestReplicas';
 import { openNotebookSession } from '../../notebook/openNotebookSession';
 import { getItemsKey, LIBRARY_KEY } from '../partitionKeys';
 

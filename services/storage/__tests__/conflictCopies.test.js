@@ -1,5 +1,9 @@
 import { createItem, getItemCommands } from '../../../model/items/items';
-import { describeStrokes, openConflictingReplicas, openTestReplicas } from '../../../test/openTestReplicas';
+import {
+  describeStrokes,
+  openConflictingReplicas,
+  openTestReplicas,
+} from '../../../test/drivers/openTestReplicas';
 import { COLORS_BY_SCHEME } from '../../../theme/colors';
 
 test('the latest edit wins and the other is a copy', async () => {

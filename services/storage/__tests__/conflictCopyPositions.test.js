@@ -1,9 +1,9 @@
 import { intersectsBounds } from '../../../model/geometry/bounds';
 import { constrainToSurface } from '../../../model/records/surfaceTypes';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
-import { buildItem } from '../../../test/itemBuilders';
-import { openTestStore } from '../../../test/openTestNotebook';
-import { openTestReplicas, readRevisions } from '../../../test/openTestReplicas';
+import { buildItem } from '../../../test/builders/itemBuilders';
+import { openTestStore } from '../../../test/drivers/openTestNotebook';
+import { openTestReplicas, readRevisions } from '../../../test/drivers/openTestReplicas';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { openNotebookSession } from '../../notebook/openNotebookSession';
 
 const getCellBounds = (column, row) => ({ x: 20 + 120 * column, y: 20 + 60 * row, w: 100, h: 40 });

@@ -1,7 +1,7 @@
-import { buildFrame, buildStroke } from '../../../test/builders';
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
-import { withInterruption } from '../../../test/withInterruption';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
+import { withInterruption } from '../../../test/fakes/withInterruption';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 
 /** Enough ink to trigger compaction when the notebook closes. */

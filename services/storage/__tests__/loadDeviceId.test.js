@@ -1,4 +1,4 @@
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
+import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { loadDeviceId } from '../loadDeviceId';
 
 function createStores() {

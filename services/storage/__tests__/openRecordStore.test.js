@@ -1,5 +1,5 @@
-import { buildStroke } from '../../../test/builders';
-import { openTestNotebook, openTestStore } from '../../../test/openTestNotebook';
+import { buildStroke } from '../../../test/builders/recordBuilders';
+import { openTestNotebook, openTestStore } from '../../../test/drivers/openTestNotebook';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 import { getInkKey } from '../partitionKeys';
 

@@ -1,11 +1,11 @@
 import { parseRevision } from '../../../model/records/parseRevision';
-import { openTestStore } from '../../../test/openTestNotebook';
+import { openTestStore } from '../../../test/drivers/openTestNotebook';
 import {
   describeStrokes,
   openConflictingReplicas,
   openTestReplicas,
   readRevisions,
-} from '../../../test/openTestReplicas';
+} from '../../../test/drivers/openTestReplicas';
 import { withNotebookSession } from '../../notebook/openNotebookSession';
 
 async function createBackup({ store, notebook }) {

@@ -1,5 +1,5 @@
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { buildPdfDoc } from '../../../test/itemBuilders';
+import { buildPdfDoc } from '../../../test/builders/itemBuilders';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { openServices } from '../../openServices';
 
 beforeEach(() => {

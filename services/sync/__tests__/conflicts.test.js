@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { createItem } from '../../../model/items/items';
 import { findStartFrame } from '../../../model/prototype/frames';
-import { buildFrame, buildStroke } from '../../../test/builders';
+import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
 import { openSyncedDevices, readColors, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { withNotebookPartitions } from '../../library/withNotebookPartitions';
 import { createConflictResolver } from '../conflicts/createConflictResolver';

@@ -1,4 +1,4 @@
-import { buildItem } from '../../../test/itemBuilders';
+import { buildItem } from '../../../test/builders/itemBuilders';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { createConflictResolver } from '../conflicts/createConflictResolver';
 

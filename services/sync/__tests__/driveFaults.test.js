@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { buildStroke } from '../../../test/builders';
+import { buildStroke } from '../../../test/builders/recordBuilders';
 import {
   openNewDevice,
   openSyncedDevices,

@@ -1,5 +1,5 @@
 import { getFunctionStudy } from '../../../model/math/storedStudy';
-import { buildItem } from '../../../test/itemBuilders';
+import { buildItem } from '../../../test/builders/itemBuilders';
 import { openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 
 const EXPLANATION = { latex: 'x^2', rows: [{ id: 'roots', steps: ['Solve $x^2 = 0$.'] }] };

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
 import { createItem } from '../../../model/items/items';
-import { changeAppState } from '../../../test/changeAppState';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { createTestDrive } from '../../../test/createTestDrive';
+import { changeAppState } from '../../../test/drivers/changeAppState';
+import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
+import { createTestDrive } from '../../../test/fakes/createTestDrive';
 import { installFakeTimers } from '../../../test/installFakeTimers';
 import { openSyncedDevices } from '../../../test/sync/openSyncedDevices';
 import { openServices } from '../../openServices';

@@ -1,5 +1,5 @@
 import { addBackups } from '../../../test/backup/openBackupDevice';
-import { buildStroke } from '../../../test/builders';
+import { buildStroke } from '../../../test/builders/recordBuilders';
 import { openSyncedDevices, readColors, syncDevices } from '../../../test/sync/openSyncedDevices';
 
 /** Purges, on the phone, a notebook in which both devices have drawn. */

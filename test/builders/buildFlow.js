@@ -1,5 +1,5 @@
-import { buildFrame } from './builders';
-import { BACK_TARGET, createHotspot } from '../model/prototype/hotspots';
+import { buildFrame } from './recordBuilders';
+import { BACK_TARGET, createHotspot } from '../../model/prototype/hotspots';
 
 /** Returns the bounds that `buildFlow` gives to the hotspot at `index` of its frame. */
 function getHotspotBounds(index) {

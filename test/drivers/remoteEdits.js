@@ -1,4 +1,4 @@
-import { createChangeRevisions } from '../model/records/revisions';
+import { createChangeRevisions } from '../../model/records/revisions';
 
 function mergeRemoteChange(store, record, change) {
   const author = { deviceId: 'remote', now: record.updatedAt + 1 };

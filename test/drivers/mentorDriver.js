@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildFrame, buildStroke } from './builders';
 import { getModelMock, signInAs } from './cloudDriver';
 import { renderNewNotebook } from './editorDriver';
 import { advanceTime, SETTLE_DURATION_MS } from './renderApp';
+import { buildFrame, buildStroke } from '../builders/recordBuilders';
 
 export const PIN_NAME = /^Mentor question/;
 

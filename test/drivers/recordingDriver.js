@@ -1,15 +1,15 @@
-import { createMemoryFileStore } from './createMemoryFileStore';
-import { createMemoryKeyValueStore, createTestAdapters } from './createTestAdapters';
-import { installFakeTimers } from './installFakeTimers';
-import { remuxAudio } from '../functions/openai/remuxAudio';
-import { CARD_SIZE } from '../model/recording/card';
-import { createCloud } from '../services/cloud/createCloud';
-import { openAccount } from '../services/cloud/openAccount';
-import { createLibrary } from '../services/library/createLibrary';
-import { openNotebookSession } from '../services/notebook/openNotebookSession';
-import { openRecordingServices } from '../services/recording/openRecordingServices';
-import { openMediaFiles } from '../services/storage/openMediaFiles';
-import { openRecordStore } from '../services/storage/openRecordStore';
+import { remuxAudio } from '../../functions/openai/remuxAudio';
+import { CARD_SIZE } from '../../model/recording/card';
+import { createCloud } from '../../services/cloud/createCloud';
+import { openAccount } from '../../services/cloud/openAccount';
+import { createLibrary } from '../../services/library/createLibrary';
+import { openNotebookSession } from '../../services/notebook/openNotebookSession';
+import { openRecordingServices } from '../../services/recording/openRecordingServices';
+import { openMediaFiles } from '../../services/storage/openMediaFiles';
+import { openRecordStore } from '../../services/storage/openRecordStore';
+import { createMemoryFileStore } from '../fakes/createMemoryFileStore';
+import { createMemoryKeyValueStore, createTestAdapters } from '../fakes/createTestAdapters';
+import { installFakeTimers } from '../installFakeTimers';
 
 const PERSISTENT_KEYS = ['session', 'entitlement', 'recorder', 'transcriptionQueue', 'pendingRecordings'];
 

@@ -1,6 +1,6 @@
-import { buildStroke } from './builders';
-import { createItem } from '../model/items/items';
-import { createId } from '../utils/createId';
+import { buildStroke } from './recordBuilders';
+import { createItem } from '../../model/items/items';
+import { createId } from '../../utils/createId';
 
 const BOUNDS = { x: 40, y: 40, w: 168, h: 148 };
 const PASSAGE = {

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getModelMock, signInAs } from './cloudDriver';
 import { renderNewNotebook } from './editorDriver';
-import { buildItem } from './itemBuilders';
 import { pressAndSettle, pressButton } from './renderApp';
-import { getCorners } from '../model/geometry/bounds';
+import { getCorners } from '../../model/geometry/bounds';
+import { buildItem } from '../builders/itemBuilders';
 
 /** An entry of `items` that is larger than the default lasso. */
 export const LARGE_SCAN = [

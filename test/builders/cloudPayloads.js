@@ -1,4 +1,4 @@
-import { createId } from '../utils/createId';
+import { createId } from '../../utils/createId';
 
 const SAMPLE_RATE = 16_000;
 /** One ADTS frame of silence: AAC-LC, 16 kHz, mono, 1,024 samples. */

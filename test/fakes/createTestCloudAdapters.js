@@ -1,12 +1,12 @@
-import { buildAppleCredential } from '../dev/fakes/buildAppleCredential';
-import { createFakeStoreKit } from '../dev/fakes/createFakeStoreKit';
-import { buildAppleAuth } from '../dev/servers/buildAppleAuth';
-import { createFakeAppStore } from '../dev/servers/createFakeAppStore';
-import { setCreditsLeft } from '../dev/servers/setCreditsLeft';
-import { EMPTY_ACCOUNT } from '../functions/accounts/account';
-import { handleCall } from '../functions/handlers/handleCall';
-import { createBilling } from '../platform/cloud/createBilling';
-import { AppError } from '../utils/AppError';
+import { buildAppleCredential } from '../../dev/fakes/buildAppleCredential';
+import { createFakeStoreKit } from '../../dev/fakes/createFakeStoreKit';
+import { buildAppleAuth } from '../../dev/servers/buildAppleAuth';
+import { createFakeAppStore } from '../../dev/servers/createFakeAppStore';
+import { setCreditsLeft } from '../../dev/servers/setCreditsLeft';
+import { EMPTY_ACCOUNT } from '../../functions/accounts/account';
+import { handleCall } from '../../functions/handlers/handleCall';
+import { createBilling } from '../../platform/cloud/createBilling';
+import { AppError } from '../../utils/AppError';
 
 const APPLE_SUBJECT = 'test-subject';
 

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { deferMockCall } from './deferMockCall';
-import { AppError } from '../utils/AppError';
+import { AppError } from '../../utils/AppError';
+import { deferMockCall } from '../deferMockCall';
 
 // `app` is `{services, adapters}`, as `renderApp` returns it.
 

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 
 import { advanceTime, pressButton, renderApp } from './renderApp';
-import { isolateWorklet } from './worklets';
-import { EditorView } from '../editor/components/EditorView';
-import { toViewPoint } from '../model/geometry/viewport';
+import { EditorView } from '../../editor/components/EditorView';
+import { toViewPoint } from '../../model/geometry/viewport';
+import { isolateWorklet } from '../worklets';
 
 const HANDLER_NAMES = {
   down: 'onTouchesDown',

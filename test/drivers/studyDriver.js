@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createPickedFile } from './createPickedFile';
 import { attachEditor } from './editorDriver';
-import { buildFakePdf } from './FakeViewerWebView';
 import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from './renderApp';
-import { createQuad } from '../model/pdf/passages';
+import { createQuad } from '../../model/pdf/passages';
+import { createPickedFile } from '../builders/createPickedFile';
+import { buildFakePdf } from '../fakes/FakeViewerWebView';
 
 const VIEW_BOUNDS = { x: 20, y: 200, w: 200, h: 20 };
 

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildFlow } from './buildFlow';
 import { renderNewNotebook } from './editorDriver';
 import { advanceTime } from './renderApp';
+import { buildFlow } from '../builders/buildFlow';
 
 /** Opens a design notebook with the frames and hotspots of `buildFlow(targetsByName)`. */
 export async function renderFlow(targetsByName, options) {

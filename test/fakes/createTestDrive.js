@@ -1,4 +1,4 @@
-import { withDriveFaults } from '../dev/fakes/withDriveFaults';
+import { withDriveFaults } from '../../dev/fakes/withDriveFaults';
 
 /** A `MediaStore` on `files`, a Map from names to bytes. */
 export function createMemoryMediaStore(files = new Map()) {

@@ -3,15 +3,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderAskSheet, renderCanvas, typeQuestion } from './askDriver';
-import { addNotebook, openBackupDevice } from './backup/openBackupDevice';
 import { getModelMock, signInAs } from './cloudDriver';
-import { createPickedFile } from './createPickedFile';
 import { renderNewNotebook } from './editorDriver';
-import { buildSourceImage } from './imageAdapters';
 import { advanceTime, pressButton, renderApp } from './renderApp';
-import { PHOTO_SIZE, renderPagePhoto } from './renderPagePhoto';
 import { createPickedPdf, renderStudy } from './studyDriver';
-import { withNotebookSession } from '../services/notebook/openNotebookSession';
+import { withNotebookSession } from '../../services/notebook/openNotebookSession';
+import { addNotebook, openBackupDevice } from '../backup/openBackupDevice';
+import { createPickedFile } from '../builders/createPickedFile';
+import { PHOTO_SIZE, renderPagePhoto } from '../builders/renderPagePhoto';
+import { buildSourceImage } from '../fakes/imageAdapters';
 
 /** Unlike a plain spy, the result has the original method as its mock implementation. */
 function spyOnMethod(target, methodName) {

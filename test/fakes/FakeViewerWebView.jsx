@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppError } from '../utils/AppError';
-import { createRpcChannel } from '../utils/createRpcChannel';
+import { AppError } from '../../utils/AppError';
+import { createRpcChannel } from '../../utils/createRpcChannel';
 
 /** Returns a file that `FakeViewerWebView` opens as `{pageCount, password?, outline?, scannedPages?, isDamaged?}`. */
 export function buildFakePdf(description) {

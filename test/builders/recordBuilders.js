@@ -1,7 +1,7 @@
-import { createItem } from '../model/items/items';
-import { createStrokeGeometry } from '../model/items/stroke';
-import { createFrame } from '../model/prototype/frames';
-import { createId } from '../utils/createId';
+import { createItem } from '../../model/items/items';
+import { createStrokeGeometry } from '../../model/items/stroke';
+import { createFrame } from '../../model/prototype/frames';
+import { createId } from '../../utils/createId';
 
 export function buildFrame(fields) {
   return { ...createFrame({ notebookId: createId() }), ...fields };

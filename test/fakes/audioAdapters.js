@@ -1,6 +1,6 @@
-import { buildAdtsAudio } from './cloudPayloads';
 import { createMemoryFileStore } from './createMemoryFileStore';
-import { createId } from '../utils/createId';
+import { createId } from '../../utils/createId';
+import { buildAdtsAudio } from '../builders/cloudPayloads';
 
 /** `capture` is the last one started. `captureAudio(durationSec)` adds audio to it and advances `clock`. */
 function createTestAudioRecorder(clock) {

@@ -1,4 +1,4 @@
-import { createId } from '../utils/createId';
+import { createId } from '../../utils/createId';
 
 /** Returns a `PickedFile` with the content `bytes` that `fileStore` can import. */
 export function createPickedFile(fileStore, bytes, name = 'backup.zip') {

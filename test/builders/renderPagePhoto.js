@@ -1,7 +1,7 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
-import { buildPolylinePath } from '../model/geometry/pathData';
-import { beginBitmap } from '../services/rendering/skiaCanvas';
+import { buildPolylinePath } from '../../model/geometry/pathData';
+import { beginBitmap } from '../../services/rendering/skiaCanvas';
 
 export const PHOTO_SIZE = { w: 300, h: 400 };
 export const PAGE_CORNERS = [

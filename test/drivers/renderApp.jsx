@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useEffect } from 'react';
 import { Dimensions } from 'react-native';
 
-import { App } from '../App';
-import { createTestAdapters } from './createTestAdapters';
-import { installFakeTimers } from './installFakeTimers';
-import { useServices } from '../context/ServicesContext';
+import { App } from '../../App';
+import { useServices } from '../../context/ServicesContext';
+import { createTestAdapters } from '../fakes/createTestAdapters';
+import { installFakeTimers } from '../installFakeTimers';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };

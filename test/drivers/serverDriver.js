@@ -1,13 +1,13 @@
-import { buildCallData } from './cloudPayloads';
-import { REVOCATION_URL } from '../dev/backendAddresses';
-import { connectToEmulators } from '../dev/connectToEmulators';
-import { buildAppleCredential } from '../dev/fakes/buildAppleCredential';
-import { createDevServer } from '../dev/functions/createDevServer';
-import { postToStandIn } from '../dev/postToStandIn';
-import { buildAppleAuth } from '../dev/servers/buildAppleAuth';
-import { PLANS } from '../functions/contract/plans';
-import { createFirebase } from '../platform/cloud/createFirebase';
-import { createId } from '../utils/createId';
+import { REVOCATION_URL } from '../../dev/backendAddresses';
+import { connectToEmulators } from '../../dev/connectToEmulators';
+import { buildAppleCredential } from '../../dev/fakes/buildAppleCredential';
+import { createDevServer } from '../../dev/functions/createDevServer';
+import { postToStandIn } from '../../dev/postToStandIn';
+import { buildAppleAuth } from '../../dev/servers/buildAppleAuth';
+import { PLANS } from '../../functions/contract/plans';
+import { createFirebase } from '../../platform/cloud/createFirebase';
+import { createId } from '../../utils/createId';
+import { buildCallData } from '../builders/cloudPayloads';
 
 async function createUser({ appleSubject, callFunction, planId }) {
   /** Records a transaction of this user with the App Store stand-in, and returns its id. */

@@ -7,8 +7,8 @@ import { createTestDrive } from './createTestDrive';
 import { createTestPrinter } from './createTestPrinter';
 import { FakeViewerWebView } from './FakeViewerWebView';
 import { createTestImageAdapters } from './imageAdapters';
-import { createMemorySystemSearch } from '../dev/preview/createMemorySystemSearch';
-import { createEmitter } from '../utils/createEmitter';
+import { createMemorySystemSearch } from '../../dev/preview/createMemorySystemSearch';
+import { createEmitter } from '../../utils/createEmitter';
 
 const FONT_PATH = require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
 
