@@ -10,7 +10,7 @@ function getSquaredDistance(start, end) {
 }
 
 /**
- * Returns a center line, to be stroked, through ink `points` that are at least `spacing` apart. One curve
+ * Returns a center line, to be stroked, through `points` (`[x, y]`) that are at least `spacing` apart. One curve
  * runs through each pair of short edges, which is as accurate as three times as many lines.
  */
 export function buildCoarsePath(points, spacing) {

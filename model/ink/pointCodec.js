@@ -2,7 +2,7 @@
 // since the stroke began. A stroke stores its points as base64 VLQ deltas, about 6 characters a point.
 import { decode, encode } from 'vlq';
 
-const POSITION_STEPS = 32;
+export const POSITION_STEPS = 32;
 const PRESSURE_STEPS = 64;
 /** The first two VLQ values. Each ends with the first digit below 32. */
 const FIRST_POSITION_PATTERN = /^(?:[^A-Za-f]*[A-Za-f]){2}/;
@@ -36,28 +36,18 @@ export function translatePoints(encodedPoints, dx, dy) {
   });
 }
 
-/** With a `spacing`, returns only the first point, the last, and those at least that far apart between them. */
-export function decodePoints(encodedPoints, spacing = 0) {
+export function decodePoints(encodedPoints) {
   const deltas = decode(encodedPoints);
-  const lastIndex = deltas.length - (deltas.length % 4) - 4;
-  const squaredSpacing = Math.round((spacing * POSITION_STEPS) ** 2);
   const points = [];
   let x = 0;
   let y = 0;
   let pressure = 0;
   let time = 0;
-  let dx = 0;
-  let dy = 0;
-  for (let index = 0; index <= lastIndex; index += 4) {
-    dx += deltas[index];
-    dy += deltas[index + 1];
+  for (let index = 0; index + 3 < deltas.length; index += 4) {
+    x += deltas[index];
+    y += deltas[index + 1];
     pressure += deltas[index + 2];
     time += deltas[index + 3];
-    if (dx * dx + dy * dy < squaredSpacing && index > 0 && index < lastIndex) continue;
-    x += dx;
-    y += dy;
-    dx = 0;
-    dy = 0;
     points.push([x / POSITION_STEPS, y / POSITION_STEPS, pressure / PRESSURE_STEPS, time]);
   }
   return points;

@@ -9,6 +9,7 @@ import {
   sweepHitsPolyline,
 } from '../geometry/polyline';
 import { buildCoarsePath } from '../ink/buildCoarsePath';
+import { decodeSparsePositions } from '../ink/decodeSparsePositions';
 import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
 import { decodePoints, encodePoints, translatePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
@@ -41,7 +42,7 @@ function getDrawCommands(stroke, { colors, pixelSize, isAliased }) {
   const { isOutline, width, color, opacity } = getInkPaint(stroke, colors);
   if (pixelSize > 1) {
     const spacing = COARSE_SPACING_PIXELS * pixelSize;
-    const path = buildCoarsePath(decodePoints(stroke.points, spacing), spacing);
+    const path = buildCoarsePath(decodeSparsePositions(stroke.points, spacing), spacing);
     return [
       { kind: 'path', path, stroke: color, strokeWidth: Math.max(width, pixelSize), opacity, isAliased },
     ];

@@ -4,8 +4,19 @@ import { createPaintCache } from './createPaintCache';
 import { drawImageInBounds } from './drawImageInBounds';
 import { layoutParagraph } from './layoutParagraph';
 import { recordPicture, toSkiaRect } from './skiaCanvas';
+import { buildRectanglePath } from '../../model/geometry/pathData';
 
-const DOWNLOADING_LABEL = { text: 'Downloading…', font: 'semibold', align: 'center', color: '#FFFFFF' };
+/** Returns a pill in the middle of `bounds`. Its colors suit both appearances. */
+function getDownloadingLabelCommands(bounds) {
+  const fontSize = Math.min(16, bounds.w / 10, bounds.h / 2);
+  const [w, h] = [9 * fontSize, 2 * fontSize];
+  const [x, y] = [bounds.x + (bounds.w - w) / 2, bounds.y + (bounds.h - h) / 2];
+  const textStyle = { font: 'semibold', align: 'center', color: '#FFFFFF', fontSize, lineHeight: h };
+  return [
+    { kind: 'path', path: buildRectanglePath({ x, y, w, h }, h / 2), fill: '#737373' },
+    { kind: 'text', text: 'Downloading…', x, y, width: w, ...textStyle },
+  ];
+}
 
 function createSkiaPath(path) {
   return Array.isArray(path) ? Skia.Path.MakeFromCmds(path) : Skia.Path.MakeFromSVGString(path);
@@ -19,7 +30,6 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
   const { createPaintGetter } = createPaintCache();
   const getImagePaint = createPaintGetter({ color: '#000000' });
   const getPlaceholderPaint = createPaintGetter({ color: '#808080', opacity: 0.18 });
-  const getDownloadingPaint = createPaintGetter({ color: '#737373' });
 
   function compilePath({ path: pathData, fill, stroke, strokeWidth = 1, dash, opacity, blur, isAliased }) {
     const path = createSkiaPath(pathData);
@@ -43,21 +53,6 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
     return { draw: (canvas) => canvas.drawPicture(picture), dispose: () => picture.dispose() };
   }
 
-  function drawDownloadingLabel(canvas, { x, y, w, h }) {
-    canvas.drawRect(toSkiaRect({ x, y, w, h }), getDownloadingPaint());
-    const fontSize = Math.min(16, w / 9, h / 2);
-    const label = compileText({
-      ...DOWNLOADING_LABEL,
-      x,
-      y: y + h / 2 - fontSize,
-      width: w,
-      fontSize,
-      lineHeight: 2 * fontSize,
-    });
-    label.draw(canvas);
-    label.dispose();
-  }
-
   function compileImage({ fileName, bounds }) {
     return {
       draw(canvas) {
@@ -66,7 +61,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
           drawImageInBounds(canvas, image, bounds, getImagePaint());
         } else {
           canvas.drawRect(toSkiaRect(bounds), getPlaceholderPaint());
-          if (imageCache.isMissing(fileName)) drawDownloadingLabel(canvas, bounds);
+          if (imageCache.isMissing(fileName)) drawCommands(canvas, getDownloadingLabelCommands(bounds));
         }
       },
     };
@@ -103,6 +98,12 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
     };
   }
 
+  function drawCommands(canvas, commands) {
+    const drawable = compileCommands(commands);
+    drawable.draw(canvas);
+    drawable.dispose();
+  }
+
   function measureText(command) {
     const paragraph = layoutParagraph(command, fontProvider);
     const size = { width: Math.max(0, Math.ceil(paragraph.getLongestLine())), height: paragraph.getHeight() };
@@ -115,12 +116,7 @@ export function createSkiaRenderer({ fontProvider, imageCache }) {
     imageCache,
     compileCommands,
     measureText,
-
-    drawCommands(canvas, commands) {
-      const drawable = compileCommands(commands);
-      drawable.draw(canvas);
-      drawable.dispose();
-    },
+    drawCommands,
 
     /** Returns the `DrawContext` for the items of `session`. */
     createDrawContext: (session, colors) => ({ colors, getRecord: session.getRecord, measureText }),

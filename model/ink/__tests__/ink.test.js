@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
 import { isolateWorklet } from '../../../test/worklets';
+import { decodeSparsePositions } from '../decodeSparsePositions';
 import { buildCenterLinePath, buildOutlinePath } from '../inkPath';
 import { decodePoints, encodePoints, translatePoints } from '../pointCodec';
 import { appendInkPoint } from '../sampling';
@@ -42,6 +43,21 @@ test('translating encoded points moves every position', () => {
       expect(decodePoints(translatePoints(encodedPoints, 700.5, -3))).toEqual(expectedPoints);
     }),
   );
+});
+
+test('sparse positions without a spacing are those of the decoded points', () => {
+  assertProperty(
+    fc.property(inkPoints.map(encodePoints), (encodedPoints) => {
+      const expectedPositions = decodePoints(encodedPoints).map(([x, y]) => [x, y]);
+      expect(decodeSparsePositions(encodedPoints, 0)).toEqual(expectedPositions);
+    }),
+  );
+});
+
+test('sparse positions keep both ends and drop the points within the spacing', () => {
+  const encodedPoints = encodePoints([0, 2, 5, 7, 10, 11].map((x) => [x, 0, 0.5, 0]));
+
+  expect(decodeSparsePositions(encodedPoints, 5).map(([x]) => x)).toEqual([0, 5, 10, 11]);
 });
 
 test('the outline of any points, repeated ones included, has only finite numbers', () => {
