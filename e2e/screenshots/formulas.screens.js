@@ -41,3 +41,16 @@ test('formulas', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Study');
   await saveScreenshot('formulas-study-invalid');
 });
+
+test('unsaved formula', async ({ app, page, saveScreenshot }) => {
+  await app.createNotebook('canvas');
+  if (!(await app.getButton('Formula').isVisible())) await app.tapButton('Insert');
+  await app.tapButton('Formula');
+  await page.getByRole('textbox', { name: 'LaTeX' }).fill('f(x) = x^3 - 3x');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('x^3 - 3x'));
+
+  await app.restartApp();
+  await app.tapButton(/^Untitled canvas/);
+  await app.getButton('Resume unsaved formula').waitFor();
+  await saveScreenshot('formulas-unsaved');
+});

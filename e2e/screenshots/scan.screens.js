@@ -69,3 +69,19 @@ test('unsaved scan', async ({ app, page, browser, saveScreenshot }) => {
   await app.getButton('Save 1 page').waitFor();
   await saveScreenshot('scan-resumed');
 });
+
+test('camera failure', async ({ app, page, saveScreenshot }) => {
+  // The browser still refuses the camera, so the viewfinder reports an error.
+  await page.evaluate(() => {
+    const isGranted = async () => true;
+    Object.assign(window.nibfolioDev.adapters.camera, {
+      requestPermission: isGranted,
+      hasPermission: isGranted,
+    });
+  });
+  await app.createNotebook('canvas');
+  await app.tapButton('Insert');
+  await app.tapButton('Scan');
+  await app.getButton('Try again').waitFor();
+  await saveScreenshot('scan-camera-failed');
+});

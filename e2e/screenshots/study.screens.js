@@ -89,3 +89,25 @@ test('study notebook: a PDF that cannot be shown', async ({ app, page, saveScree
   await page.getByText('Add PDF to…').waitFor();
   await saveScreenshot('study-incoming');
 });
+
+test('study notebook: taps in the PDF', async ({ app, page, saveScreenshot }) => {
+  const study = createStudyDriver(app);
+  const emitViewerEvent = (event, params) =>
+    study.viewer
+      .locator('body')
+      .evaluate(
+        (_, message) => window.ReactNativeWebView.postMessage(message),
+        JSON.stringify({ event, params }),
+      );
+  await study.openSample();
+
+  const [[link], [highlight]] = await Promise.all(['passageLink', 'pdfHighlight'].map(app.readRecords));
+  await emitViewerEvent('marksTap', { markIds: [link.id, highlight.id] });
+  await app.getButton('Edit highlight').waitFor();
+  await saveScreenshot('study-passage-menu');
+  await app.tapButton('Close');
+
+  await emitViewerEvent('externalLinkTap', 'https://example.com/thermodynamics/errata?edition=4');
+  await page.getByText('example.com').first().waitFor();
+  await saveScreenshot('study-external-link');
+});
