@@ -225,8 +225,9 @@ test('the flow map of 25 frames pans, zooms and opens each problem', async ({ ap
   const initialBox = await getHomeBox();
 
   await test.step('pan and zoom', async () => {
-    const center = await app.getPointIn(page.getByTestId('flow-map'));
-    await app.dragFinger([center, { ...center, y: center.y - 120 }]);
+    // Beside the frames, where a delay before the first move cannot become a long press.
+    const start = await app.getPointIn(page.getByTestId('flow-map'), 0.1, 0.3);
+    await app.dragFinger([start, { ...start, y: start.y - 120 }]);
     await expect.poll(async () => (await getHomeBox()).y).toBeLessThan(initialBox.y - 30);
     await app.pinchFingers(await app.getPointIn(app.getButton('Edit Home')), 80, 200);
     await expect.poll(async () => (await getHomeBox()).width).toBeGreaterThan(initialBox.width * 1.2);

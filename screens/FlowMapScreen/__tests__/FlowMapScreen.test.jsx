@@ -69,3 +69,13 @@ test('a link that a check opened is not selected again when its frame reopens', 
 
   expect(editor.getSelectedItems()).toEqual([]);
 });
+
+test('a slow pan that starts on a frame does not open its menu', async () => {
+  await openFlowMap({ Home: ['Add'], Add: [] });
+  act(() => isolateWorklet(getByGestureTestId('flow-map-pan').handlers.onStart)());
+
+  fireEvent(screen.getByLabelText('Edit Add'), 'longPress');
+  await advanceTime(50);
+
+  expect(screen.queryByText('Play from here')).toBeNull();
+});

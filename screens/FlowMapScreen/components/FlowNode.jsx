@@ -34,7 +34,7 @@ export const FlowNode = memo(function FlowNode({
     <Touchable
       aria-label={[`Edit ${frame.name}`, ...statuses].filter(Boolean).join(', ')}
       onPress={() => wasPanned() || onOpen(frame.id)}
-      onLongPress={() => onShowMenu(frame)}
+      onLongPress={() => wasPanned() || onShowMenu(frame)}
       {...getActivationProps(() => onOpen(frame.id))}
       style={[styles.node, getBoundsStyle(outerBounds)]}
     >
