@@ -71,8 +71,9 @@ test('a link that a check opened is not selected again when its frame reopens', 
 });
 
 test('a slow pan that starts on a frame does not open its menu', async () => {
-  await openFlowMap({ Home: ['Add'], Add: [] });
+  await openFlowMap({ Home: ['Add'], Add: ['Home'] });
   act(() => isolateWorklet(getByGestureTestId('flow-map-pan').handlers.onStart)());
+  await advanceTime(50);
 
   fireEvent(screen.getByLabelText('Edit Add'), 'longPress');
   await advanceTime(50);
