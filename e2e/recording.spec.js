@@ -1,7 +1,14 @@
 import { recordCloudRequests, signInAs } from './support/cloud';
 import { expect, test } from './support/fixtures';
 import { LAUNCH_OPTIONS } from './support/launchOptions';
-import { getCard, openCard, startRecording, tapPlayButton, waitForRecordedTime } from './support/recording';
+import {
+  getCard,
+  openCard,
+  startRecording,
+  stopRecording,
+  tapPlayButton,
+  waitForRecordedTime,
+} from './support/recording';
 import { LECTURE_SENTENCES } from '../dev/samples/lectureSentences';
 
 test.use({ launchOptions: LAUNCH_OPTIONS });
@@ -49,7 +56,7 @@ test.describe('with the microphone allowed', () => {
       );
       await app.tapButton('Resume recording');
       await waitForRecordedTime(page, (await waitForRecordedTime(page, 0)) + 2);
-      await app.tapButton('Stop recording');
+      await stopRecording(app);
       await expect(getCard(page, LECTURE_SENTENCES[0])).toBeAttached();
     });
 
@@ -116,7 +123,7 @@ test.describe('with the microphone allowed', () => {
     await page.getByRole('button', { name: /^Language: / }).tap();
     await app.tapButton('Welsh');
     await waitForRecordedTime(page, 2);
-    await app.tapButton('Stop recording');
+    await stopRecording(app);
     await openCard(app, getCard(page, 'No transcript yet'));
 
     await test.step('a free user meets the paywall', async () => {

@@ -8,6 +8,13 @@ export async function startRecording(app) {
   await app.tapButton('Record');
 }
 
+/** The card appears before the recorder's bar leaves, which moves the page up. */
+export async function stopRecording(app) {
+  await app.tapButton('Stop recording');
+  await expect(getCard(app.page)).toBeAttached();
+  await expect(app.page.getByText('Saving the recording…')).toHaveCount(0);
+}
+
 /** Waits until the recorder's timer shows at least `minimumSec`, and resolves to what it shows. */
 export async function waitForRecordedTime(page, minimumSec) {
   async function readTimerSec() {
