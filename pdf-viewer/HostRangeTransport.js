@@ -9,14 +9,13 @@ const READ_AHEAD_BYTE_COUNT = 64 * 1024;
 /**
  * Reads from the app only the byte ranges that pdf.js asks for. A long range is split over several
  * messages, and short ranges that queue up share one. pdf.js reads a cross-reference table one chunk at a
- * time, so a range that continues the previous one is read ahead.
+ * time, so a range that continues the previous one is answered with the chunks after it too.
  */
 export class HostRangeTransport extends PDFDataRangeTransport {
   #host;
   #queuedReads = [];
   #pendingMessageCount = 0;
   #previousEnd = 0;
-  #lastRead = { begin: 0, bytes: new Uint8Array() };
 
   constructor(host, byteCount) {
     super(byteCount, null);
@@ -24,15 +23,10 @@ export class HostRangeTransport extends PDFDataRangeTransport {
   }
 
   async requestDataRange(begin, end) {
-    const readAheadEnd =
-      begin === this.#previousEnd ? Math.min(begin + READ_AHEAD_BYTE_COUNT, this.length) : 0;
-    this.#previousEnd = end;
-    let read = this.#lastRead;
-    if (begin < read.begin || end > read.begin + read.bytes.length) {
-      read = { begin, bytes: await this.#readBytes(begin, Math.max(end, readAheadEnd)) };
-      this.#lastRead = read;
-    }
-    this.onDataRange(begin, read.bytes.slice(begin - read.begin, end - read.begin));
+    const isSequential = begin === this.#previousEnd && this.#pendingMessageCount === 0;
+    const readEnd = isSequential ? Math.min(end + READ_AHEAD_BYTE_COUNT, this.length) : end;
+    this.#previousEnd = readEnd;
+    this.onDataRange(begin, await this.#readBytes(begin, readEnd));
   }
 
   async #readBytes(begin, end) {

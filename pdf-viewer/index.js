@@ -1,7 +1,5 @@
 // The page inside the PDF WebView. It opens one document; `services/pdf/createViewerConnection.js` is the other end.
 import './polyfills';
-// The worker starts first, so that it loads while this thread evaluates pdf.js.
-import './workerPort';
 // pdf.js's viewer components read the global that this module defines.
 import 'pdfjs-dist/legacy/build/pdf.mjs';
 

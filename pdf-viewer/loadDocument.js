@@ -1,19 +1,20 @@
 import { toByteArray } from 'base64-js';
 import { getDocument, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { createBatchingPort } from './createBatchingPort';
 import { HostRangeTransport } from './HostRangeTransport';
-import { workerPort } from './workerPort';
 import { AppError } from '../utils/AppError';
 
 /** Opening a flat page tree reads one chunk per page, so a large chunk would read most of the file. */
 const CHUNK_BYTE_COUNT = 2 * 1024;
 
-const worker = new PDFWorker({ port: workerPort, verbosity: VerbosityLevel.ERRORS });
-const htmlParsing = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
+const worker = new PDFWorker({
+  port: createBatchingPort(window.pdfWorkerPort),
+  verbosity: VerbosityLevel.ERRORS,
+});
 
-/** Resolves to a file of pdfjs-dist that `scripts/buildPdfViewer.mjs` inlined after this script. */
-async function readResource(path) {
-  await htmlParsing;
+/** Returns a file of pdfjs-dist that `scripts/buildPdfViewer.mjs` inlined. */
+function readResource(path) {
   return toByteArray(document.getElementById(path).textContent);
 }
 

@@ -1,2 +1,7 @@
 import './polyfills';
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import { createBatchingPort } from './createBatchingPort';
+
+WorkerMessageHandler.initializeFromPort(createBatchingPort(self));

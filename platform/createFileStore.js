@@ -8,6 +8,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
  * @property {(path: string) => Promise<string>} readText
  * @property {(path: string) => Promise<Uint8Array>} readBytes
  * @property {(path: string, offset: number, length: number) => Promise<Uint8Array>} readRange Shorter at the end of the file.
+ * @property {(path: string, ranges: {offset: number, length: number}[]) => Promise<Uint8Array[]>} readRanges Opens the file once.
  * @property {(path: string, content: string | Uint8Array) => Promise<void>} write
  * @property {(path: string, content: string | Uint8Array) => Promise<void>} append Creates a missing file.
  * @property {(sourcePath: string, targetPath: string) => Promise<void>} rename Files only. Rejects if the target exists.
@@ -25,6 +26,15 @@ function withFileHandle(file, mode, callback) {
   } finally {
     handle.close();
   }
+}
+
+function readFileRanges(file, ranges) {
+  return withFileHandle(file, FileMode.ReadOnly, (handle) =>
+    ranges.map(({ offset, length }) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
+  );
 }
 
 /**
@@ -51,11 +61,8 @@ export function createFileStore(rootDirectory, contentUriModule) {
   return {
     readText: async (path) => getFile(path).text(),
     readBytes: async (path) => getFile(path).bytes(),
-    readRange: async (path, offset, length) =>
-      withFileHandle(getFile(path), FileMode.ReadOnly, (handle) => {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      }),
+    readRange: async (path, offset, length) => readFileRanges(getFile(path), [{ offset, length }])[0],
+    readRanges: async (path, ranges) => readFileRanges(getFile(path), ranges),
     write: async (path, content) => prepareFile(path).write(content),
     async append(path, content) {
       const file = getFile(path);

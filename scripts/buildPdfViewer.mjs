@@ -29,13 +29,17 @@ function buildResourceElements(directory) {
     });
 }
 
-const [script, workerScript, style] = await Promise.all(
-  ['index.js', 'worker.js', 'style.css'].map(bundleFile),
+function formatScriptHash(text) {
+  return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+}
+
+const [script, workerScript, workerStartScript, style] = await Promise.all(
+  ['index.js', 'worker.js', 'startWorker.js', 'style.css'].map(bundleFile),
 );
 
 const contentSecurityPolicy = [
   "default-src 'none'",
-  `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}' 'wasm-unsafe-eval'`,
+  `script-src ${formatScriptHash(workerStartScript)} ${formatScriptHash(script)} 'wasm-unsafe-eval'`,
   'worker-src blob:',
   "style-src 'unsafe-inline'",
   'img-src data: blob:',
@@ -52,13 +56,14 @@ const html = `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
 <link rel="icon" href="data:,">
 <title>PDF</title>
+<script type="application/json" id="worker">${JSON.stringify(workerScript).replaceAll('<', '\\u003c')}</script>
+<script>${workerStartScript}</script>
 <style>${style}</style>
 </head>
 <body>
 <div id="container"><div class="pdfViewer"></div></div>
-<script type="application/json" id="worker">${JSON.stringify(workerScript).replaceAll('<', '\\u003c')}</script>
-<script>${script}</script>
 ${RESOURCE_DIRECTORIES.flatMap(buildResourceElements).join('\n')}
+<script>${script}</script>
 </body>
 </html>
 `;

@@ -23,6 +23,10 @@ export function createIndexedDbFileStore(databaseName) {
     return blob;
   }
 
+  async function readBlobRange(blob, { offset, length }) {
+    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  }
+
   async function writeContent(path, content) {
     await runTransaction('readwrite', (files) => files.put(new Blob([content]), path));
   }
@@ -30,8 +34,11 @@ export function createIndexedDbFileStore(databaseName) {
   return {
     readText: async (path) => (await readBlob(path)).text(),
     readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
-    readRange: async (path, offset, length) =>
-      new Uint8Array(await (await readBlob(path)).slice(offset, offset + length).arrayBuffer()),
+    readRange: async (path, offset, length) => readBlobRange(await readBlob(path), { offset, length }),
+    async readRanges(path, ranges) {
+      const blob = await readBlob(path);
+      return Promise.all(ranges.map((range) => readBlobRange(blob, range)));
+    },
     write: writeContent,
     importFile: async (sourceUri, path) => writeContent(path, await (await fetch(sourceUri)).blob()),
     getUri: async (path) => URL.createObjectURL(await readBlob(path)),

@@ -41,6 +41,18 @@ describe.each([
     expect([...(await store.readRange('a/file', 2, 10))]).toEqual([3, 4]);
   });
 
+  test('readRanges returns each range in the given order', async () => {
+    const store = createStore();
+    await store.write('a/file', new Uint8Array([1, 2, 3, 4]));
+
+    const ranges = await store.readRanges('a/file', [
+      { offset: 2, length: 2 },
+      { offset: 0, length: 1 },
+    ]);
+
+    expect(ranges.map((bytes) => [...bytes])).toEqual([[3, 4], [1]]);
+  });
+
   test('rename refuses to replace a file', async () => {
     const store = createStore();
     await Promise.all([store.write('source', 'new'), store.write('target', 'old')]);

@@ -24,7 +24,7 @@ export function createViewerConnection({ fileStore, recognitions, fileName, list
     postMessage: (text) => webView?.postMessage(text),
     listeners: { ...listeners, start: signalStart },
     methods: {
-      readRanges: (ranges) => Promise.all(ranges.map(readRange)),
+      readRanges,
       readRecognition: (pdfPage) => recognitions.readRecognition(fileName, pdfPage),
       recognizePage: (pageImage) => recognitions.recognizePage(fileName, pageImage),
     },
@@ -42,13 +42,13 @@ export function createViewerConnection({ fileStore, recognitions, fileName, list
     onFailure?.(error);
   }
 
-  async function readRange({ offset, length }) {
+  async function readRanges(ranges) {
     try {
-      return encodeBase64(await fileStore.readRange(fileName, offset, length));
+      return (await fileStore.readRanges(fileName, ranges)).map(encodeBase64);
     } catch (error) {
       // pdf.js has no error path for a range, and would wait for it forever.
       failConnection(
-        new AppError('pdf-unreadable', `cannot read ${fileName} at ${offset}: ${error.message}`),
+        new AppError('pdf-unreadable', `cannot read ${fileName} at ${ranges[0].offset}: ${error.message}`),
       );
       throw error;
     }

@@ -23,6 +23,8 @@ export function createMemoryFileStore(files = new Map()) {
     readText: async (path) => Buffer.from(getBytes(path)).toString(),
     readBytes: async (path) => getBytes(path).slice(),
     readRange: async (path, offset, length) => getBytes(path).slice(offset, offset + length),
+    readRanges: async (path, ranges) =>
+      ranges.map(({ offset, length }) => getBytes(path).slice(offset, offset + length)),
     async write(path, content) {
       files.set(path, toBytes(content));
     },
