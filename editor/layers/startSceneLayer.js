@@ -3,7 +3,7 @@ import { getMediaFileNames } from '../../model/records/recordTypes';
 import { getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { createSceneCompositor } from '../../services/rendering/createSceneCompositor';
 
-const MOVING_VIEW_BUDGET_MS = 3;
+const MOVING_VIEW_BUDGET_MS = 2.25;
 const STILL_VIEW_BUDGET_MS = 7;
 /** A surface of ordinary size appears whole instead of tile by tile. */
 const FIRST_PAINT_BUDGET_MS = 120;

@@ -11,9 +11,10 @@ export const LAYERS = { image: 0, card: 1, highlighter: 2, ink: 3, link: 4 };
 /**
  * Draw commands are plain data, in surface coordinates, for the renderers in `services/rendering/`.
  * Colors are `#RRGGBB`. Lines have round caps and joins. `matrix` is SVG's `[a, b, c, d, e, f]`.
+ * A path with `isCoarseInk` may be joined to its neighbors by `mergeLineCommands`.
  *
  * @typedef {{kind: 'path', path: string | number[][], fill?: string, stroke?: string, strokeWidth?: number,
- *   dash?: number[], opacity?: number, blur?: number, isAliased?: boolean}
+ *   dash?: number[], opacity?: number, blur?: number, isAliased?: boolean, isCoarseInk?: boolean}
  * | {kind: 'text', text: string, x: number, y: number, width: number, fontSize: number, color: string,
  *   font?: 'regular' | 'medium' | 'semibold' | 'bold' | 'monospace', lineHeight?: number,
  *   align?: 'left' | 'center' | 'right', maxLines?: number}

@@ -43,9 +43,8 @@ function getDrawCommands(stroke, { colors, pixelSize, isAliased }) {
   if (pixelSize > 1) {
     const spacing = COARSE_SPACING_PIXELS * pixelSize;
     const path = buildCoarsePath(decodeSparsePositions(stroke.points, spacing), spacing);
-    return [
-      { kind: 'path', path, stroke: color, strokeWidth: Math.max(width, pixelSize), opacity, isAliased },
-    ];
+    const strokeWidth = Math.max(width, pixelSize);
+    return [{ kind: 'path', path, stroke: color, strokeWidth, opacity, isAliased, isCoarseInk: true }];
   }
   const points = decodePoints(stroke.points);
   if (isOutline)

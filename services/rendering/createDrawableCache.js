@@ -1,3 +1,4 @@
+import { mergeLineCommands, splitIntoBatches } from '../../model/ink/inkBatches';
 import { getItemCommands } from '../../model/items/items';
 import { getRecordType } from '../../model/records/recordTypes';
 
@@ -25,16 +26,24 @@ export function createDrawableCache({ renderer, drawContext, getOpacity }) {
     drawables.delete(itemId);
   }
 
+  function getDrawable(item) {
+    if (!drawables.has(item.id)) {
+      if (drawables.size >= MAX_DRAWABLE_COUNT) evictItem(drawables.keys().next().value);
+      drawables.set(item.id, renderer.compileCommands(getCommands(item)));
+    }
+    return drawables.get(item.id);
+  }
+
   return {
+    getDrawable,
     evictItem,
     dispose: () => [...drawables.keys()].forEach(evictItem),
+    splitIntoBatches: (items) => splitIntoBatches(items, drawContext.pixelSize),
 
-    getDrawable(item) {
-      if (!drawables.has(item.id)) {
-        if (drawables.size >= MAX_DRAWABLE_COUNT) evictItem(drawables.keys().next().value);
-        drawables.set(item.id, renderer.compileCommands(getCommands(item)));
-      }
-      return drawables.get(item.id);
+    /** A batch of several strokes is not cached, because any edit changes which strokes it holds. */
+    drawBatch(canvas, items) {
+      if (items.length === 1) getDrawable(items[0]).draw(canvas);
+      else renderer.drawCommands(canvas, mergeLineCommands(items.flatMap(getCommands)));
     },
   };
 }

@@ -161,7 +161,7 @@ export function createSceneCompositor({ scene, renderer, drawContext, allowsBitm
     /** Draws `items` as the tiles show them, reusing their cached drawables. */
     drawItems(canvas, items) {
       const cache = drawableCaches[grids.indexOf(activeGrid)];
-      items.forEach((item) => cache.getDrawable(item).draw(canvas));
+      cache.splitIntoBatches(items).forEach((batch) => cache.drawBatch(canvas, batch));
     },
 
     /** Dims or hides items without editing them. `opacities` maps item ids to values from 0 to 1. */

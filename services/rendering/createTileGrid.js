@@ -8,7 +8,7 @@ import { sortItems } from '../../model/items/items';
  */
 export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) {
   const tiles = new Map();
-  /** `{tile, items, drawnCount, recording}` of the tile that `buildTile` left unfinished. */
+  /** `{tile, batches, drawnCount, recording}` of the tile that `buildTile` left unfinished. */
   let pendingBuild = null;
 
   function forEachCell({ x, y, w, h }, callback) {
@@ -28,7 +28,7 @@ export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) 
     cancelBuild();
     const items = sortItems(scene.findItemsInBounds(tile.bounds));
     const recording = items.length === 0 ? null : beginTilePicture(tile.bounds, bitmapScale);
-    pendingBuild = { tile, items, drawnCount: 0, recording };
+    pendingBuild = { tile, batches: drawableCache.splitIntoBatches(items), drawnCount: 0, recording };
   }
 
   return {
@@ -59,9 +59,9 @@ export function createTileGrid({ scene, tileSize, bitmapScale, drawableCache }) 
     /** Rebuilds `tile`, or returns false at `deadline`. The next call for the same tile resumes. */
     buildTile(tile, deadline) {
       if (pendingBuild?.tile !== tile) startBuild(tile);
-      const { items, recording } = pendingBuild;
-      while (pendingBuild.drawnCount < items.length) {
-        drawableCache.getDrawable(items[pendingBuild.drawnCount]).draw(recording.canvas);
+      const { batches, recording } = pendingBuild;
+      while (pendingBuild.drawnCount < batches.length) {
+        drawableCache.drawBatch(recording.canvas, batches[pendingBuild.drawnCount]);
         pendingBuild.drawnCount += 1;
         if (performance.now() > deadline) return false;
       }

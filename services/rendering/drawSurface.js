@@ -2,6 +2,7 @@ import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import { renderPng, toSkiaRect } from './skiaCanvas';
 import { expandBounds } from '../../model/geometry/bounds';
+import { mergeLineCommands, splitIntoBatches } from '../../model/ink/inkBatches';
 import { getItemCommands, getItemsBounds, sortItems } from '../../model/items/items';
 import { getPaperCommands } from '../../model/items/paper';
 import { getMediaFileNames, getRecordType } from '../../model/records/recordTypes';
@@ -31,11 +32,12 @@ export async function drawItems(
   { renderer, session, items, colors, pixelSize, isAliased, yieldIfDue = createTimeSlicer() },
 ) {
   const drawContext = { ...renderer.createDrawContext(session, colors), pixelSize, isAliased };
-  for (const item of items) {
-    for (const fileName of getMediaFileNames(item).filter(isImageFile))
+  for (const batch of splitIntoBatches(items, pixelSize)) {
+    for (const fileName of getMediaFileNames(batch[0]).filter(isImageFile))
       await renderer.imageCache.loadImage(fileName);
     // A referenced record may have been deleted while this loop was suspended.
-    if (session.isVisible(item)) renderer.drawCommands(canvas, getItemCommands(item, drawContext));
+    const commands = batch.filter(session.isVisible).flatMap((item) => getItemCommands(item, drawContext));
+    renderer.drawCommands(canvas, mergeLineCommands(commands));
     await yieldIfDue();
   }
 }

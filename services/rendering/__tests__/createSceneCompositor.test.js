@@ -43,9 +43,9 @@ function runWithSteppedClock(callback) {
   clockSpy.mockRestore();
 }
 
-/** Adds ten strokes to the first tile, at y = 10, 20 and so on, and zooms out to unbuilt bitmap tiles. */
+/** Adds several batches of strokes to the first tile, at y = 10, 20 and so on, and zooms out to unbuilt bitmap tiles. */
 function zoomOutOverStrokes({ session, surface, compositor }) {
-  const strokes = Array.from({ length: 10 }, (_, index) =>
+  const strokes = Array.from({ length: 50 }, (_, index) =>
     buildStroke(surface, { order: index, positions: [20, 80].map((x) => [x, 10 + index * 10]) }),
   );
   session.commitChange({ upserts: strokes });
