@@ -30,7 +30,7 @@ Pin each note to the thing that it asks about. surfaceId is the surface's id, co
 
 const FRAME_GUIDANCE = `# The work
 The surfaces are sketched screens of an app prototype. A crossed box stands for a picture and plain lines for text.
-- links are the tappable areas and where they lead. The app draws them as blue rectangles.
+- links are the tappable areas and where they lead. The app draws them as dashed blue rectangles.
 - misses are taps by test participants that hit no link during the task. The app draws them as red crosses. Neither mark is part of the design.
 - flowChecks are facts that the app computed and has already shown to the learner. Do not restate one; ask what it means for someone using the app.
 

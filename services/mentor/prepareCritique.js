@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { loadCritiqueParts } from './loadCritiqueParts';
 import { LIMITS } from '../../functions/contract/payloads';
-import { getHotspotAreaCommands } from '../../model/items/hotspot';
+import { buildRectanglePath } from '../../model/geometry/pathData';
 import { createFlowDescriber, describeItems } from '../../model/mentor/describeStructure';
 import { getTapMarkCommands } from '../../model/usability/tapMarks';
 import { PRINT_COLORS } from '../../theme/printColors';
@@ -22,10 +22,12 @@ const MAX_PAGE_PIXEL_SIDE = 1536;
 /** Nobody draws while the sheet is open, so slices can be longer than a frame. */
 const SLICE_MS = 50;
 const JPEG_QUALITY = 80;
+/** Dashed, so that it differs from blue ink, and unfilled, so that the mentor sees the sketch's own contrast. */
+const LINK_STYLE = { stroke: PRINT_COLORS.link, strokeWidth: 2.25, dash: [10, 8], isAliased: true };
 
 function getMarkCommands({ links = [], misses = [] }) {
   return [
-    ...links.flatMap(({ bounds }) => getHotspotAreaCommands(bounds, PRINT_COLORS)),
+    ...links.map(({ bounds }) => ({ kind: 'path', path: buildRectanglePath(bounds), ...LINK_STYLE })),
     ...getTapMarkCommands({ misses: misses.flatMap(({ points }) => points) }, PRINT_COLORS),
   ];
 }

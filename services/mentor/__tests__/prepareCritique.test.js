@@ -69,6 +69,16 @@ describe('frames', () => {
     ]);
   });
 
+  test('show each link as a blue outline', async () => {
+    const { surface, saveRecords, preparePayload } = await openNotebook('design');
+    const bounds = { x: 100, y: 300, w: 200, h: 100 };
+    saveRecords(buildStroke(surface), buildItem('hotspot', surface, { bounds, targetFrameId: surface.id }));
+
+    const [frame] = (await preparePayload()).surfaces;
+
+    expect(readColor(frame, 105, 300)).toEqual([0, 0, 1]);
+  });
+
   test('go with the taps that missed, which are drawn in red', async () => {
     const { surface, saveRecords, preparePayload } = await openNotebook('design');
     const run = createRun({ text: 'Add a plant', startFrame: surface }, 0);
