@@ -5,7 +5,7 @@ import { concatNotations, createNotation, joinNotations, SYMBOLS } from './displ
 import { memoizeRecent } from './memoizeRecent';
 
 /** Raise this when results change, so that stored ones are worked out again. */
-const STUDY_VERSION = 2;
+const STUDY_VERSION = 3;
 
 const notationSchema = z.object({ latex: z.string(), text: z.string() });
 const signSchema = z.number().nullable();

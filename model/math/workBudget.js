@@ -51,6 +51,11 @@ export function spendSteps(stepCount) {
   if (budget.remainingSteps < 0) throwUnresolved('the step budget is exhausted');
 }
 
+/** Abandons a computation before it starts if it would need more steps than remain. */
+export function assertStepsRemain(stepCount) {
+  if (stepCount > budget.remainingSteps) throwUnresolved(`stepCount (${stepCount}) exceeds the budget`);
+}
+
 /** Caches `compute(sum)` by `sum.key` until the present budget ends. */
 export function memoizeBySum(compute) {
   return (sum) => {

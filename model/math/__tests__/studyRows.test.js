@@ -5,6 +5,12 @@ import { getAnswers } from './studyHelpers';
 
 const FOR_EVERY_K = '(For every integer k.)';
 
+test('wrong guesses at the roots leave enough steps for the exact forms of later rows', () => {
+  expect(getAnswers('\\frac{1}{x^3-\\pi x}+\\frac{1}{\\pi-x}-(x^3-10x)^3').verticalAsymptotes).toBe(
+    'x = −√π, x = 0, x = √π, x = π',
+  );
+});
+
 test.each([
   ['x^3-3x', 'roots', '−√3, 0, √3'],
   ['x^2-x-1', 'roots', '(1 − √5)/2, (1 + √5)/2'],

@@ -7,7 +7,8 @@ import { applyFunction, substituteVariable } from './elementaryFunctions';
 import { evaluateSum } from './evaluateSum';
 import { expandSum, isProvablyZero } from './factorization';
 import { createRational, getRationalValue, listNestedFactors, ONE, PI, VARIABLE, ZERO } from './sums';
-import { isClose } from '../floats';
+import { isClose, REAL_LINE } from '../floats';
+import { encloseSum, excludesZero } from '../solving/encloseSum';
 import { spendSteps, tryResolve } from '../workBudget';
 
 const MATCH_TOLERANCE = 1e-12;
@@ -101,6 +102,12 @@ function solveLinear(linearSum, value) {
   return expandSum(divideSums(subtractSums(value, offset), findLinearSlope(linearSum)));
 }
 
+/** Interval arithmetic refutes most wrong guesses in far fewer steps than exact algebra. */
+function mayBeRoot(equation, constant) {
+  const [min, max] = encloseSum(constant, REAL_LINE);
+  return !excludesZero(equation, { min, max });
+}
+
 /** Returns the constant sum that is exactly the root of `equation` at the float `x`, or null. */
 export function findExactRoot(equation, x) {
   if (findLinearSlope(equation)) return solveLinear(equation, ZERO);
@@ -108,7 +115,9 @@ export function findExactRoot(equation, x) {
     const root = findConfirmedGuess(evaluateSum(argument, x), (guess) => {
       const candidate = solveLinear(argument, guess);
       const isRoot =
-        isClose(evaluateSum(candidate), x) && isProvablyZero(substituteVariable(equation, candidate));
+        isClose(evaluateSum(candidate), x) &&
+        mayBeRoot(equation, candidate) &&
+        isProvablyZero(substituteVariable(equation, candidate));
       return isRoot ? candidate : null;
     });
     if (root) return root;

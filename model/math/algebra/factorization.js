@@ -1,6 +1,7 @@
 import { addSums, distributeProduct } from './arithmetic';
 import { createFactor, createProduct, listFactors, ONE } from './sums';
 import { groupBy } from '../../../utils/collections';
+import { assertStepsRemain } from '../workBudget';
 
 function isExpandable({ atom, exponentValue }) {
   return atom.kind === 'group' && exponentValue >= 1;
@@ -18,9 +19,19 @@ function expandTerm({ coefficient, factors }) {
   return product;
 }
 
+/** Each bracket adds a term to a product, so n brackets take at least n² multiplications of 6 steps. */
+function estimateExpansionSteps({ factors }) {
+  const bracketCount = factors
+    .filter(isExpandable)
+    .reduce((total, { exponentValue }) => total + Math.floor(exponentValue), 0);
+  return 6 * bracketCount ** 2;
+}
+
 /** Multiplies out all brackets other than denominators and those under a root. */
 export function expandSum(sum) {
-  return listFactors(sum).some(isExpandable) ? expandSum(addSums(...sum.terms.map(expandTerm))) : sum;
+  if (!listFactors(sum).some(isExpandable)) return sum;
+  assertStepsRemain(sum.terms.reduce((total, term) => total + estimateExpansionSteps(term), 0));
+  return expandSum(addSums(...sum.terms.map(expandTerm)));
 }
 
 /** Returns the lowest power of each atom that is in every term of `sum` or in a denominator. */

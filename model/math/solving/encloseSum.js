@@ -6,10 +6,10 @@ import { spendSteps } from '../workBudget';
 const ROUNDING_ERROR = 2 * Number.EPSILON;
 const ARGUMENT_RANGES = { ln: [0, Infinity], asin: [-1, 1] };
 
-/** Returns the enclosure of `values`, widened by their rounding error. */
-function encloseValues(...values) {
-  const low = Math.min(Number.MAX_VALUE, ...values);
-  const high = Math.max(-Number.MAX_VALUE, ...values);
+/** Returns the enclosure of one to four values, widened by their rounding error. */
+function encloseValues(first, second = first, third = first, fourth = first) {
+  const low = Math.min(Number.MAX_VALUE, first, second, third, fourth);
+  const high = Math.max(-Number.MAX_VALUE, first, second, third, fourth);
   if (Number.isNaN(low)) return [-Infinity, Infinity];
   return [low - ROUNDING_ERROR * Math.abs(low), high + ROUNDING_ERROR * Math.abs(high)];
 }
