@@ -19,6 +19,7 @@ const METADATA_FIELDS = {
   isRecovered: z.literal(true).optional(),
   isRestored: z.literal(true).optional(),
   isPurged: z.literal(true).optional(),
+  purgeVector: vectorSchema.optional(),
   isTombstone: z.literal(true).optional(),
 };
 

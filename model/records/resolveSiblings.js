@@ -23,7 +23,7 @@ function createCopy({ id, revision }, copyIndex, copyOffsets) {
   return needsOffset ? moveBesideOriginal(copy, copyIndex, copyOffsets?.get(id)) : copy;
 }
 
-function recoverContainer({ isTombstone, isPurged, ...revision }) {
+function recoverContainer({ isTombstone, isPurged, purgeVector, ...revision }) {
   // A notebook is deleted from the Trash, where it would expire again at once.
   return revision.type === 'notebook' ? { ...revision, deletedAt: null } : revision;
 }

@@ -105,3 +105,13 @@ export function createRestoredRevisions(savedRevisions, siblings, author) {
   }
   return merged.filter((revision) => !siblings.includes(revision));
 }
+
+/** Returns new revisions that repeat each version among `siblings`, so that it survives a concurrent purge. */
+export function createRepeatedRevisions(siblings, author) {
+  let merged = siblings;
+  for (const version of listVersions(siblings)) {
+    const revision = { ...version.revision, isRestored: true };
+    merged = mergeSibling(merged, repeatRevision(revision, version.siblings, merged, author));
+  }
+  return merged.filter((revision) => !siblings.includes(revision));
+}

@@ -15,7 +15,7 @@ import {
 } from './partitionKeys';
 import { planRevisions } from './planRevisions';
 import { planWrites } from './planWrites';
-import { createRestoredRevisions } from '../../model/records/revisions';
+import { createRepeatedRevisions, createRestoredRevisions } from '../../model/records/revisions';
 import { computeTextChecksum } from '../../utils/checksum';
 import { groupBy } from '../../utils/collections';
 import { createEmitter } from '../../utils/createEmitter';
@@ -169,6 +169,16 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
         });
         return storeRevisions(revisions, 'local').event.revisions;
       });
+    },
+
+    /** Saves every live record of an acquired `partition` again, unchanged, as an edit of this device. */
+    repeatRecords(partition) {
+      const ids = new Set(partition.listLiveRevisions().map(({ id }) => id));
+      const author = getAuthor(partition);
+      storeRevisions(
+        [...ids].flatMap((id) => createRepeatedRevisions(partition.getSiblings(id), author)),
+        'local',
+      );
     },
 
     /** Sets whether the deleted container `id` in the partition `key` is shown, because it has live contents. */

@@ -8,6 +8,12 @@ function hasVersion({ partition, sourceId, record }) {
   return versions ? versions.some(({ id }) => id === record.id) : partition.records.has(record.id);
 }
 
+/** A notebook's tombstone and those of its contents sync separately, so each carries the former's vector. */
+function markAsPurged(tombstones) {
+  const purgeVector = tombstones.find(({ type }) => type === 'notebook').versionVector;
+  return tombstones.map((tombstone) => ({ ...tombstone, isPurged: true, purgeVector }));
+}
+
 /** Validates `change` and returns its revisions. The last operation on an id counts, and deletions come last. */
 export function planRevisions(
   { upserts = [], deletions = [], baseVector, isPurge },
@@ -36,5 +42,5 @@ export function planRevisions(
     const [{ partition }] = group;
     return createChangeRevisions(recordChange, partition.getBaseRevisions(sourceId), getAuthor(partition));
   });
-  return isPurge ? revisions.map((tombstone) => ({ ...tombstone, isPurged: true })) : revisions;
+  return isPurge ? markAsPurged(revisions) : revisions;
 }

@@ -1,4 +1,5 @@
 import { decodeBatch } from './batchCodec';
+import { keepRestoredContents } from './conflicts/keepRestoredContents';
 import { parseBatchName } from './driveNames';
 import { updateMediaReferences } from './mediaReferences';
 import { getScope, sortScopes } from './scopes';
@@ -47,6 +48,7 @@ async function mergeBatches(run, scope, batches) {
   }
   const revisions = [...revisionsByName.values()].flat();
   if (revisions.length > 0) {
+    await keepRestoredContents(run.store, revisions);
     await mergeInSlices(run, revisions);
     await run.conflictMonitor.refreshConflicts();
     await updateMediaReferences(run, scope);

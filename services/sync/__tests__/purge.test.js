@@ -1,6 +1,12 @@
 import { addBackups } from '../../../test/backup/openBackupDevice';
+import { buildPdfDoc } from '../../../test/builders/itemBuilders';
 import { buildStroke } from '../../../test/builders/recordBuilders';
-import { openSyncedDevices, readColors, syncDevices } from '../../../test/sync/openSyncedDevices';
+import {
+  openNewDevice,
+  openSyncedDevices,
+  readColors,
+  syncDevices,
+} from '../../../test/sync/openSyncedDevices';
 
 /** Purges, on the phone, a notebook in which both devices have drawn. */
 async function purgeSharedNotebook() {
@@ -37,4 +43,79 @@ test('work that the purge had not seen survives the compaction', async () => {
   await syncDevices(phone, tablet);
 
   expect(await readColors(phone)).toEqual(['red']);
+});
+
+describe('a notebook that the tablet restores while the phone empties the Trash', () => {
+  async function restoreAndPurge(devices) {
+    const { phone, tablet, notebook } = devices;
+    phone.library.moveToTrash(notebook.id);
+    await syncDevices(phone, tablet);
+    tablet.library.restoreFromTrash(notebook.id);
+    await (await addBackups(phone)).purgeNotebook(notebook);
+    return devices;
+  }
+
+  test.each([
+    ['phone', 'tablet'],
+    ['tablet', 'phone'],
+  ])('keeps its ink on both when the %s syncs before the %s', async (firstName, secondName) => {
+    const devices = await restoreAndPurge(await openSyncedDevices());
+
+    await syncDevices(devices[firstName], devices[secondName]);
+
+    expect([await readColors(devices.phone), await readColors(devices.tablet)]).toEqual([
+      ['black'],
+      ['black'],
+    ]);
+  });
+
+  test('keeps its ink when the purged contents arrive before the purged notebook', async () => {
+    const { files, phone, tablet } = await restoreAndPurge(await openSyncedDevices());
+    await phone.runSync();
+    [...files.keys()]
+      .filter((name) => name.includes('_library_phone_'))
+      .forEach((name) => files.delete(name));
+
+    await tablet.runSync();
+
+    expect(await readColors(tablet)).toEqual(['black']);
+  });
+
+  test('keeps both versions of a conflict', async () => {
+    const devices = await openSyncedDevices();
+    const { phone, tablet, stroke } = devices;
+    await phone.saveRecords({ ...stroke, color: 'red' });
+    await tablet.saveRecords({ ...stroke, color: 'blue' });
+    await syncDevices(phone, tablet);
+    const expectedColors = await readColors(phone);
+    await restoreAndPurge(devices);
+
+    await syncDevices(phone, tablet);
+
+    expect(await readColors(phone)).toEqual(expectedColors);
+  });
+
+  test('reaches a new device with its PDF', async () => {
+    const devices = await openSyncedDevices({ kind: 'study' });
+    const { files, phone, tablet, notebook } = devices;
+    const fileUri = await phone.media.saveBytes(Uint8Array.of(1, 2, 3), 'pdf');
+    await phone.saveRecords(buildPdfDoc(notebook, { fileUri }));
+    await restoreAndPurge(devices);
+    await syncDevices(phone, tablet);
+    const newDevice = await openNewDevice('third', files);
+
+    await newDevice.runSync();
+
+    expect([...(await newDevice.fileStore.readBytes(fileUri))]).toEqual([1, 2, 3]);
+  });
+
+  test('leaves no ink once it is purged again', async () => {
+    const { phone, tablet, notebook } = await restoreAndPurge(await openSyncedDevices());
+    await syncDevices(phone, tablet);
+
+    await (await addBackups(phone)).purgeNotebook(notebook);
+    await syncDevices(phone, tablet);
+
+    expect(await readColors(tablet)).toEqual([]);
+  });
 });

@@ -15,7 +15,7 @@ function listEditedNotebookIds(revisions) {
 /**
  * Takes a notebook out of the Trash, as "(conflict)", if it was edited on one device and trashed on another.
  * Otherwise the Trash would expire work that its user never saw. Trashing leaves the contents' version
- * vectors alone, so only those two devices can tell, and this is the one conflict that is written.
+ * vectors alone, so only those two devices can tell, and this conflict is written rather than derived.
  */
 export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }) {
   const locallyTrashedIds = await openMarkerSet({ store, fileStore }, 'sync/trashed');
