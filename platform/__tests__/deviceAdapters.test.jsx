@@ -1,17 +1,22 @@
 import { render } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { Camera, CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { addEventListener } from 'expo-linking';
 import { getNetworkStateAsync } from 'expo-network';
 import { setItemAsync } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { createRef } from 'react';
 
+import { assets } from '../assets';
 import { camera } from '../camera';
 import { linking } from '../linking';
 import { network } from '../network';
 import { printer } from '../printer';
 import { secureStore } from '../secureStore';
+import { sharing } from '../sharing';
 
+jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
   CameraView: jest.fn(),
@@ -24,6 +29,26 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this-device',
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+test('an asset is read from its downloaded copy, because a bundled Android resource has no file', async () => {
+  Asset.fromModule.mockReturnValue({
+    uri: 'viewer',
+    downloadAsync: async () => ({ localUri: 'file:///cache/viewer.html' }),
+  });
+  File.mockImplementationOnce((uri) => ({ text: async () => `text of ${uri}` }));
+
+  expect(await assets.readText(1)).toBe('text of file:///cache/viewer.html');
+});
+
+test('a file is shared with its MIME type, which Android needs to offer the right apps', async () => {
+  await sharing.shareFile({ uri: 'file:///Notes.pdf', fileName: 'Notes.pdf', mimeType: 'application/pdf' });
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///Notes.pdf', {
+    mimeType: 'application/pdf',
+    dialogTitle: 'Notes.pdf',
+  });
+});
 
 describe('camera', () => {
   test('reports a refused permission as false', async () => {
