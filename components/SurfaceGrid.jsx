@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { createStore, useStore } from 'zustand';
 
 import { SurfaceTile } from './SurfaceTile';
 import { useAdapters } from '../context/AdaptersContext';
@@ -11,6 +12,7 @@ import { clampNumber } from '../utils/clampNumber';
 export const GRID_TILE_SIZES = { frame: { width: 80, height: 168 }, page: { width: 106, height: 168 } };
 const DRAG_DELAY_MS = 300;
 const MOUNT_BATCH_SIZE = 24;
+const ROW_GAP = SPACING.sm;
 const MOVE_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
   { name: 'moveLater', label: 'Move later' },
@@ -27,6 +29,16 @@ function useMountedCount(totalCount, isPaused) {
   return mountedCount;
 }
 
+/** A tile that requests its thumbnail only while its row is in view or next below, so that those in view come first. */
+function GridTile({ scrollState, rowIndex, viewHeight, ...tileProps }) {
+  const rowHeight = tileProps.height + ROW_GAP;
+  const isOffscreen = useStore(
+    scrollState,
+    ({ offset }) => (rowIndex + 1) * rowHeight <= offset || (rowIndex - 1) * rowHeight >= offset + viewHeight,
+  );
+  return <SurfaceTile {...tileProps} isOffscreen={isOffscreen} />;
+}
+
 /**
  * A scrolling grid of frames or pages (`type`), `width` wide. A tap calls `onOpen(id)`; a long press
  * and drag calls `onMove(fromIndex, toIndex)`. `getTileProps(surface, index)` returns props of `SurfaceTile`.
@@ -36,7 +48,10 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
   const scrollRef = useAnimatedRef();
   const [isDragging, setIsDragging] = useState(false);
   const mountedCount = useMountedCount(surfaces.length, isDragging);
+  // A store, so that scrolling renders only the tiles that enter or leave the view.
+  const [scrollState] = useState(() => createStore(() => ({ offset: 0 })));
   const tileSize = GRID_TILE_SIZES[type];
+  const columnCount = Math.floor(width / tileSize.width);
 
   const renderTile = useCallback(
     ({ item: surface, index }) => {
@@ -45,10 +60,13 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
         onMove(index, clampNumber(index + offset, 0, surfaces.length - 1));
       }
       return (
-        <SurfaceTile
+        <GridTile
           {...tileSize}
           {...getTileProps(surface, index)}
           surface={surface}
+          scrollState={scrollState}
+          rowIndex={Math.floor(index / columnCount)}
+          viewHeight={maxHeight}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={moveByAction}
           onPress={() => onOpen(surface.id)}
@@ -57,7 +75,7 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
         />
       );
     },
-    [surfaces.length, tileSize, haptics, getTileProps, onOpen, onMove],
+    [surfaces.length, tileSize, scrollState, columnCount, maxHeight, haptics, getTileProps, onOpen, onMove],
   );
 
   function handleDragEnd({ key, toIndex }) {
@@ -73,11 +91,12 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
       nestedScrollEnabled
       style={{ maxHeight }}
       contentContainerStyle={styles.content}
+      onScroll={({ nativeEvent }) => scrollState.setState({ offset: nativeEvent.contentOffset.y })}
     >
       <Sortable.Grid
         data={surfaces.slice(0, mountedCount)}
-        columns={Math.floor(width / tileSize.width)}
-        rowGap={SPACING.sm}
+        columns={columnCount}
+        rowGap={ROW_GAP}
         renderItem={renderTile}
         scrollableRef={scrollRef}
         dragActivationDelay={DRAG_DELAY_MS}
@@ -90,4 +109,4 @@ export function SurfaceGrid({ type, surfaces, width, maxHeight, getTileProps, on
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ content: { paddingVertical: ROW_GAP } });

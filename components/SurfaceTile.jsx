@@ -18,6 +18,7 @@ export function SurfaceTile({
   height,
   isActive,
   isStart,
+  isOffscreen,
   children,
   ...touchableProps
 }) {
@@ -32,6 +33,7 @@ export function SurfaceTile({
       <View style={[styles.outline, isActive && styles.activeOutline]}>
         <SurfaceThumbnail
           surface={surface}
+          isOffscreen={isOffscreen}
           maxWidth={width - 12}
           maxHeight={height - TILE_LABEL_HEIGHT - 4 * OUTLINE_WIDTH}
         />

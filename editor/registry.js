@@ -37,6 +37,7 @@ import { textTool } from './tools/textTool';
  * @property {(editor: object) => void} run
  * @property {(editor: object) => boolean} [isAvailable]
  * @property {boolean} [isIconOnly] In the selection's action bar.
+ * @property {boolean} [isSecondary] Moves to a menu where the selection's action bar would wrap.
  */
 
 /** Tools (see `Tool`) in toolbar order. Those that do not fit move to the Insert menu. */
@@ -102,5 +103,5 @@ export const ITEM_BEHAVIORS = {
   stroke: timedInkBehavior,
 };
 
-/** Components with `{editor, surfaceId, area}` that are laid over the canvas while a surface is open. */
+/** Components with `{editor, surfaceId, area, viewSize}` that are laid over the canvas while a surface is open. */
 export const SURFACE_OVERLAYS = [ScanStatusOverlay, DraftsOverlay, MentorPinsOverlay, TextEditingOverlay];

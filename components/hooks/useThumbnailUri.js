@@ -9,17 +9,18 @@ const REFRESH_DELAY_MS = 600;
 
 /**
  * Returns the image URI of a frame or page or, without `surfaceId`, of the notebook's cover. It is
- * refreshed when editing pauses. While its screen is covered, the last URI stays and nothing is rendered.
+ * refreshed when editing pauses. While it `isOffscreen` or its screen is covered, the last URI stays and nothing
+ * is rendered.
  */
-export function useThumbnailUri({ notebookId, surfaceId }) {
+export function useThumbnailUri({ notebookId, surfaceId, isOffscreen = false }) {
   const { thumbnails } = useServices();
   const { scheme } = useTheme();
-  const isFocused = useIsFocused();
+  const isVisible = useIsFocused() && !isOffscreen;
   const [thumbnail, setThumbnail] = useState(null);
   const key = getThumbnailKey({ notebookId, surfaceId });
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isVisible) return undefined;
     const controller = new AbortController();
     let refreshTimer;
 
@@ -39,7 +40,7 @@ export function useThumbnailUri({ notebookId, surfaceId }) {
       clearTimeout(refreshTimer);
       unsubscribe();
     };
-  }, [thumbnails, key, notebookId, surfaceId, scheme, isFocused]);
+  }, [thumbnails, key, notebookId, surfaceId, scheme, isVisible]);
 
   // A recycled list cell must not show the picture of its previous record.
   return thumbnail?.key === key ? thumbnail.uri : null;

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStroke } from '../../test/builders/recordBuilders';
 import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
@@ -126,4 +126,31 @@ test('dragging 1,000 selected strokes causes no React render per move', async ()
 
   expect(editor.draggedBounds.get().x).toBe(strokes[0].bounds.x + 40);
   expect(onRender).not.toHaveBeenCalled();
+});
+
+describe('a bar that wraps', () => {
+  function reportBarHeight(height) {
+    fireEvent(screen.getByLabelText('Selection'), 'layout', {
+      nativeEvent: { layout: { width: 374, height } },
+    });
+  }
+
+  test('moves Duplicate, Copy and Cut out of the bar', async () => {
+    await selectStroke();
+
+    reportBarHeight(89);
+
+    expect(screen.queryAllByLabelText(/^(Duplicate|Copy|Cut)$/)).toEqual([]);
+  });
+
+  test('runs them from its menu', async () => {
+    const { getItems } = await selectStroke();
+    reportBarHeight(89);
+    reportBarHeight(45);
+
+    await pressButton('More actions');
+    await pressButton('Duplicate');
+
+    expect(getItems('stroke')).toHaveLength(3);
+  });
 });

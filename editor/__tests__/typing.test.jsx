@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { intersectsBounds } from '../../model/geometry/bounds';
@@ -7,6 +8,7 @@ import { STICKY_SIZE } from '../../model/items/sticky';
 import { createFrame } from '../../model/prototype/frames';
 import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
 import { advanceTime, pressButton, renderApp, TABLET_WINDOW } from '../../test/drivers/renderApp';
+import { SIDE_BAR_WIDTH } from '../text/getTypingArea';
 
 function setKeyboardHeight(height) {
   useKeyboardState.mockImplementation((selector) => selector({ isVisible: height > 0, height }));
@@ -165,6 +167,44 @@ describe('sticky note', () => {
 
     await typeText('word');
     expect(getItems('sticky')).toMatchObject([{ text: 'word' }]);
+  });
+
+  describe('that is taller than the view', () => {
+    const LONG_TEXT = 'A line\n'.repeat(60);
+
+    /** Returns the view bounds that the text field can fill. */
+    function getFieldBounds({ editor }) {
+      const draft = editor.state.getState().textEditing.draftStore.getState();
+      const { width, maxHeight } = StyleSheet.flatten(screen.getByLabelText('Sticky note text').props.style);
+      return { ...toViewBounds(editor.view.getViewport(), draft.bounds), w: width, h: maxHeight };
+    }
+
+    function reportLayout(element, layout) {
+      fireEvent(element, 'layout', { nativeEvent: { layout } });
+    }
+
+    test('ends above a typing bar of three rows', async () => {
+      const [editorHeight, barHeight] = [700, 148];
+      const app = await openSticky();
+      reportLayout(screen.getByLabelText('Text style'), { height: barHeight });
+
+      await typeText(LONG_TEXT);
+      await advanceTime(500);
+
+      const { y, h } = getFieldBounds(app);
+      expect(y + h).toBeLessThan(editorHeight - barHeight);
+    });
+
+    test('stays left of the typing bar on a phone in landscape', async () => {
+      const app = await openSticky('canvas', { window: { width: 667, height: 375 } });
+      reportLayout(screen.getByTestId('editor'), { width: 667, height: 330 });
+
+      await typeText(LONG_TEXT);
+      await advanceTime(500);
+
+      const { x, w } = getFieldBounds(app);
+      expect(x + w).toBeLessThan(667 - SIDE_BAR_WIDTH);
+    });
   });
 
   test('refuses a huge paste and keeps its text', async () => {

@@ -10,6 +10,7 @@ import { CAPSULE_CLEARANCE, MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics'
 import { PlayerOverlay } from '../recording/PlayerOverlay';
 import { SURFACE_OVERLAYS } from '../registry';
 import { EditorCanvas } from './EditorCanvas';
+import { InkAccessibilityHint } from './InkAccessibilityHint';
 import { ItemAccessibilityLayer } from './ItemAccessibilityLayer';
 import { SelectionOverlay } from './SelectionOverlay';
 import { Toolbar } from './Toolbar';
@@ -39,7 +40,7 @@ function TouchableCanvas({ editor }) {
   );
 }
 
-function SurfaceOverlays({ editor, area, topInset }) {
+function SurfaceOverlays({ editor, area, viewSize, topInset }) {
   const surfaceId = useStore(editor.state, (state) => state.scene?.surfaceId);
   const selection = useStore(editor.state, (state) => state.selection);
   const overlayArea = useMemo(
@@ -49,9 +50,10 @@ function SurfaceOverlays({ editor, area, topInset }) {
   if (!surfaceId) return null;
   return (
     <>
+      <InkAccessibilityHint session={editor.session} surfaceId={surfaceId} area={overlayArea} />
       <ItemAccessibilityLayer editor={editor} surfaceId={surfaceId} />
       {SURFACE_OVERLAYS.map((Overlay, index) => (
-        <Overlay key={index} editor={editor} surfaceId={surfaceId} area={overlayArea} />
+        <Overlay key={index} editor={editor} surfaceId={surfaceId} area={overlayArea} viewSize={viewSize} />
       ))}
       {selection && <SelectionOverlay editor={editor} selection={selection} area={area} />}
     </>
@@ -85,7 +87,14 @@ export function EditorView({ editor, children }) {
     <View testID="editor" onLayout={handleLayout} style={styles.container}>
       <TouchableCanvas editor={editor} />
       {children}
-      {area && <SurfaceOverlays editor={editor} area={area} topInset={children ? BUTTON_ROW_HEIGHT : 0} />}
+      {area && (
+        <SurfaceOverlays
+          editor={editor}
+          area={area}
+          viewSize={size}
+          topInset={children ? BUTTON_ROW_HEIGHT : 0}
+        />
+      )}
       <PlayerOverlay editor={editor} />
       {size && <Toolbar editor={editor} size={size} isVertical={isToolbarVertical} />}
     </View>

@@ -9,6 +9,7 @@ import { getCenter, uniteBounds } from '../../model/geometry/bounds';
 import { toViewTransform } from '../../model/geometry/viewport';
 import { CONFLICT_LABEL } from '../../model/records/conflictLabel';
 import { getRecordType, getReferenceIds } from '../../model/records/recordTypes';
+import { useHandwriting } from '../hooks/useHandwriting';
 import { useNonInkItems } from '../hooks/useNonInkItems';
 
 function createEntry(editor, item) {
@@ -23,6 +24,15 @@ function createEntry(editor, item) {
   }
 
   return { id: item.id, bounds, label: item.conflict ? `${label} ${CONFLICT_LABEL}` : label, activateItem };
+}
+
+function createHandwritingEntry(editor, { text, bounds }, index) {
+  return {
+    id: `handwriting-${index}`,
+    bounds,
+    label: `Handwriting: ${text}`,
+    activateItem: () => editor.view.revealBounds(bounds),
+  };
 }
 
 /** Returns a function from an item to its entry, which keeps its identity until the item or one of its references changes. */
@@ -69,12 +79,16 @@ function EntryLayer({ viewport, entries }) {
   );
 }
 
-/** Gives screen readers one element for each item that the canvas draws, other than ink. */
+/** Gives screen readers one element for each item other than ink, and for each region of recognized handwriting. */
 export function ItemAccessibilityLayer({ editor, surfaceId }) {
   const getEntry = useMemo(() => createEntryGetter(editor), [editor]);
-  const entries = useNonInkItems(editor.session, surfaceId)
+  const itemEntries = useNonInkItems(editor.session, surfaceId)
     .filter((item) => getRecordType(item.type).isSelectable)
     .map(getEntry);
+  const handwritingEntries = useHandwriting(editor, surfaceId).map((region, index) =>
+    createHandwritingEntry(editor, region, index),
+  );
+  const entries = [...handwritingEntries, ...itemEntries];
   if (entries.length === 0) return null;
 
   return (

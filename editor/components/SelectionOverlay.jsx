@@ -6,10 +6,11 @@ import { useStore } from 'zustand';
 import { ActionBar } from '../../components/ActionBar';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { toViewBounds } from '../../model/geometry/viewport';
-import { RADII, SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { clampNumber } from '../../utils/clampNumber';
 import { bindActions } from '../bindActions';
 import { EMPTY_SELECTION_ACTIONS, SELECTION_ACTIONS } from '../registry';
+import { collapseActions } from '../selection/collapseActions';
 import { getLassoCommands } from '../selection/getLassoCommands';
 import { getResizeMode, SELECTION_PADDING } from '../selection/selectionGeometry';
 
@@ -62,9 +63,10 @@ function useRegionOutline({ layers, view }, { items, lassoPolygon }) {
   }, [colors, layers, polygon, view]);
 }
 
-/** Sits above the selection, or below it where there is no room, and always inside `area`. */
-function SelectionActions({ actions, viewBounds, area }) {
+/** Sits above the selection, or below it where there is no room, and always inside `area`. It collapses if it wraps. */
+function SelectionActions({ actions, overlays, viewBounds, area }) {
   const styles = useStyles();
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const [{ width: barWidth, height: barHeight }, setBarLayout] = useState({ width: 0, height: 0 });
   const positionStyle = useAnimatedStyle(() => {
     const { x, y, w, h } = viewBounds.get();
@@ -78,12 +80,19 @@ function SelectionActions({ actions, viewBounds, area }) {
       ],
     };
   });
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    const isWrapped = layout.height >= 2 * MIN_TOUCH_SIZE;
+    if (isWrapped && !isCollapsed) setIsCollapsed(true);
+    else setBarLayout(layout);
+  }
+
   return (
-    <Animated.View
-      onLayout={(event) => setBarLayout(event.nativeEvent.layout)}
-      style={[styles.bar, { maxWidth: area.w }, positionStyle]}
-    >
-      <ActionBar label="Selection" actions={actions} />
+    <Animated.View style={[styles.bar, { maxWidth: area.w }, positionStyle]}>
+      {/* The key forces a layout event even if collapsing leaves the size unchanged. */}
+      <View key={String(isCollapsed)} onLayout={handleLayout}>
+        <ActionBar label="Selection" actions={isCollapsed ? collapseActions(actions, overlays) : actions} />
+      </View>
     </Animated.View>
   );
 }
@@ -109,7 +118,13 @@ export function SelectionOverlay({ editor, selection, area }) {
         <SelectionOutline viewBounds={viewBounds} hasHandles={getResizeMode(selection) !== 'none'} />
       )}
       {!isDragging && actions.length > 0 && (
-        <SelectionActions actions={actions} viewBounds={viewBounds} area={area} />
+        <SelectionActions
+          key={[area.w, ...actions.map(({ label }) => label)].join()}
+          actions={actions}
+          overlays={editor.overlays}
+          viewBounds={viewBounds}
+          area={area}
+        />
       )}
     </>
   );

@@ -60,6 +60,7 @@ export const duplicateAction = {
   label: 'Duplicate',
   icon: 'plus-box-multiple-outline',
   isIconOnly: true,
+  isSecondary: true,
   run: (editor) => addCopies(editor, editor.state.getState().selection, DUPLICATE_OFFSET),
 };
 
@@ -67,6 +68,7 @@ export const copyAction = {
   label: 'Copy',
   icon: 'content-copy',
   isIconOnly: true,
+  isSecondary: true,
   run(editor) {
     copySelection(editor);
     editor.clearSelection();
@@ -78,6 +80,7 @@ export const cutAction = {
   label: 'Cut',
   icon: 'content-cut',
   isIconOnly: true,
+  isSecondary: true,
   run(editor) {
     copySelection(editor);
     deleteSelection(editor);

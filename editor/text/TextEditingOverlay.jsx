@@ -1,26 +1,26 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { DraftInput } from './DraftInput';
+import { BAR_MARGIN, getTypingArea, SIDE_BAR_WIDTH } from './getTypingArea';
 import { TypingBar } from './TypingBar';
 import { useHardwareBack } from '../../components/hooks/useHardwareBack';
+import { useLayout } from '../../components/hooks/useLayout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
-function TextEditing({ editor, editing, area }) {
+function TextEditing({ editor, editing, area, viewSize }) {
   const { draftStore, updateDraft, hideSavedItems, finishEditing } = editing;
   const draft = useStore(draftStore);
   const inputRef = useRef(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const bottomInset = Math.max(keyboardHeight, insets.bottom);
-  // `area` already leaves out the safe area and the toolbar, whose room the typing bar takes.
-  const typingArea = {
-    ...area,
-    h: Math.max(area.h + insets.bottom - bottomInset - SPACING.xl, MIN_TOUCH_SIZE),
-  };
+  const isBarBeside = useLayout().isLandscapePhone;
+  const [barHeight, setBarHeight] = useState(MIN_TOUCH_SIZE);
+  const typingArea = getTypingArea(area, { viewSize, bottomInset, barHeight, isBarBeside });
 
   useHardwareBack(finishEditing);
   useEffect(hideSavedItems, [hideSavedItems]);
@@ -45,7 +45,14 @@ function TextEditing({ editor, editing, area }) {
         area={typingArea}
         onChangeText={(text) => updateDraft({ text: text.replace(/\r\n?/g, '\n') })}
       />
-      <View style={[styles.bar, { bottom: bottomInset + SPACING.md }]}>
+      <View
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+        style={[
+          styles.bar,
+          isBarBeside ? styles.barBeside : styles.barBelow,
+          { bottom: bottomInset + BAR_MARGIN },
+        ]}
+      >
         <TypingBar draft={draft} onChange={changeStyle} onDone={finishEditing} />
       </View>
     </>
@@ -53,17 +60,13 @@ function TextEditing({ editor, editing, area }) {
 }
 
 /** The text field and typing bar of the sticky or text box that is being edited, if any. */
-export function TextEditingOverlay({ editor, area }) {
+export function TextEditingOverlay({ editor, area, viewSize }) {
   const editing = useStore(editor.state, (state) => state.textEditing);
-  return editing && <TextEditing editor={editor} editing={editing} area={area} />;
+  return editing && <TextEditing editor={editor} editing={editing} area={area} viewSize={viewSize} />;
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  bar: { position: 'absolute', right: SPACING.sm, pointerEvents: 'box-none' },
+  barBelow: { left: SPACING.sm, alignItems: 'center' },
+  barBeside: { width: SIDE_BAR_WIDTH, alignItems: 'flex-end' },
 });

@@ -108,6 +108,8 @@ export async function openNotebookSession(store, notebookId) {
     getRecords: typeIndex.getRecords,
     isVisible,
     loadInk,
+    /** Returns whether a surface whose ink is loaded has any stroke. */
+    hasInk: (surfaceId) => inkPartitions.get(surfaceId)?.records.size > 0,
     getNonInkItems,
     /** Returns the visible items of a surface whose ink is loaded, unsorted. */
     getItems,

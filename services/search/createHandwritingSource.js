@@ -1,9 +1,15 @@
 import { createDocumentsPart } from './createDocumentsPart';
+import { createIndexFiles } from './createIndexFiles';
 import { recognizeInkRegion } from './recognizeInkRegion';
+import { uniteBounds } from '../../model/geometry/bounds';
 import { createHandwritingDocument, listLabeledSurfaces } from '../../model/search/documents';
 import { splitInkRegions } from '../../model/search/splitInkRegions';
 import { computeTextChecksum } from '../../utils/checksum';
 import { getInkKey } from '../storage/partitionKeys';
+
+const SOURCE_NAME = 'handwriting';
+
+const getSurfaceEntryName = (surfaceId) => `surface-${surfaceId}`;
 
 function computeRegionChecksum({ strokes }) {
   const keys = strokes.map(({ id, updatedAt, bounds }) => [id, updatedAt, ...Object.values(bounds)].join());
@@ -15,6 +21,8 @@ function computeRegionChecksum({ strokes }) {
  * loaded, and per region, so that an edit of a large canvas has only its own region recognized again.
  */
 export function createHandwritingSource({ fileStore, cacheStore, textRecognizer }, { store, renderer }) {
+  const files = createIndexFiles(cacheStore, SOURCE_NAME);
+
   /** Partition files only grow or are replaced by ones with new names, so every edit changes this. */
   async function readPartitionFingerprint(key) {
     return [...(await fileStore.list(key)).sort(), await fileStore.getSize(key)].join();
@@ -40,15 +48,17 @@ export function createHandwritingSource({ fileStore, cacheStore, textRecognizer 
     const { id, notebookId } = labeledSurface.surface;
     const key = getInkKey(notebookId, id);
     if ((await fileStore.getSize(key)) === null) return [];
-    const regions = await job.loadCachedValue(`surface-${id}`, await readPartitionFingerprint(key), () =>
-      recognizeRegions(key, session, job),
+    const regions = await job.loadCachedValue(
+      getSurfaceEntryName(id),
+      await readPartitionFingerprint(key),
+      () => recognizeRegions(key, session, job),
     );
     regions.forEach(({ entryName }) => job.retainEntry(entryName));
     return regions.map(({ words }) => createHandwritingDocument(labeledSurface, words));
   }
 
   return {
-    name: 'handwriting',
+    name: SOURCE_NAME,
     rank: 1,
     delayMs: 3000,
     async listParts(session, job) {
@@ -63,6 +73,20 @@ export function createHandwritingSource({ fileStore, cacheStore, textRecognizer 
         }
       }
       return [createDocumentsPart(documents)];
+    },
+
+    /** Resolves to the cached `[{text, bounds}]` of a surface's regions, or to none if its ink has changed since. */
+    async readCachedRegions({ notebookId, surfaceId }) {
+      const entry = await files.readEntry(notebookId, getSurfaceEntryName(surfaceId));
+      if (!entry) return [];
+      await store.flush();
+      if (entry.fingerprint !== (await readPartitionFingerprint(getInkKey(notebookId, surfaceId)))) return [];
+      return entry.value
+        .filter(({ words }) => words.length > 0)
+        .map(({ words }) => ({
+          text: words.map(({ text }) => text).join(' '),
+          bounds: uniteBounds(words.map(({ bounds }) => bounds)),
+        }));
     },
   };
 }

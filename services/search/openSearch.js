@@ -19,7 +19,8 @@ export async function openSearch(adapters, { store, library, sessions, renderer,
   const { cacheStore } = adapters;
   const index = createSearchIndex();
   const status = createStore(() => ({ isLoaded: false, pendingIds: new Set(), failures: [] }));
-  const sources = [itemSource, createHandwritingSource(adapters, { store, renderer }), createPdfSource(pdf)];
+  const handwritingSource = createHandwritingSource(adapters, { store, renderer });
+  const sources = [itemSource, handwritingSource, createPdfSource(pdf)];
   const indexers = sources.map((source) =>
     createSourceIndexer({ source, index, store, library, cacheStore, onChange: scheduleStatusUpdate }),
   );
@@ -89,6 +90,7 @@ export async function openSearch(adapters, { store, library, sessions, renderer,
      */
     status,
     findMatches: index.findMatches,
+    readHandwriting: handwritingSource.readCachedRegions,
 
     /** Call it when a search begins. It starts loading the index, and any indexing that is due or failed. */
     async loadIndex() {

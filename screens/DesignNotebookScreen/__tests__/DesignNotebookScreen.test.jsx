@@ -92,6 +92,40 @@ test('the frame grid opens with its first tiles and then mounts the rest', async
   expect(screen.getByLabelText('Step 30')).toBeOnTheScreen();
 });
 
+describe('the thumbnails of a grid of 60 frames', () => {
+  /** `listRequestedNames()` returns the names of the frames whose thumbnail was requested. */
+  async function renderGrid() {
+    const { services, session } = await renderFlow(
+      Object.fromEntries(Array.from({ length: 60 }, (_, index) => [`Step ${index + 1}`, []])),
+    );
+    await advanceTime(1000);
+    const getUri = jest.spyOn(services.thumbnails, 'getUri').mockResolvedValue(null);
+    await pressButton('More');
+    await pressButton('All frames');
+    await screen.findByLabelText('Step 60', {}, { timeout: 2000, interval: 400 });
+    return {
+      listRequestedNames: () => getUri.mock.calls.map(([{ surfaceId }]) => session.getRecord(surfaceId).name),
+    };
+  }
+
+  test('are not requested far below the view', async () => {
+    const { listRequestedNames } = await renderGrid();
+
+    expect(listRequestedNames()).toContain('Step 12');
+    expect(listRequestedNames()).not.toContain('Step 30');
+  });
+
+  test('are requested for the rows in view after a scroll, without those that it skipped', async () => {
+    const { listRequestedNames } = await renderGrid();
+
+    fireEvent.scroll(screen.getByLabelText('Step 60'), { nativeEvent: { contentOffset: { y: 2120 } } });
+    await advanceTime();
+
+    expect(listRequestedNames()).toContain('Step 60');
+    expect(listRequestedNames()).not.toContain('Step 30');
+  });
+});
+
 test('a notebook reopens on the frame that was last open', async () => {
   await renderLinkedFrames();
   await pressButton('Frame 2');

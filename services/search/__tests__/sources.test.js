@@ -25,6 +25,17 @@ describe('handwriting', () => {
     expect(await findHits('law')).toMatchObject([{ target: { surfaceId: page.id, inkBounds } }]);
   });
 
+  test('the recognized text of a surface is withheld once its ink has changed', async () => {
+    const { search, notebook, page, saveRecords } = await openAppWithInk();
+    const target = { notebookId: notebook.id, surfaceId: page.id };
+    await finishIndexing();
+    expect(await search.readHandwriting(target)).toMatchObject([{ text: 'second law' }]);
+
+    await saveRecords(buildStroke(page));
+
+    expect(await search.readHandwriting(target)).toEqual([]);
+  });
+
   test('recognition changes no record', async () => {
     const { store, recognizeText } = await openAppWithInk();
     const onStoreEvent = jest.fn();
