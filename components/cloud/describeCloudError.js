@@ -3,7 +3,7 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { describeAllowance } from './cloudMessages';
 
-const NOT_CHARGED = 'No credits were used.';
+export const NOT_CHARGED = 'No credits were used.';
 
 /** How a limit is counted, by the payload field that exceeded it. */
 const LIMIT_UNITS = {
@@ -82,8 +82,8 @@ const DESCRIPTIONS_BY_CODE = {
   'bad-reply': { title: 'The answer wasn’t usable', message: NOT_CHARGED },
   'reply-rejected': { title: 'The answer wasn’t usable', message: 'Try again, or update the app.' },
   'no-result': {
-    title: 'Nothing to work with',
-    message: `Try a clearer or fuller selection. ${NOT_CHARGED}`,
+    title: 'No maths found',
+    message: `Circle one whole formula and try again. ${NOT_CHARGED}`,
     retryLabel: null,
   },
   'sandbox-failed': { title: 'Your code couldn’t be run', message: `The sandbox failed. ${NOT_CHARGED}` },

@@ -1,14 +1,24 @@
 import { ConvertedFormulaSheet } from './ConvertedFormulaSheet';
 import { ConvertInkSheet } from './ConvertInkSheet';
 import { prepareContent } from './prepareContent';
-import { constrainBounds, getCenter, uniteBounds } from '../../model/geometry/bounds';
+import {
+  constrainBounds,
+  containsBounds,
+  expandBounds,
+  getCenter,
+  uniteBounds,
+} from '../../model/geometry/bounds';
 import { findAdjacentBounds } from '../../model/geometry/findAdjacentBounds';
+import { findClearBounds } from '../../model/geometry/findClearBounds';
 import { centerSize } from '../../model/geometry/sizes';
 import { getItemsBounds } from '../../model/items/items';
-import { getSurfaceBounds } from '../../model/records/surfaceTypes';
+import { constrainToSurface, getSurfaceBounds } from '../../model/records/surfaceTypes';
 import { renderRegionImage } from '../../services/ask/renderRegionImage';
 import { createId } from '../../utils/createId';
 import { buildFormulaBlock, openFormulaDraft } from '../formulas/formulaActions';
+
+/** In surface units: how far from the ink a formula may go when every side of it is occupied. */
+const MAX_PLACEMENT_DISTANCE = 480;
 
 const isPenStroke = (item) => item.type === 'stroke' && item.tool === 'pen';
 /** A fraction bar becomes a line shape if the pen rests at its end. */
@@ -19,7 +29,13 @@ function getFormulaBounds(editor, size, { inkBounds, placement }) {
     getSurfaceBounds(editor.getSurface()) ?? uniteBounds([editor.view.getVisibleBounds(), inkBounds]);
   if (placement === 'replace') return constrainBounds(centerSize(size, getCenter(inkBounds)), container);
   const isOccupied = (bounds) => editor.getScene().findItemsInBounds(bounds).length > 0;
-  return findAdjacentBounds(size, { target: inkBounds, container, isOccupied });
+  const adjacentBounds = findAdjacentBounds(size, { target: inkBounds, container, isOccupied });
+  if (!isOccupied(adjacentBounds)) return adjacentBounds;
+  const clearBounds = findClearBounds(size, {
+    container: constrainToSurface(expandBounds(inkBounds, MAX_PLACEMENT_DISTANCE), editor.getSurface()),
+    isClear: (bounds) => !isOccupied(bounds),
+  });
+  return clearBounds ?? adjacentBounds;
 }
 
 function addFormula(editor, inkItems, { latex, placement }) {
@@ -32,6 +48,7 @@ function addFormula(editor, inkItems, { latex, placement }) {
     placement === 'replace' ? inkItems.map(({ id }) => session.getRecord(id)).filter(Boolean) : [];
   session.commitChange({ upserts: [block], deletions: replacedItems });
   editor.selectItems([block.id]);
+  if (!containsBounds(editor.view.getVisibleBounds(), block.bounds)) editor.view.revealBounds(block.bounds);
 }
 
 async function convertInk(editor) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { describeTranscriptError } from './audioMessages';
 import { useTranscriptionRequest } from './useTranscriptionRequest';
 import { Button } from '../../components/Button';
+import { NOT_CHARGED } from '../../components/cloud/describeCloudError';
 import { useAccount } from '../../components/cloud/hooks/useAccount';
 import { PlanBadge } from '../../components/cloud/PlanBadge';
 import { Icon } from '../../components/Icon';
@@ -36,7 +37,7 @@ function StatusCard({
   );
 }
 
-function describeJob({ isCloud, isOffline, transcribedChunkCount, chunkCount }) {
+function describeJob({ isCloud, isOffline, retryCount, transcribedChunkCount, chunkCount }) {
   const progress = chunkCount
     ? `${transcribedChunkCount} of ${chunkCount} min done.`
     : 'Waiting for its turn.';
@@ -45,6 +46,12 @@ function describeJob({ isCloud, isOffline, transcribedChunkCount, chunkCount }) 
       icon: 'cloud-off-outline',
       title: 'Waiting for a connection',
       message: `${progress} It continues by itself.`,
+    };
+  if (retryCount > 0)
+    return {
+      icon: 'timer-sand',
+      title: 'No answer yet',
+      message: `${progress} Trying again, at no extra cost.`,
     };
   return isCloud
     ? {
@@ -79,15 +86,19 @@ function JobStatus({ job }) {
   );
 }
 
+/** The minutes before the one that failed were charged, so a partial transcript must not read as free. */
+function describeFailure({ transcriptErrorCode, transcribedChunkCount }, entitlement) {
+  const description = describeTranscriptError(transcriptErrorCode, entitlement);
+  if (transcribedChunkCount === 0) return description;
+  const chargeNote = `Only the ${transcribedChunkCount} min done used credits.`;
+  return { ...description, message: description.message.replace(NOT_CHARGED, chargeNote) };
+}
+
 /** Returns the `StatusCard` props and the `buttonLabel` for a recording that has no job on this device. */
 function describeOffer(recording, { isSupported, entitlement }) {
-  const { transcriptStatus, transcriptErrorCode, transcribedChunkCount, language } = recording;
+  const { transcriptStatus, transcribedChunkCount, language } = recording;
   if (transcriptStatus === 'failed')
-    return {
-      ...describeTranscriptError(transcriptErrorCode, entitlement),
-      color: 'danger',
-      buttonLabel: 'Retry',
-    };
+    return { ...describeFailure(recording, entitlement), color: 'danger', buttonLabel: 'Retry' };
   if (isTranscriptPending(recording)) {
     return {
       icon: 'devices',

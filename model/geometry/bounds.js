@@ -48,6 +48,10 @@ export function containsPoint({ x, y, w, h }, point) {
   return point.x >= x && point.x <= x + w && point.y >= y && point.y <= y + h;
 }
 
+export function containsBounds(outer, inner) {
+  return getCorners(inner).every((corner) => containsPoint(outer, corner));
+}
+
 export function intersectsBounds(first, second) {
   return (
     first.x < second.x + second.w &&

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { formatMarkdown } from '../../../model/export/formatMarkdown';
-import { containsPoint, intersectsBounds } from '../../../model/geometry/bounds';
+import { containsBounds, containsPoint, intersectsBounds } from '../../../model/geometry/bounds';
 import { formulaBlockType } from '../../../model/items/formulaBlock';
 import { getItemBounds } from '../../../model/items/items';
 import { countPixels } from '../../../test/countPixels';
@@ -60,6 +60,29 @@ describe('handwriting to LaTeX', () => {
     expect(intersectsBounds(block.bounds, getItemBounds(app.getItems('stroke')[0]))).toBe(false);
   });
 
+  describe('when another item fills the view', () => {
+    const STICKY_BOUNDS = { x: -200, y: -100, w: 700, h: 900 };
+
+    async function addFormula() {
+      const app = await renderConversion({ items: [INK, ['sticky', { bounds: STICKY_BOUNDS }]] });
+      await convertInk();
+      await pressAndSettle('Add to page');
+      return { ...app, block: app.getItems('formulaBlock')[0] };
+    }
+
+    test('the formula does not cover it', async () => {
+      const { block } = await addFormula();
+
+      expect(intersectsBounds(block.bounds, STICKY_BOUNDS)).toBe(false);
+    });
+
+    test('the view moves to the formula', async () => {
+      const { editor, block } = await addFormula();
+
+      expect(containsBounds(editor.view.getVisibleBounds(), block.bounds)).toBe(true);
+    });
+  });
+
   describe('in place of the ink', () => {
     async function replaceInk() {
       const app = await renderConversion();
@@ -101,7 +124,7 @@ describe('handwriting to LaTeX', () => {
 
     await convertInk();
 
-    expect(screen.getByText('Nothing to work with')).toBeOnTheScreen();
+    expect(screen.getByText('No maths found')).toBeOnTheScreen();
   });
 });
 

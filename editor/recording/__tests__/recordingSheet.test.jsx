@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { RETRY_DELAY_MS } from '../../../services/recording/createJobRunner';
 import { deferNextCall, getModelMock, signInAs } from '../../../test/drivers/cloudDriver';
 import { renderNewNotebook } from '../../../test/drivers/editorDriver';
 import {
@@ -177,6 +178,32 @@ describe('cloud transcription', () => {
 
     expect(screen.getByText(/^1 of 3 min done/)).toBeOnTheScreen();
     expect(screen.getByText('Bore da.')).toBeOnTheScreen();
+  });
+
+  describe('when the second minute times out', () => {
+    async function transcribeUntilTimeout() {
+      const app = await renderWelshRecording('plus');
+      getModelMock(app, 'transcribe')
+        .mockResolvedValueOnce({ text: 'Bore da.', durationSec: 60 })
+        .mockRejectedValue(new AppError('request-timeout', 'the deadline passed'));
+      await pressButton('Transcribe in the cloud');
+      await pressButton('Send · 3 credits');
+    }
+
+    test('the status says that it is tried again', async () => {
+      await transcribeUntilTimeout();
+
+      expect(screen.getByText('1 of 3 min done. Trying again, at no extra cost.')).toBeOnTheScreen();
+    });
+
+    test('the failure says that the first minute was charged', async () => {
+      jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+      await transcribeUntilTimeout();
+
+      await advanceTime(3 * RETRY_DELAY_MS);
+
+      expect(screen.getByText('Only the 1 min done used credits.')).toBeOnTheScreen();
+    });
   });
 
   test('when credits run out, the transcript so far stays, with the reset date', async () => {
