@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,8 +47,15 @@ export function Paywall({ feature, onClose }) {
   const operations = usePaywallOperations();
   const isUnlocked =
     isUpgrade(initialEntitlement, entitlement) && (!feature || includesFeature(entitlement.plan, feature));
+  const scrollRef = useRef(null);
+  const chooserOffsetRef = useRef(0);
 
   useHardwareBack(onClose, !isClosing);
+
+  // Restore is in the header, while its outcome shows under the plans, which may be out of view.
+  useEffect(() => {
+    if (operations.notice) scrollRef.current?.scrollTo({ y: chooserOffsetRef.current });
+  }, [operations.notice]);
 
   const offer = (
     <>
@@ -63,6 +70,7 @@ export function Paywall({ feature, onClose }) {
         />
       </View>
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={[
           styles.content,
           isTablet && styles.centered,
@@ -79,7 +87,11 @@ export function Paywall({ feature, onClose }) {
             </View>
             <PlanTable feature={feature} />
           </View>
-          <View style={[styles.column, isLandscape && styles.half]}>
+          <View
+            testID="plan-chooser"
+            onLayout={({ nativeEvent }) => (chooserOffsetRef.current = nativeEvent.layout.y)}
+            style={[styles.column, isLandscape && styles.half]}
+          >
             <PlanChooser feature={feature} operations={operations} />
             <PaywallFooter operations={operations} />
           </View>
@@ -91,7 +103,15 @@ export function Paywall({ feature, onClose }) {
   return (
     <FadeView isVisible={!isClosing} style={StyleSheet.absoluteFill}>
       <Screen>
-        {isUnlocked ? <PlanConfirmation entitlement={entitlement} onContinue={onClose} /> : offer}
+        {isUnlocked ? (
+          <PlanConfirmation
+            entitlement={entitlement}
+            initialEntitlement={initialEntitlement}
+            onContinue={onClose}
+          />
+        ) : (
+          offer
+        )}
       </Screen>
     </FadeView>
   );

@@ -31,8 +31,8 @@ export function PaywallFooter({ operations }) {
   const { isSignedIn, entitlement } = useAccount();
   const sentences = [
     !isSignedIn && 'You’ll sign in with Apple first.',
-    entitlement.canStartTrial && 'The trial takes no payment and ends by itself.',
-    'Subscriptions renew monthly until you cancel.',
+    'A subscription is charged at once and renews monthly until you cancel.',
+    entitlement.canStartTrial && 'The Pro trial takes no payment and ends by itself.',
   ];
   return (
     <View>

@@ -14,7 +14,7 @@ import { useAccount } from '../cloud/hooks/useAccount';
 /** The two plans with their store prices, and the buttons for the selected one. */
 export function PlanChooser({ feature, operations }) {
   const { canPurchase } = useAdapters().billing;
-  const { paidPlan, canStartTrial } = useAccount().entitlement;
+  const { paidPlan, isTrial, canStartTrial } = useAccount().entitlement;
   const { offers, reloadOffers } = useOffers();
   const [selectedPlanId, setSelectedPlanId] = useState(
     canStartTrial || !feature ? 'pro' : FEATURES[feature].planId,
@@ -32,6 +32,7 @@ export function PlanChooser({ feature, operations }) {
 
   function getBadgeLabel(planId) {
     if (planId === paidPlan) return 'Your plan';
+    if (planId === 'pro' && isTrial) return 'On trial';
     return planId === 'pro' && canStartTrial ? `${TRIAL_DAY_COUNT} days free` : null;
   }
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useAdapters } from '../../context/AdaptersContext';
 import { useServices } from '../../context/ServicesContext';
 import { PLANS } from '../../functions/contract/plans';
 import { describeCloudError } from '../cloud/describeCloudError';
@@ -33,7 +32,6 @@ const RESTORED_NOTICE = {
 /** The paywall's operations, each of which signs the user in first. `notice` holds `Banner` props for the outcome. */
 export function usePaywallOperations() {
   const { account } = useServices();
-  const { billing } = useAdapters();
   const [busyOperation, setBusyOperation] = useState(null);
   const [notice, setNotice] = useState(null);
 
@@ -82,6 +80,6 @@ export function usePaywallOperations() {
     startTrial: () => runOperation('trial', startTrial),
     purchasePlan: (planId) => runOperation('purchase', () => purchasePlan(planId)),
     restorePurchases: () => runOperation('restore', restorePurchases),
-    manageSubscription: () => runOperation('manage', billing.manageSubscription),
+    manageSubscription: () => runOperation('manage', account.manageSubscription),
   };
 }

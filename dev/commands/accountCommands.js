@@ -44,6 +44,10 @@ export const commands = [
   { label: 'Use all credits', run: (context) => setCreditsLeft(context, 0) },
   { label: 'Renew the subscription', run: (context) => changeSubscription(context) },
   {
+    label: 'Cancel the subscription',
+    run: (context) => changeSubscription(context, { renewal: { autoRenewStatus: 0 } }),
+  },
+  {
     label: 'Expire the subscription',
     run: (context) => changeSubscription(context, { status: EXPIRED_STATUS }),
   },

@@ -25,6 +25,13 @@ async function verifyPurchase({ user, data }, dependencies) {
   return toEntitlement(await saveSubscription(user, subscription, dependencies), clock.now());
 }
 
+/** Asks the App Store about the account's subscription now. A cancellation creates no transaction to verify. */
+async function recheckSubscription({ user }, dependencies) {
+  const { subscription } = await dependencies.accounts.readAccount(user.accountId);
+  if (!subscription) return getEntitlement({ user }, dependencies);
+  return verifyPurchase({ user, data: { transactionId: subscription.transactionId } }, dependencies);
+}
+
 async function startTrial({ user }, { accounts, clock }) {
   const now = clock.now();
   return toEntitlement(
@@ -39,4 +46,11 @@ async function deleteAccount({ user }, { accounts, clock, deleteUser }) {
   return {};
 }
 
-module.exports = { deleteAccount, getEntitlement, preparePurchase, startTrial, verifyPurchase };
+module.exports = {
+  deleteAccount,
+  getEntitlement,
+  preparePurchase,
+  recheckSubscription,
+  startTrial,
+  verifyPurchase,
+};

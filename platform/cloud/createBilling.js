@@ -84,7 +84,10 @@ export function createBilling({ storeKit, firebase }) {
 
     /** Resolves to the entitlement of the account's one trial. */
     startTrial: () => firebase.callFunction('startTrial'),
+    /** Resolves when the store's sheet closes. */
     manageSubscription: () => callStore('showManageSubscriptions'),
+    /** Resolves to the entitlement after the server has asked the store again. */
+    recheckSubscription: () => firebase.callFunction('recheckSubscription'),
 
     /** Calls `listener` when a transaction arrives outside `purchase`, such as a renewal or an approval. */
     addTransactionListener(listener) {

@@ -43,11 +43,11 @@ export async function openAccount({ appleCredentials, billing, clock, firebase, 
   }
 
   /** Resolves to whether the server answered. If it did not, the cached entitlement stays. */
-  async function refreshEntitlement() {
+  async function tryUpdateEntitlement(requestEntitlement) {
     if (!isSignedIn()) return false;
     const entitlementAtStart = cachedEntitlement.getState();
     async function fetchEntitlement() {
-      const entitlement = await billing.getEntitlement();
+      const entitlement = await requestEntitlement();
       // A purchase or a paid call that finished meanwhile has cached a newer one.
       return cachedEntitlement.getState() === entitlementAtStart ? { entitlement } : {};
     }
@@ -56,6 +56,8 @@ export async function openAccount({ appleCredentials, billing, clock, firebase, 
       () => false,
     );
   }
+
+  const refreshEntitlement = () => tryUpdateEntitlement(billing.getEntitlement);
 
   async function signOut() {
     session.setState(SIGNED_OUT_SESSION);
@@ -108,6 +110,12 @@ export async function openAccount({ appleCredentials, billing, clock, firebase, 
       const result = await callServer(() => deleteServerAccount(credential));
       await signOut();
       return result;
+    },
+
+    /** Shows the store's sheet, and then picks up a cancellation or a change of plan that was made in it. */
+    async manageSubscription() {
+      await billing.manageSubscription();
+      await tryUpdateEntitlement(billing.recheckSubscription);
     },
 
     /** Resolves to 'purchased', 'pending' or 'cancelled'. */

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
-import { FREE_ENTITLEMENT } from '../../../functions/contract/plans';
+import { FREE_ENTITLEMENT, PLANS } from '../../../functions/contract/plans';
 import { createBilling } from '../../../platform/cloud/createBilling';
 import { signInAs } from '../../../test/drivers/cloudDriver';
 import { pressButton, renderApp } from '../../../test/drivers/renderApp';
@@ -36,6 +37,34 @@ describe('Settings', () => {
     await renderSettings({ planId, creditsLeft: 84 });
 
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  test("a cancellation in the store's sheet shows at once", async () => {
+    const { billing, firebase } = (await renderSettings({ planId: 'plus' })).adapters;
+    const { appAccountToken } = await firebase.callFunction('preparePurchase');
+    billing.storeKit.showManageSubscriptions.mockImplementation(() =>
+      firebase.server.appStore.addTransaction({
+        productId: PLANS.plus.productId,
+        appAccountToken,
+        renewal: { autoRenewStatus: 0 },
+      }),
+    );
+
+    await pressButton('Signed in with Apple');
+    await pressButton('Manage subscription');
+
+    expect(screen.getByText('300 of 300 credits left · until 15 February')).toBeOnTheScreen();
+  });
+
+  test("closing the store's sheet offline shows no error", async () => {
+    const { adapters } = await renderSettings({ planId: 'plus' });
+    await act(async () => adapters.network.setIsOnline(false));
+
+    await pressButton('Signed in with Apple');
+    await pressButton('Manage subscription');
+
+    expect(adapters.billing.storeKit.showManageSubscriptions).toHaveBeenCalled();
+    expect(screen.queryByText('No connection')).toBeNull();
   });
 
   test('a cancelled sign-in leaves the user signed out', async () => {
@@ -172,6 +201,28 @@ describe('the paywall', () => {
     expect(services.account.getEntitlement().plan).toBe('free');
   });
 
+  test('confirms Plus when it is bought during the trial', async () => {
+    await renderPaywall({ planId: 'trial' });
+
+    await pressButton('Plus, £4.99 a month', 'radio');
+    await pressButton('Subscribe to Plus');
+
+    expect(screen.getByText('Welcome to Plus')).toBeOnTheScreen();
+    expect(screen.getByText(/You keep your Pro trial until 22 January/)).toBeOnTheScreen();
+  });
+
+  test('marks Pro during the trial', async () => {
+    await renderPaywall({ planId: 'trial' });
+
+    expect(screen.getByRole('radio', { name: 'Pro, £11.99 a month, On trial' })).toBeOnTheScreen();
+  });
+
+  test('says that a subscription, unlike the trial, is charged at once', async () => {
+    await renderPaywall();
+
+    expect(screen.getByText(/subscription is charged at once.*Pro trial takes no payment/)).toBeOnTheScreen();
+  });
+
   test('a pending purchase takes effect when it is approved', async () => {
     const { storeKit } = (await renderPaywall({ planId: 'free' })).adapters.billing;
     storeKit.getOutcome.mockReturnValue('pending');
@@ -211,6 +262,15 @@ describe('the paywall', () => {
     await pressButton('Restore purchases');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test('scrolls to the outcome of a restore', async () => {
+    await renderPaywall();
+    fireEvent(screen.getByTestId('plan-chooser'), 'layout', { nativeEvent: { layout: { y: 900 } } });
+
+    await pressButton('Restore purchases');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 900 });
   });
 
   test("opens the store's subscription sheet for a subscriber", async () => {

@@ -71,7 +71,7 @@ export function AccountGroup() {
           billing.canPurchase && {
             label: 'Manage subscription',
             icon: 'credit-card-outline',
-            onPress: () => runOperation(billing.manageSubscription),
+            onPress: () => runOperation(account.manageSubscription),
           },
         { label: 'Sign out', icon: 'logout', onPress: () => runOperation(account.signOut) },
         {
