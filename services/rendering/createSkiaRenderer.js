@@ -6,9 +6,12 @@ import { layoutParagraph } from './layoutParagraph';
 import { recordPicture, toSkiaRect } from './skiaCanvas';
 import { buildRectanglePath } from '../../model/geometry/pathData';
 
+/** In surface units. A phone shows a frame or page at about half size. */
+const MAX_LABEL_FONT_SIZE = 24;
+
 /** Returns a pill in the middle of `bounds`. Its colors suit both appearances. */
 function getDownloadingLabelCommands(bounds) {
-  const fontSize = Math.min(16, bounds.w / 10, bounds.h / 2);
+  const fontSize = Math.min(MAX_LABEL_FONT_SIZE, bounds.w / 10, bounds.h / 2);
   const [w, h] = [9 * fontSize, 2 * fontSize];
   const [x, y] = [bounds.x + (bounds.w - w) / 2, bounds.y + (bounds.h - h) / 2];
   const textStyle = { font: 'semibold', align: 'center', color: '#FFFFFF', fontSize, lineHeight: h };

@@ -1,11 +1,16 @@
+import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { renderPng } from '../../../services/rendering/skiaCanvas';
+import { buildItem } from '../../../test/builders/itemBuilders';
 import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import { followLink, renderFlow } from '../../../test/drivers/renderFlow';
 import { renderLinkedFrames } from '../../../test/drivers/renderLinkedFrames';
+import { rasterizeDrawing } from '../../../test/pixels';
+import { FrameStage } from '../components/FrameStage';
 
 jest.mock('expo-keep-awake');
 
@@ -25,6 +30,25 @@ test('a missed tap flashes the hotspots for 1.5 s', async () => {
   expect(screen.queryAllByTestId('hotspot-flash')).toHaveLength(1);
   await advanceTime(1);
   expect(screen.queryAllByTestId('hotspot-flash')).toHaveLength(0);
+});
+
+test('an image appears when sync delivers its file', async () => {
+  const { editor, session, services, adapters } = await renderLinkedFrames();
+  const image = buildItem('imageItem', editor.getSurface(), { bounds: { x: 0, y: 0, w: 100, h: 100 } });
+  const bytes = await renderPng(image.bounds, 1, (canvas) => canvas.drawColor(Skia.Color('#FF0000')));
+  const stagingPath = services.media.createStagingPath('png');
+  await adapters.fileStore.write(stagingPath, bytes);
+  await act(async () => session.commitChange({ upserts: [image] }));
+  await pressButton('Play');
+  await advanceTime(500);
+
+  await act(() => services.media.commitFile(stagingPath, image.imageUri));
+  await advanceTime(500);
+
+  const { picture } = screen.UNSAFE_getByType(FrameStage).props.incoming;
+  expect(rasterizeDrawing((canvas) => canvas.drawPicture(picture)).getPixel(50, 50)).toEqual([
+    255, 0, 0, 255,
+  ]);
 });
 
 test('Android’s back button returns to the previous frame', async () => {

@@ -9,7 +9,7 @@ import { createFramePictureCache } from '../../../services/rendering/createFrame
  * replaces. A picture is null while it loads. The frames that the hotspots lead to are prefetched.
  */
 export function useFramePictures(session, { frame, hotspots, lastMove }) {
-  const { store, renderer } = useServices();
+  const { store, renderer, media } = useServices();
   const { colors } = useTheme();
   const [failure, setFailure] = useState(null);
   const cache = useMemo(
@@ -27,12 +27,22 @@ export function useFramePictures(session, { frame, hotspots, lastMove }) {
     function loadPicture() {
       cache.loadPicture(frame).catch((error) => setFailure({ frameId: frame.id, error }));
     }
-    loadPicture();
-    return session.subscribe((updates) => {
-      cache.invalidateRecords(updates.map(({ previous, current }) => current ?? previous));
+    function refreshPictures(changedRecords) {
+      cache.invalidateRecords(changedRecords);
       loadPicture();
-    });
-  }, [cache, session, frame]);
+    }
+    loadPicture();
+    const unsubscribeFromEdits = session.subscribe((updates) =>
+      refreshPictures(updates.map(({ previous, current }) => current ?? previous)),
+    );
+    const unsubscribeFromMedia = media.subscribe((fileName) =>
+      refreshPictures(session.getRecords('imageItem').filter(({ imageUri }) => imageUri === fileName)),
+    );
+    return () => {
+      unsubscribeFromEdits();
+      unsubscribeFromMedia();
+    };
+  }, [cache, session, media, frame]);
 
   useEffect(() => {
     if (!picture) return;
