@@ -18,7 +18,6 @@ const METADATA_FIELDS = {
   copyId: idSchema.optional(),
   isRecovered: z.literal(true).optional(),
   isRestored: z.literal(true).optional(),
-  isPurged: z.literal(true).optional(),
   purgeVector: vectorSchema.optional(),
   isTombstone: z.literal(true).optional(),
 };

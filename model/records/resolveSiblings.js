@@ -23,14 +23,14 @@ function createCopy({ id, revision }, copyIndex, copyOffsets) {
   return needsOffset ? moveBesideOriginal(copy, copyIndex, copyOffsets?.get(id)) : copy;
 }
 
-function recoverContainer({ isTombstone, isPurged, purgeVector, ...revision }) {
+function recoverContainer({ isTombstone, purgeVector, ...revision }) {
   // A notebook is deleted from the Trash, where it would expire again at once.
   return revision.type === 'notebook' ? { ...revision, deletedAt: null } : revision;
 }
 
 /** Restoring a backup is meant to undo the purge of a notebook, even one that this device had not yet seen. */
 function isConflictingDeletion(sibling, winner) {
-  const isUndonePurge = sibling.isPurged && winner.isRestored;
+  const isUndonePurge = sibling.purgeVector && winner.isRestored;
   return sibling.isTombstone && sibling.updatedAt >= winner.updatedAt && !isUndonePurge;
 }
 

@@ -96,22 +96,18 @@ export function createChangeRevisions({ upserts, deletions, baseVector }, siblin
   return merged.filter((revision) => !siblings.includes(revision));
 }
 
-/** Returns the new revisions that restore one record from `savedRevisions`, or none if it is live. */
-export function createRestoredRevisions(savedRevisions, siblings, author) {
-  if (siblings.some((sibling) => !sibling.isTombstone)) return [];
+/** Returns a new revision, with `isRestored`, for each version among `sourceSiblings` of the record that has `siblings`. */
+export function createRepeatedRevisions(sourceSiblings, siblings, author) {
   let merged = siblings;
-  for (const { revision } of listVersions(savedRevisions.reduce(mergeSibling, []))) {
-    merged = mergeSibling(merged, repeatRevision({ ...revision, isRestored: true }, [], merged, author));
-  }
-  return merged.filter((revision) => !siblings.includes(revision));
-}
-
-/** Returns new revisions that repeat each version among `siblings`, so that it survives a concurrent purge. */
-export function createRepeatedRevisions(siblings, author) {
-  let merged = siblings;
-  for (const version of listVersions(siblings)) {
+  for (const version of listVersions(sourceSiblings)) {
     const revision = { ...version.revision, isRestored: true };
     merged = mergeSibling(merged, repeatRevision(revision, version.siblings, merged, author));
   }
   return merged.filter((revision) => !siblings.includes(revision));
+}
+
+/** Returns the new revisions that restore one record from `savedRevisions`, or none if it is live. */
+export function createRestoredRevisions(savedRevisions, siblings, author) {
+  if (siblings.some((sibling) => !sibling.isTombstone)) return [];
+  return createRepeatedRevisions(savedRevisions.reduce(mergeSibling, []), siblings, author);
 }

@@ -10,11 +10,6 @@ export function dominatesVector(vector, other) {
   return coversVector(vector, other) && !coversVector(other, vector);
 }
 
-/** Returns whether each of two vectors has seen an edit that the other has not. */
-export function areConcurrentVectors(first, second) {
-  return !coversVector(first, second) && !coversVector(second, first);
-}
-
 export function joinVectors(vectors) {
   const joined = {};
   for (const [key, count] of vectors.flatMap((vector) => Object.entries(vector))) {

@@ -17,7 +17,7 @@ import { planRevisions } from './planRevisions';
 import { planWrites } from './planWrites';
 import { createRepeatedRevisions, createRestoredRevisions } from '../../model/records/revisions';
 import { computeTextChecksum } from '../../utils/checksum';
-import { groupBy } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
 import { createEmitter } from '../../utils/createEmitter';
 
 /**
@@ -171,14 +171,16 @@ export async function openRecordStore({ fileStore, deviceId, clock }) {
       });
     },
 
-    /** Saves every live record of an acquired `partition` again, unchanged, as an edit of this device. */
-    repeatRecords(partition) {
-      const ids = new Set(partition.listLiveRevisions().map(({ id }) => id));
-      const author = getAuthor(partition);
-      storeRevisions(
-        [...ids].flatMap((id) => createRepeatedRevisions(partition.getSiblings(id), author)),
-        'local',
-      );
+    /** Saves each version of `records` again, unchanged, as an edit of this device. A tombstone may name a record. */
+    repeatRecords(records) {
+      return withPartitions(records.map(getPartitionKey), () => {
+        const revisions = [...indexById(records).values()].flatMap((record) => {
+          const partition = getPartitionOf(record);
+          const siblings = partition.getSiblings(record.id);
+          return createRepeatedRevisions(siblings, siblings, getAuthor(partition));
+        });
+        storeRevisions(revisions, 'local');
+      });
     },
 
     /** Sets whether the deleted container `id` in the partition `key` is shown, because it has live contents. */

@@ -8,10 +8,10 @@ function hasVersion({ partition, sourceId, record }) {
   return versions ? versions.some(({ id }) => id === record.id) : partition.records.has(record.id);
 }
 
-/** A notebook's tombstone and those of its contents sync separately, so each carries the former's vector. */
+/** Each tombstone of a purge gets the vector of the notebook's, which shows what edits of it the purge had seen. */
 function markAsPurged(tombstones) {
   const purgeVector = tombstones.find(({ type }) => type === 'notebook').versionVector;
-  return tombstones.map((tombstone) => ({ ...tombstone, isPurged: true, purgeVector }));
+  return tombstones.map((tombstone) => ({ ...tombstone, purgeVector }));
 }
 
 /** Validates `change` and returns its revisions. The last operation on an id counts, and deletions come last. */

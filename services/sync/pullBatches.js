@@ -1,5 +1,5 @@
 import { decodeBatch } from './batchCodec';
-import { keepRestoredContents } from './conflicts/keepRestoredContents';
+import { findOverruledTombstones, keepRestoredContents } from './conflicts/keepRestoredContents';
 import { parseBatchName } from './driveNames';
 import { updateMediaReferences } from './mediaReferences';
 import { getScope, sortScopes } from './scopes';
@@ -11,16 +11,27 @@ export const CHECKPOINT_SCOPE_COUNT = 20;
 const MERGE_SLICE_LENGTH = 200;
 
 async function mergeInSlices({ store, trashGuard }, revisions) {
+  if (revisions.length === 0) return;
   const yieldIfDue = createTimeSlicer();
   for (const [key, group] of planWrites(revisions)) {
     await store.withPartitions([key], async () => {
       for (let index = 0; index < group.length; index += MERGE_SLICE_LENGTH) {
         const event = await store.mergeRevisions(group.slice(index, index + MERGE_SLICE_LENGTH));
-        trashGuard.restoreEditedNotebooks(event);
+        trashGuard.handleMerge(event);
         await yieldIfDue();
       }
     });
   }
+}
+
+/** Overruled tombstones come last, so that the contents that are saved again include every other edit. */
+async function mergeRevisions(run, scope, revisions) {
+  const overruledTombstones = await findOverruledTombstones(run.store, scope, revisions);
+  const deferredRevisions = new Set(overruledTombstones);
+  const otherRevisions = revisions.filter((revision) => !deferredRevisions.has(revision));
+  await mergeInSlices(run, otherRevisions);
+  await keepRestoredContents(run.store, overruledTombstones);
+  await mergeInSlices(run, overruledTombstones);
 }
 
 /** Resolves to the revisions of `batch`, or to null if it cannot be merged yet. */
@@ -48,8 +59,7 @@ async function mergeBatches(run, scope, batches) {
   }
   const revisions = [...revisionsByName.values()].flat();
   if (revisions.length > 0) {
-    await keepRestoredContents(run.store, revisions);
-    await mergeInSlices(run, revisions);
+    await mergeRevisions(run, scope, revisions);
     await run.conflictMonitor.refreshConflicts();
     await updateMediaReferences(run, scope);
     await run.store.flush();
@@ -99,6 +109,7 @@ export async function pullBatches(run) {
     await mergeBatches(run, scope, listNewBatches(scope));
     if ((index + 1) % CHECKPOINT_SCOPE_COUNT === 0) await ledger.saveState();
   }
+  run.trashGuard.restoreEditedNotebooks();
   ledger.listScopes().forEach((scope) => forgetMissingBatches(ledger.getEntry(scope), listBatches(scope)));
   await ledger.saveState();
 }

@@ -44,6 +44,12 @@ async function readAllRevisions(store, scope) {
   return readRevisions(store, scope === LIBRARY_SCOPE ? [LIBRARY_KEY] : await store.listPartitionKeys(scope));
 }
 
+/** The library's batch may arrive later. Until then, the Trash would offer to restore an emptied notebook. */
+function includePurgedNotebook(store, scope, revisions) {
+  const hasPurgedContents = revisions.some(({ notebookId, purgeVector }) => notebookId && purgeVector);
+  return hasPurgedContents ? [...store.libraryPartition.getSiblings(scope), ...revisions] : revisions;
+}
+
 function needsRepair({ store, ledger }, scope) {
   const { damagedPaths } = store.status.getState();
   return damagedPaths.some((path) => getScope(path) === scope && !ledger.getRepairedPaths().includes(path));
@@ -51,7 +57,7 @@ function needsRepair({ store, ledger }, scope) {
 
 async function uploadBatch({ store, ledger, driveClient }, { scope, revisions, isFull, ownBatches }) {
   const entry = ledger.getEntry(scope);
-  const bytes = await encodeBatch(revisions);
+  const bytes = await encodeBatch(includePurgedNotebook(store, scope, revisions));
   const sequence = await ledger.allocateSequence(Math.max(0, ...ownBatches.map((batch) => batch.sequence)));
   const checksum = await computeChecksum(bytes);
   const name = formatBatchName({ scope, deviceId: store.deviceId, sequence, isFull, checksum });

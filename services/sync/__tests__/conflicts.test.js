@@ -187,6 +187,36 @@ test.each(['phone', 'tablet'])(
   },
 );
 
+describe('a notebook that the phone trashed, and the tablet then restored and drew in,', () => {
+  async function restoreAndDraw() {
+    const devices = await openSyncedDevices();
+    const { phone, tablet, notebook, surface } = devices;
+    phone.library.moveToTrash(notebook.id);
+    await syncDevices(phone, tablet);
+    tablet.library.restoreFromTrash(notebook.id);
+    await tablet.saveRecords(buildStroke(surface));
+    return devices;
+  }
+
+  test('is not labeled as a conflict', async () => {
+    const { phone, tablet, notebook } = await restoreAndDraw();
+
+    await syncDevices(tablet, phone);
+
+    expect(phone.library.getRecord(notebook.id).title).toBe('Notes');
+  });
+
+  test('stays in the Trash if the tablet moved it back', async () => {
+    const { phone, tablet, notebook } = await restoreAndDraw();
+    tablet.clock.advanceBy(1000);
+    tablet.library.moveToTrash(notebook.id);
+
+    await syncDevices(tablet, phone);
+
+    expect(phone.library.getRecord(notebook.id).deletedAt).toBe(tablet.clock.now());
+  });
+});
+
 test('a notebook trashed on both devices is not a conflict', async () => {
   const { phone, tablet, notebook } = await openSyncedDevices();
   tablet.clock.advanceBy(1000);

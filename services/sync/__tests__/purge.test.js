@@ -45,6 +45,33 @@ test('work that the purge had not seen survives the compaction', async () => {
   expect(await readColors(phone)).toEqual(['red']);
 });
 
+function removeFiles(files, namePart) {
+  [...files.keys()].filter((name) => name.includes(namePart)).forEach((name) => files.delete(name));
+}
+
+test('a notebook leaves the Trash as soon as its purged contents arrive', async () => {
+  const { files, phone, tablet, notebook } = await openSyncedDevices();
+  phone.library.moveToTrash(notebook.id);
+  await syncDevices(phone, tablet);
+  await (await addBackups(phone)).purgeNotebook(notebook);
+  await phone.runSync();
+  removeFiles(files, '_library_phone_');
+
+  await tablet.runSync();
+
+  expect(tablet.library.getRecord(notebook.id)).toBeUndefined();
+});
+
+test('a notebook that stays in the Trash through a move that the purge had not seen keeps its ink', async () => {
+  const { phone, tablet, notebook } = await openSyncedDevices();
+  tablet.library.moveToTrash(notebook.id);
+  await (await addBackups(phone)).purgeNotebook(notebook);
+
+  await syncDevices(phone, tablet);
+
+  expect(await readColors(phone)).toEqual(['black']);
+});
+
 describe('a notebook that the tablet restores while the phone empties the Trash', () => {
   async function restoreAndPurge(devices) {
     const { phone, tablet, notebook } = devices;
@@ -72,13 +99,36 @@ describe('a notebook that the tablet restores while the phone empties the Trash'
   test('keeps its ink when the purged contents arrive before the purged notebook', async () => {
     const { files, phone, tablet } = await restoreAndPurge(await openSyncedDevices());
     await phone.runSync();
-    [...files.keys()]
-      .filter((name) => name.includes('_library_phone_'))
-      .forEach((name) => files.delete(name));
+    removeFiles(files, '_library_phone_');
 
     await tablet.runSync();
 
     expect(await readColors(tablet)).toEqual(['black']);
+  });
+
+  test('does not regain a stroke that a third device erased', async () => {
+    const devices = await openSyncedDevices();
+    const { files, phone, tablet, stroke } = devices;
+    const thirdDevice = await openNewDevice('third', files);
+    await thirdDevice.runSync();
+    await restoreAndPurge(devices);
+    await thirdDevice.store.loadAndApplyChange({ deletions: [stroke] });
+
+    await syncDevices(thirdDevice, phone, tablet);
+
+    expect(await readColors(tablet)).toEqual([]);
+  });
+
+  test('stays deleted on a device that receives both that purge and a later one', async () => {
+    const { files, phone, tablet, notebook } = await restoreAndPurge(await openSyncedDevices());
+    const thirdDevice = await openNewDevice('third', files);
+    await syncDevices(tablet, thirdDevice);
+    await syncDevices(phone, tablet);
+    await (await addBackups(tablet)).purgeNotebook(notebook);
+
+    await syncDevices(tablet, thirdDevice);
+
+    expect(await readColors(thirdDevice)).toEqual([]);
   });
 
   test('keeps both versions of a conflict', async () => {

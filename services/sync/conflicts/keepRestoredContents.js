@@ -1,38 +1,34 @@
-import { mergeSibling } from '../../../model/records/siblings';
-import { areConcurrentVectors } from '../../../model/records/versionVector';
-import { groupBy } from '../../../utils/collections';
-import { withNotebookPartitions } from '../../library/withNotebookPartitions';
+// A notebook survives a purge through any edit that the purge had not seen, such as a restore from the Trash.
+// That edit leaves the contents' version vectors alone, so the device that still has them saves them again.
+import { coversVector } from '../../../model/records/versionVector';
 import { getPartitionKey } from '../../storage/partitionKeys';
 
-/** A revision that has seen the purge, such as one from a backup, does not overrule it. */
-function overrulesPurge(notebookRevision, { purgeVector }) {
-  const { isTombstone, deletedAt, versionVector } = notebookRevision;
-  return !isTombstone && deletedAt === null && areConcurrentVectors(versionVector, purgeVector);
+function listLiveSiblings(partition, id) {
+  return partition.getSiblings(id).filter((sibling) => !sibling.isTombstone);
 }
 
-function isNewRevision(store, revision) {
-  const siblings = store.findLoadedPartition(getPartitionKey(revision))?.getSiblings(revision.id) ?? [];
-  return mergeSibling(siblings, revision) !== siblings;
+/** Resolves to the `tombstones` whose record has a live sibling that passes `predicate(sibling, tombstone)`. */
+function filterByLiveSibling(store, tombstones, predicate = () => true) {
+  return store.withPartitions(tombstones.map(getPartitionKey), () =>
+    tombstones.filter((tombstone) => {
+      const partition = store.findLoadedPartition(getPartitionKey(tombstone));
+      return listLiveSiblings(partition, tombstone.id).some((sibling) => predicate(sibling, tombstone));
+    }),
+  );
 }
 
-/**
- * Call before merging `revisions`. If they purge a notebook that was restored without the purging device
- * knowing, its contents are saved again, as edits that the purge has not seen and so cannot delete.
- */
-export async function keepRestoredContents(store, revisions) {
+/** Resolves to those of the incoming `revisions` that purge the live contents of a notebook that survives. */
+export async function findOverruledTombstones(store, notebookId, revisions) {
   const tombstones = revisions.filter(({ purgeVector }) => purgeVector);
-  for (const [notebookId, group] of groupBy(
-    tombstones,
-    (tombstone) => tombstone.notebookId ?? tombstone.id,
-  )) {
-    const notebookSiblings = store.libraryPartition.getSiblings(notebookId);
-    const overruledTombstones = group.filter((tombstone) =>
-      notebookSiblings.some((sibling) => overrulesPurge(sibling, tombstone)),
-    );
-    if (overruledTombstones.length === 0) continue;
-    await withNotebookPartitions(store, notebookId, (partitions) => {
-      if (overruledTombstones.some((tombstone) => isNewRevision(store, tombstone)))
-        partitions.forEach(store.repeatRecords);
-    });
-  }
+  const survivesPurges = listLiveSiblings(store.libraryPartition, notebookId).some(({ versionVector }) =>
+    tombstones.every(({ purgeVector }) => !coversVector(purgeVector, versionVector)),
+  );
+  const contentTombstones = tombstones.filter(({ id }) => id !== notebookId);
+  return survivesPurges ? filterByLiveSibling(store, contentTombstones) : [];
+}
+
+/** Saves again each record of which `tombstones` would delete a version. Call before merging them. */
+export async function keepRestoredContents(store, tombstones) {
+  const deletesSibling = (sibling, tombstone) => coversVector(tombstone.versionVector, sibling.versionVector);
+  await store.repeatRecords(await filterByLiveSibling(store, tombstones, deletesSibling));
 }

@@ -19,6 +19,7 @@ function listEditedNotebookIds(revisions) {
  */
 export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }) {
   const locallyTrashedIds = await openMarkerSet({ store, fileStore }, 'sync/trashed');
+  const remotelyEditedIds = await openMarkerSet({ store, fileStore }, 'sync/edited-in-trash');
 
   function restoreNotebooks(ids) {
     const notebooks = [...new Set(ids)]
@@ -46,7 +47,7 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
     if (!ledger.isInitialized()) return;
     for (const { previous, current } of updates) {
       const { id, type } = current ?? previous;
-      if (type !== 'notebook' || Boolean(previous?.deletedAt) === Boolean(current?.deletedAt)) continue;
+      if (type !== 'notebook' || previous?.deletedAt === current?.deletedAt) continue;
       locallyTrashedIds.setIsPresent(id, origin === 'local' && Boolean(current?.deletedAt));
       if (origin === 'remote' && current?.deletedAt) ledger.getTrashArrivalTimes()[id] = clock.now();
       else delete ledger.getTrashArrivalTimes()[id];
@@ -61,18 +62,21 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
     },
 
     /** Call with the `StoreEvent` of each merge. */
-    restoreEditedNotebooks({ revisions, updates }) {
+    handleMerge({ revisions, updates }) {
       const trashedNotebooks = updates.filter(isMoveToTrash).map(({ current }) => current);
       store.applyChange({
         upserts: trashedNotebooks
           .filter(hasConcurrentRestore)
           .map((notebook) => ({ ...notebook, deletedAt: null })),
       });
-      const remotelyEditedIds = listEditedNotebookIds(revisions).filter(locallyTrashedIds.has);
-      const locallyEditedIds = trashedNotebooks
-        .map(({ id }) => id)
-        .filter((id) => outbox.listScopes().includes(id));
-      restoreNotebooks([...remotelyEditedIds, ...locallyEditedIds]);
+      restoreNotebooks(trashedNotebooks.map(({ id }) => id).filter((id) => outbox.listScopes().includes(id)));
+      listEditedNotebookIds(revisions).filter(locallyTrashedIds.has).forEach(remotelyEditedIds.add);
+    },
+
+    /** Call after a pull. The library is merged last, and shows whether an edit followed a restore. */
+    restoreEditedNotebooks() {
+      restoreNotebooks(remotelyEditedIds.list().filter(locallyTrashedIds.has));
+      remotelyEditedIds.list().forEach(remotelyEditedIds.delete);
     },
   };
 }
