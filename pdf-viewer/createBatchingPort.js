@@ -23,8 +23,17 @@ export function createBatchingPort(port) {
     flushTime = performance.now();
   }
 
+  /** As on a real port, an error in the handling of one message does not affect the next. */
+  function deliverMessage(data) {
+    try {
+      emitter.emit({ data });
+    } catch (error) {
+      console.warn(`cannot handle a message for ${data.targetName}`, error);
+    }
+  }
+
   taskChannel.port1.onmessage = flushQueue;
-  port.addEventListener('message', (event) => event.data.batch?.forEach((data) => emitter.emit({ data })));
+  port.addEventListener('message', (event) => event.data.batch?.forEach(deliverMessage));
 
   return {
     addEventListener(_type, listener, { signal }) {

@@ -19,7 +19,7 @@ function readResource(path) {
 }
 
 class CMapReaderFactory {
-  fetch = async ({ name }) => ({ cMapData: await readResource(`cmaps/${name}.bcmap`), isCompressed: true });
+  fetch = async ({ name }) => ({ cMapData: readResource(`cmaps/${name}.bcmap`), isCompressed: true });
 }
 
 class StandardFontDataFactory {

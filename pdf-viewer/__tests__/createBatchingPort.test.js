@@ -22,7 +22,7 @@ function connectPorts() {
     });
   }
 
-  return { sender: createBatchingPort(port1), postMessageSpy, receiveMessages };
+  return { sender: createBatchingPort(port1), receiver, postMessageSpy, receiveMessages };
 }
 
 afterEach(() => {
@@ -47,6 +47,20 @@ test('the messages that follow the first of a burst cross the channel together',
   await receiveMessages(BURST.length);
 
   expect(postMessageSpy).toHaveBeenCalledTimes(2);
+});
+
+test('a listener that throws does not drop the rest of the batch', async () => {
+  const { sender, receiver, receiveMessages } = connectPorts();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const messages = receiveMessages(BURST.length);
+  function rejectMessage({ data }) {
+    if (data === 50) throw new Error('unknown action');
+  }
+  receiver.addEventListener('message', rejectMessage, new AbortController());
+
+  BURST.forEach((index) => sender.postMessage(index));
+
+  expect(await messages).toEqual(BURST);
 });
 
 test('a queued message arrives as it was when it was posted', async () => {
