@@ -1,7 +1,5 @@
 import { containsPoint, getCorners } from './bounds';
 
-const MIN_LASSO_COVERAGE = 0.6;
-
 /** Returns the distance from `point` to the segment between `start` and `end`. */
 export function getDistanceToSegment(point, start, end) {
   const dx = end.x - start.x;
@@ -64,12 +62,6 @@ export function polygonContainsPoint(polygon, point) {
     start = end;
   }
   return windingNumber !== 0;
-}
-
-/** Returns whether enough of `points` are inside `polygon` for a lasso to select the item that they sample. */
-export function polygonContainsMostPoints(polygon, points) {
-  const insideCount = points.filter((point) => polygonContainsPoint(polygon, point)).length;
-  return insideCount >= points.length * MIN_LASSO_COVERAGE;
 }
 
 /** Returns whether the bounding box of an edge of `polygon` touches the given bounds. */

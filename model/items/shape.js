@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { buildEllipsePath, buildPolylinePath } from '../geometry/pathData';
-import { polygonContainsMostPoints, sweepHitsPolyline } from '../geometry/polyline';
+import { sweepHitsPolyline } from '../geometry/polyline';
+import { polygonContainsInk } from '../ink/inkPositions';
 import { boundsSchema, inkColorSchema } from '../records/fieldSchemas';
-import { getShapePolylines, MAX_BARB_LENGTH, SHAPE_LABELS } from '../shapes/shapeGeometry';
+import { convertShapeToInk, getShapePolylines, MAX_BARB_LENGTH, SHAPE_LABELS } from '../shapes/shapeGeometry';
 
 function getDrawCommands(shape, { colors }) {
   const path =
@@ -16,7 +17,7 @@ function getDrawCommands(shape, { colors }) {
 
 /** Tests the outline, so that circling the contents of a box leaves the box unselected. */
 function isInsidePolygon(shape, polygon) {
-  return polygonContainsMostPoints(polygon, getShapePolylines(shape).flat());
+  return polygonContainsInk(polygon, shape.bounds, () => convertShapeToInk(shape).flat());
 }
 
 export const shapeType = defineItemType({

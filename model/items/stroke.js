@@ -2,25 +2,16 @@ import { z } from 'zod';
 
 import { defineItemType, LAYERS } from './defineItemType';
 import { getPointsBounds } from '../geometry/bounds';
-import {
-  mayCrossBounds,
-  polygonContainsMostPoints,
-  polygonContainsPoint,
-  sweepHitsPolyline,
-} from '../geometry/polyline';
+import { sweepHitsPolyline } from '../geometry/polyline';
 import { buildCoarsePath } from '../ink/buildCoarsePath';
 import { decodeSparsePositions } from '../ink/decodeSparsePositions';
 import { buildCenterLinePath, buildOutlinePath, getPenRadius } from '../ink/inkPath';
+import { polygonContainsInk, toPositions } from '../ink/inkPositions';
 import { decodePoints, encodePoints, translatePoints } from '../ink/pointCodec';
 import { boundsSchema, inkColorSchema, timestampSchema } from '../records/fieldSchemas';
 
 const HIGHLIGHTER_OPACITY = 0.34;
 const COARSE_SPACING_PIXELS = 4;
-const LASSO_SAMPLE_COUNT = 8;
-
-function toPositions(points) {
-  return points.map((point) => ({ x: point[0], y: point[1] }));
-}
 
 /** Returns the `points`, `width` and `bounds` fields of a stroke through the decoded ink `points`. */
 export function createStrokeGeometry(points, width) {
@@ -59,14 +50,6 @@ function getDrawCommands(stroke, { colors, pixelSize, isAliased }) {
       opacity,
     },
   ];
-}
-
-function isInsidePolygon(stroke, polygon) {
-  if (!mayCrossBounds(polygon, stroke.bounds)) return polygonContainsPoint(polygon, stroke.bounds);
-  const points = decodePoints(stroke.points);
-  const step = Math.ceil(points.length / LASSO_SAMPLE_COUNT);
-  const samples = toPositions(points.filter((_, index) => index % step === 0));
-  return polygonContainsMostPoints(polygon, samples);
 }
 
 function applyTransform(stroke, { scaleX, scaleY, dx, dy }) {
@@ -109,6 +92,7 @@ export const strokeType = defineItemType({
       { ...sweep, radius: sweep.radius + stroke.width / 2 },
       toPositions(decodePoints(stroke.points)),
     ),
-  isInsidePolygon,
+  isInsidePolygon: (stroke, polygon) =>
+    polygonContainsInk(polygon, stroke.bounds, () => decodePoints(stroke.points)),
   applyTransform,
 });
