@@ -6,9 +6,9 @@ import { Dialog } from './Dialog';
 import { KeepAwake } from './KeepAwake';
 import { ProgressBar } from './ProgressBar';
 
-/** Follows `state`, a zustand store of `{fraction, isVisible, isCanceled?}`, and closes unless `isVisible`. */
+/** Follows `state`, a zustand store of `{fraction, isVisible, isStopping?}`, and closes unless `isVisible`. */
 export function ProgressDialog({ title, message, barLabel = title, cancelLabel, state, onCancel, onClose }) {
-  const { fraction, isVisible, isCanceled } = useStore(state);
+  const { fraction, isVisible, isStopping } = useStore(state);
 
   useEffect(() => {
     if (!isVisible) onClose();
@@ -18,7 +18,7 @@ export function ProgressDialog({ title, message, barLabel = title, cancelLabel, 
     <Dialog ignoresBackdrop title={title} message={message} onRequestClose={onCancel}>
       <KeepAwake />
       <ProgressBar label={barLabel} fraction={fraction} />
-      <Button variant="secondary" label={cancelLabel} isBusy={isCanceled} onPress={onCancel} />
+      <Button variant="secondary" label={cancelLabel} isBusy={isStopping} onPress={onCancel} />
     </Dialog>
   );
 }

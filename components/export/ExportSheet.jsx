@@ -24,10 +24,8 @@ export function ExportSheet({ title, subtitle, label, disabled, createExport, on
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function exportAndShare(signal) {
-    const { file, notices } = await runWithProgress(overlays, 'Exporting…', ({ onProgress, isCanceled }) =>
-      createExport({ onProgress, isCanceled: () => signal.aborted || isCanceled() }),
-    );
+  async function exportAndShare(controller) {
+    const { file, notices } = await runWithProgress(overlays, 'Exporting…', createExport, controller);
     if (notices.length > 0 && !(await overlays.showOverlay(ExportNoticesDialog, { notices }))) return;
     await sharing.shareFile(file);
     onShared();
@@ -38,7 +36,7 @@ export function ExportSheet({ title, subtitle, label, disabled, createExport, on
     Keyboard.dismiss();
     setError(null);
     setIsBusy(true);
-    await exportAndShare(controllerRef.current.signal).catch((exportError) => {
+    await exportAndShare(controllerRef.current).catch((exportError) => {
       if (exportError.code !== 'cancelled') setError(exportError);
     });
     setIsBusy(false);

@@ -33,13 +33,13 @@ async function loadPassageSubject(study, { kind, passage }) {
   return createPdfSubject(study, { title: `Area of p. ${page.label}`, images: [image] });
 }
 
-async function loadRangeSubject(study, { firstPage, lastPage }, { onProgress, isCanceled }) {
+async function loadRangeSubject(study, { firstPage, lastPage }, { onProgress, signal }) {
   const { reader } = study;
   const labels = reader.state.getState().pageLabels.slice(firstPage - 1, lastPage);
   const pages = [];
   const images = [];
   for (const [index, label] of labels.entries()) {
-    if (isCanceled()) return null;
+    if (signal.aborted) return null;
     const pageNumber = firstPage + index;
     const text = await reader.readPageText(pageNumber);
     if (text.length > MAX_PICTURE_PAGE_TEXT_LENGTH) {

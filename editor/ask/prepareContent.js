@@ -16,7 +16,7 @@ export async function prepareContent(editor, feature, loadContent) {
     if (!(await ensurePlan({ account: services.account, overlays }, feature))) return null;
     return await runWithProgress(overlays, 'Getting it ready…', async (progress) => {
       const content = await loadContent(progress);
-      return progress.isCanceled() ? null : content;
+      return progress.signal.aborted ? null : content;
     });
   } catch (error) {
     console.warn(`cannot prepare the content for ${feature}`, error);

@@ -5,8 +5,8 @@ import { formatCount } from '../../utils/formatting';
 /** Runs `convertImages` with progress. Resolves to an empty array if the user cancels. */
 export function importImages({ overlays, ...options }, handleImage) {
   const title = `Adding ${formatCount(options.sources.length, 'photo')}`;
-  return runWithProgress(overlays, title, async ({ onProgress, isCanceled }) => {
-    const results = await convertImages({ ...options, onProgress, isCanceled }, handleImage);
-    return isCanceled() ? [] : results;
+  return runWithProgress(overlays, title, async ({ onProgress, signal }) => {
+    const results = await convertImages({ ...options, onProgress, signal }, handleImage);
+    return signal.aborted ? [] : results;
   });
 }

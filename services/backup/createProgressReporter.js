@@ -1,13 +1,13 @@
-import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
 const MIN_REPORTED_STEP = 0.005;
 
 /**
- * Returns `reportProgress(fraction)` for the `{onProgress, isCanceled}` of `runWithProgress`. Awaiting it
- * yields to the event loop when that is due, and rejects with `cancelled` once the user has canceled.
+ * Returns `reportProgress(fraction)` for the `{onProgress, signal}` of `runWithProgress`. Awaiting it
+ * yields to the event loop when that is due, and rejects with `cancelled` once `signal` is aborted.
  */
-export function createProgressReporter({ onProgress, isCanceled } = {}) {
+export function createProgressReporter({ onProgress, signal } = {}) {
   const yieldIfDue = createTimeSlicer();
   let reportedFraction = 0;
   return async function reportProgress(fraction) {
@@ -16,7 +16,7 @@ export function createProgressReporter({ onProgress, isCanceled } = {}) {
       onProgress?.(fraction);
     }
     await yieldIfDue();
-    if (isCanceled?.()) throw new AppError('cancelled', `the task was canceled at fraction ${fraction}`);
+    assertNotAborted(signal);
   };
 }
 

@@ -33,7 +33,7 @@ const DEFAULT_STATE = {
 /**
  * Backs up and restores the library. Each has two steps, with the user's decision between them: a draft is
  * prepared and then saved, and a restore is planned and then applied. Pass every draft and plan to
- * `discardFiles` in the end. `progress` is the `{onProgress, isCanceled}` of `runWithProgress`.
+ * `discardFiles` in the end. `progress` is the `{onProgress, signal}` of `runWithProgress`.
  */
 export async function openBackups(
   adapters,

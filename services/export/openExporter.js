@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { DEFAULT_EXPORT_OPTIONS, EXPORT_FORMATS } from './exportFormats';
 import { writeLibraryZip } from './writeLibraryZip';
 import { createFileName } from '../../model/export/fileNames';
-import { AppError } from '../../utils/AppError';
+import { assertNotAborted } from '../../utils/assertNotAborted';
 import { createId } from '../../utils/createId';
 import { createPasswordStore } from '../pdf/createPasswordStore';
 
@@ -11,7 +11,7 @@ import { createPasswordStore } from '../pdf/createPasswordStore';
 const EXPORTS_DIRECTORY = 'exports';
 
 /**
- * Writes exports to the cache. Each method takes partial `ExportOptions` and the `{onProgress, isCanceled}` of
+ * Writes exports to the cache. Each method takes partial `ExportOptions` and the `{onProgress, signal}` of
  * `runWithProgress`. It resolves to `{file, notices}`, where `file` is the argument of `sharing.shareFile`, or
  * rejects, with `cancelled` if that is the cause, and leaves no file.
  */
@@ -31,9 +31,9 @@ export async function openExporter(adapters, { store, library, renderer }) {
   };
   await cacheStore.remove(EXPORTS_DIRECTORY);
 
-  function createContext(options, { onProgress, isCanceled } = {}) {
+  function createContext(options, { onProgress, signal } = {}) {
     function reportProgress(fraction) {
-      if (isCanceled?.()) throw new AppError('cancelled', `export was canceled at fraction ${fraction}`);
+      assertNotAborted(signal);
       onProgress?.(fraction);
     }
     return { ...dependencies, options: { ...DEFAULT_EXPORT_OPTIONS, ...options }, reportProgress };

@@ -27,15 +27,12 @@ async function convertImage(imageManipulator, { uri, mimeType }, maxSide) {
  * returns the results of `handleImage({bytes, extension, size})`. The pixel limit is checked for all of
  * them first. The sources' temporary files are removed in every case.
  */
-export async function convertImages(
-  { imageManipulator, sources, maxSide, isCanceled, onProgress },
-  handleImage,
-) {
+export async function convertImages({ imageManipulator, sources, maxSide, signal, onProgress }, handleImage) {
   try {
     sources.forEach(assertPixelCount);
     const results = [];
     for (const source of sources) {
-      if (isCanceled?.()) break;
+      if (signal?.aborted) break;
       results.push(await handleImage(await convertImage(imageManipulator, source, maxSide)));
       onProgress?.(results.length / sources.length);
     }

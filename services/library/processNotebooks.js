@@ -1,15 +1,15 @@
 import { createTimeSlicer } from '../../utils/createTimeSlicer';
 
 /**
- * Awaits `operation(notebook)` for each of `notebooks` in turn, until `isCanceled()`. A failure does not
+ * Awaits `operation(notebook)` for each of `notebooks` in turn, until `signal` is aborted. A failure does not
  * stop the others. Resolves to `{completed, failures}`: notebooks, and `{notebook, error}` pairs.
  */
-export async function processNotebooks(notebooks, operation, { onProgress, isCanceled } = {}) {
+export async function processNotebooks(notebooks, operation, { onProgress, signal } = {}) {
   const yieldIfDue = createTimeSlicer();
   const completed = [];
   const failures = [];
   for (const [index, notebook] of notebooks.entries()) {
-    if (isCanceled?.()) break;
+    if (signal?.aborted) break;
     try {
       await operation(notebook);
       completed.push(notebook);

@@ -1,4 +1,5 @@
 import { addBackups, addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
+import { createConditionalSignal } from '../../../test/fakes/createConditionalSignal';
 import { openNewDevice, openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 
 async function openSplitLibrary() {
@@ -87,7 +88,9 @@ test('lists a backup as incomplete after a kill during its last upload', async (
 test('leaves nothing on the drive when canceled', async () => {
   const { backUpLibrary, backups, drive } = await openSplitLibrary();
 
-  await expect(backUpLibrary({ isCanceled: () => drive.files.size === 2 })).rejects.toMatchObject({
+  await expect(
+    backUpLibrary({ signal: createConditionalSignal(() => drive.files.size === 2) }),
+  ).rejects.toMatchObject({
     code: 'cancelled',
   });
 

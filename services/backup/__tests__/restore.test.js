@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { MAX_TITLE_LENGTH } from '../../../model/records/libraryTypes';
 import { addBackups, addNotebook, openBackupDevice } from '../../../test/backup/openBackupDevice';
 import { buildStroke } from '../../../test/builders/recordBuilders';
+import { createConditionalSignal } from '../../../test/fakes/createConditionalSignal';
 import { createMemoryFileStore } from '../../../test/fakes/createMemoryFileStore';
 import { withInterruption } from '../../../test/fakes/withInterruption';
 import { openSyncDevice } from '../../../test/sync/openSyncDevice';
@@ -269,7 +270,7 @@ test('stops between notebooks when canceled', async () => {
   const freshDevice = await openBackupDevice();
 
   await freshDevice.restoreArchives(await device.backUpLibrary(), {
-    isCanceled: () => freshDevice.listTitles().length > 0,
+    signal: createConditionalSignal(() => freshDevice.listTitles().length > 0),
   });
 
   expect(await freshDevice.readSnapshot()).toEqual(snapshot);

@@ -4,6 +4,7 @@ import { createRun, recordTap, recordVisit } from '../../../model/usability/runs
 import { buildFlow } from '../../../test/builders/buildFlow';
 import { openTestExporter } from '../../../test/drivers/openTestExporter';
 import { openConflictingReplicas } from '../../../test/drivers/openTestReplicas';
+import { createConditionalSignal } from '../../../test/fakes/createConditionalSignal';
 import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { createTestRenderer } from '../../../test/pixels';
 import { openExporter } from '../openExporter';
@@ -159,9 +160,9 @@ test('fails if the print engine loses a page', async () => {
 
 test('leaves no file when canceled', async () => {
   const { exporter, notebook, adapters } = await openFlow();
-  const isCanceled = () => adapters.printer.printToPdf.mock.calls.length > 0;
+  const signal = createConditionalSignal(() => adapters.printer.printToPdf.mock.calls.length > 0);
 
-  await expect(exporter.exportNotebook(notebook, {}, { isCanceled })).rejects.toMatchObject({
+  await expect(exporter.exportNotebook(notebook, {}, { signal })).rejects.toMatchObject({
     code: 'cancelled',
   });
 

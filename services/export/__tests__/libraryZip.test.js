@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 
 import { openTestExporter } from '../../../test/drivers/openTestExporter';
+import { createConditionalSignal } from '../../../test/fakes/createConditionalSignal';
 
 async function openLibrary() {
   const opened = await openTestExporter('design');
@@ -60,7 +61,7 @@ test('prints no further notebook once canceled', async () => {
 
   const result = exporter.exportLibrary(
     { format: 'pdf' },
-    { isCanceled: () => printToPdf.mock.calls.length > 0 },
+    { signal: createConditionalSignal(() => printToPdf.mock.calls.length > 0) },
   );
 
   await expect(result).rejects.toMatchObject({ code: 'cancelled' });
