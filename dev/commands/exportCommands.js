@@ -1,5 +1,4 @@
 import { buildEllipsePath } from '../../model/geometry/pathData';
-import { measureFormulaBlock } from '../../model/items/formulaBlock';
 import { getFunctionStudy } from '../../model/math/storedStudy';
 import { createFrame } from '../../model/prototype/frames';
 import { createHotspot } from '../../model/prototype/hotspots';
@@ -34,10 +33,7 @@ function buildLongFlow(firstFrame) {
   while (frames.length < FRAME_COUNT) frames.push(createFrame({ notebookId: firstFrame.notebookId, frames }));
   return frames.flatMap((frame, index) => {
     const sketch = createSketch(frame);
-    sketch.drawLine([
-      [-200, 400],
-      [600, 400],
-    ]);
+    sketch.drawHorizontalLine({ x: -200, y: 400, w: 800 });
     sketch.drawLine([
       [300, -300],
       [300, 2000],
@@ -71,13 +67,7 @@ async function buildWideCanvas(services, page) {
   });
   PHRASES.forEach((phrase, index) => addTextBox(sketch, phrase, { x: -700, y: -300 + index * 40 }));
   const fields = { latex: STUDIED_LATEX, showsGraph: true };
-  const bounds = { x: 20, y: 320, ...measureFormulaBlock(fields) };
-  const formula = sketch.addItem({
-    type: 'formulaBlock',
-    ...fields,
-    studyResult: getFunctionStudy(fields),
-    bounds,
-  });
+  const formula = sketch.addFormula({ x: 20, y: 320 }, { ...fields, studyResult: getFunctionStudy(fields) });
   sketch.addItem({ type: 'connector', fromId: sticky.id, toId: formula.id, color: 'blue' });
   const imageUris = [await saveCircleImage(services), `media/${createId()}.jpg`];
   imageUris.forEach((imageUri, index) =>

@@ -1,18 +1,12 @@
 import { createSampleNotebook } from './createSampleNotebook';
 import { createSketch } from './createSketch';
-import { measureFormulaBlock } from '../../model/items/formulaBlock';
 
 export const title = 'Calculus, week 6';
-
-function addFormula(sketch, position, fields) {
-  const bounds = { ...position, ...measureFormulaBlock(fields) };
-  return sketch.addItem({ type: 'formulaBlock', ...fields, studyResult: null, bounds });
-}
 
 function buildRecords(page) {
   const sketch = createSketch(page);
   sketch.writeText('Curve sketching', { x: 24, y: 44, size: 22 });
-  const cubic = addFormula(sketch, { x: 24, y: 68 }, { latex: 'f(x) = x^3 - 3x', showsGraph: true });
+  const cubic = sketch.addFormula({ x: 24, y: 68 }, { latex: 'f(x) = x^3 - 3x', showsGraph: true });
 
   sketch.writeText("f'(x) = 3x", { x: 24, y: 384, size: 15 });
   sketch.writeText('2', { x: 120, y: 374, size: 9 });
@@ -27,8 +21,8 @@ function buildRecords(page) {
   sketch.addItem({ type: 'connector', fromId: cubic.id, toId: sticky.id, color: 'black' });
 
   sketch.writeText('Homework', { x: 24, y: 492, size: 16 }, { color: 'red' });
-  addFormula(sketch, { x: 24, y: 510 }, { latex: 'g(x) = \\frac{x^3 - 1}{x^2 - 1}', showsGraph: false });
-  addFormula(sketch, { x: 198, y: 510 }, { latex: 'y = \\sin x + \\cos x', showsGraph: false });
+  sketch.addFormula({ x: 24, y: 510 }, { latex: 'g(x) = \\frac{x^3 - 1}{x^2 - 1}', showsGraph: false });
+  sketch.addFormula({ x: 198, y: 510 }, { latex: 'y = \\sin x + \\cos x', showsGraph: false });
   return sketch.items;
 }
 

@@ -1,5 +1,6 @@
 import hersheyFonts from 'hersheytext/hersheytext.min.json';
 
+import { measureFormulaBlock } from '../../model/items/formulaBlock';
 import { createItem } from '../../model/items/items';
 import { createStrokeGeometry } from '../../model/items/stroke';
 
@@ -36,7 +37,7 @@ function addHandMovement(positions) {
   ]);
 }
 
-/** Draws sample ink on `surface`. Each method takes a last argument of `{tool, color, width}`. */
+/** Draws sample ink on `surface`. Each drawing method takes a last argument of `{tool, color, width}`. */
 export function createSketch(surface) {
   const items = [];
 
@@ -73,6 +74,19 @@ export function createSketch(surface) {
     addItem,
     drawLine,
     drawBox,
+
+    addFormula: (position, fields) =>
+      addItem({ type: 'formulaBlock', ...fields, bounds: { ...position, ...measureFormulaBlock(fields) } }),
+
+    drawHorizontalLine({ x, y, w }, style) {
+      drawLine(
+        [
+          [x, y],
+          [x + w, y],
+        ],
+        style,
+      );
+    },
 
     drawImagePlaceholder({ x, y, w, h }) {
       drawBox({ x, y, w, h });

@@ -4,18 +4,8 @@ const LEFT = 34;
 const WIDTH = 322;
 const CHARACTER_WIDTH = 0.66;
 
-function writeCentered(sketch, text, { x = 195, y, size }, style) {
+function writeCenteredText(sketch, text, { x = 195, y, size }, style) {
   sketch.writeText(text, { x: x - (text.length * size * CHARACTER_WIDTH) / 2 - 4, y, size }, style);
-}
-
-function drawRule(sketch, { x, y, w }, style) {
-  sketch.drawLine(
-    [
-      [x, y],
-      [x + w, y],
-    ],
-    style,
-  );
 }
 
 /** Each layout draws `labels` and returns the bounds of each one's element. */
@@ -25,7 +15,7 @@ const LAYOUTS = {
       const y = 176 + index * 112;
       sketch.drawImagePlaceholder({ x: LEFT, y, w: 84, h: 84 });
       sketch.writeText(label, { x: 136, y: y + 32, size: 20 });
-      drawRule(sketch, { x: 140, y: y + 62, w: 200 - index * 30 });
+      sketch.drawHorizontalLine({ x: 140, y: y + 62, w: 200 - index * 30 });
       return { x: LEFT, y, w: WIDTH, h: 84 };
     }),
   grid: (sketch, labels) =>
@@ -44,11 +34,11 @@ const LAYOUTS = {
     }),
   detail(sketch, labels) {
     sketch.drawImagePlaceholder({ x: LEFT, y: 176, w: WIDTH, h: 240 });
-    [316, 280, 190].forEach((w, index) => drawRule(sketch, { x: LEFT, y: 452 + index * 24, w }));
+    [316, 280, 190].forEach((w, index) => sketch.drawHorizontalLine({ x: LEFT, y: 452 + index * 24, w }));
     return labels.map((label, index) => {
       const bounds = { x: LEFT + index * 174, y: 540, w: 148, h: 50 };
       sketch.drawBox(bounds, { color: 'blue' });
-      writeCentered(sketch, label, { x: bounds.x + 74, y: 573, size: 16 }, { color: 'blue' });
+      writeCenteredText(sketch, label, { x: bounds.x + 74, y: 573, size: 16 }, { color: 'blue' });
       return bounds;
     });
   },
@@ -68,19 +58,19 @@ const LAYOUTS = {
 
 function drawButton(sketch, label) {
   const bounds = { x: LEFT, y: 650, w: WIDTH, h: 64 };
-  drawRule(sketch, { x: 62, y: 682, w: 266 }, { tool: 'highlighter', color: 'green', width: 48 });
+  sketch.drawHorizontalLine({ x: 62, y: 682, w: 266 }, { tool: 'highlighter', color: 'green', width: 48 });
   sketch.drawBox(bounds);
-  writeCentered(sketch, label, { y: 693, size: 22 });
+  writeCenteredText(sketch, label, { y: 693, size: 22 });
   return bounds;
 }
 
 function drawTabBar(sketch, tabNames, activeName) {
-  drawRule(sketch, { x: 10, y: 750, w: 370 });
+  sketch.drawHorizontalLine({ x: 10, y: 750, w: 370 });
   return tabNames.map((name, index) => {
     const x = 60 + index * 90;
     const style = { color: name === activeName ? 'green' : 'black' };
     sketch.drawCircle({ x, y: 780, radius: 14 }, style);
-    writeCentered(sketch, name, { x, y: 820, size: 12 }, style);
+    writeCenteredText(sketch, name, { x, y: 820, size: 12 }, style);
     return { x: x - 32, y: 766, w: 64, h: 58 };
   });
 }

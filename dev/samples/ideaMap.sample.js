@@ -34,13 +34,7 @@ function buildRecords(page, measureText) {
     sketch.addItem({ type: 'connector', fromId: from.id, toId: to.id, color });
   }
 
-  sketch.drawLine(
-    [
-      [8, 34],
-      [262, 34],
-    ],
-    { tool: 'highlighter', color: 'green', width: 20 },
-  );
+  sketch.drawHorizontalLine({ x: 8, y: 34, w: 254 }, { tool: 'highlighter', color: 'green', width: 20 });
   sketch.writeText('Spring project', { x: 0, y: 36, size: 28 });
 
   const topic = addShape('ellipse', { x: 95, y: 288, w: 230, h: 88 }, 'orange');

@@ -1,7 +1,6 @@
 import { createSampleNotebook } from './createSampleNotebook';
 import { createSketch } from './createSketch';
 import { layOutCodeBlock } from '../../model/code/layOutCodeBlock';
-import { measureFormulaBlock } from '../../model/items/formulaBlock';
 import { createPage } from '../../model/records/surfaceTypes';
 import { renderPng } from '../../services/rendering/skiaCanvas';
 
@@ -36,12 +35,7 @@ function drawLecturePage(page) {
     color: 'green',
     bounds: { x: 360, y: 230, w: 168, h: 148 },
   });
-  const formula = { latex: 'E = \\frac{hc}{\\lambda}', showsGraph: false, studyResult: null };
-  sketch.addItem({
-    type: 'formulaBlock',
-    ...formula,
-    bounds: { x: 42, y: 240, ...measureFormulaBlock(formula) },
-  });
+  sketch.addFormula({ x: 42, y: 240 }, { latex: 'E = \\frac{hc}{\\lambda}', showsGraph: false });
   return sketch.items;
 }
 

@@ -9,24 +9,13 @@ export const title = 'Plant care app';
 const BUTTON_BOUNDS = { x: 34, y: 712, w: 322, h: 66 };
 
 function drawButton(sketch, label) {
-  sketch.drawLine(
-    [
-      [62, 745],
-      [328, 745],
-    ],
-    { tool: 'highlighter', color: 'orange', width: 50 },
-  );
+  sketch.drawHorizontalLine({ x: 62, y: 745, w: 266 }, { tool: 'highlighter', color: 'orange', width: 50 });
   sketch.drawBox(BUTTON_BOUNDS);
   sketch.writeText(label, { x: 190 - label.length * 7.5, y: 756, size: 22 });
 }
 
-function drawTextLines(sketch, x, y, lengths) {
-  lengths.forEach((length, index) =>
-    sketch.drawLine([
-      [x, y + index * 22],
-      [x + length, y + index * 22],
-    ]),
-  );
+function drawTextLines(sketch, x, y, widths) {
+  widths.forEach((w, index) => sketch.drawHorizontalLine({ x, y: y + index * 22, w }));
 }
 
 function drawHome(sketch) {

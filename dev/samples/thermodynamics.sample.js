@@ -10,13 +10,7 @@ const READING_POSITION = { pdfPage: 3, zoom: 1, anchor: { pdfPage: 3, x: 0, y: 0
 
 function drawSecondLaw(sketch, addChip) {
   sketch.writeText('Second law', { x: 42, y: 80, size: 30 });
-  sketch.drawLine(
-    [
-      [244, 129],
-      [420, 129],
-    ],
-    { tool: 'highlighter', color: 'yellow', width: 28 },
-  );
+  sketch.drawHorizontalLine({ x: 244, y: 129, w: 176 }, { tool: 'highlighter', color: 'yellow', width: 28 });
   sketch.writeText('Isolated system:  S only goes up', { x: 44, y: 138, size: 18 });
   addChip('The total entropy', { x: 62, y: 182 });
   sketch.writeText('S is a state function, so', { x: 44, y: 250, size: 18 });

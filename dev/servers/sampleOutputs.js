@@ -89,7 +89,7 @@ function buildSearchAnswer() {
   return { text: text + SAMPLE_LABEL, annotations };
 }
 
-/** Deals at least three questions not asked before to `surfaces` in turn. Positions are image fractions. */
+/** Assigns at least three questions not asked before to `surfaces` in turn. Positions are image fractions. */
 function buildNotes(scope, surfaces) {
   const earlierQuestions = surfaces.flatMap((surface) =>
     surface.earlierQuestions.map(({ question }) => question),

@@ -1,5 +1,5 @@
 // Operations on any item, dispatched to its type.
-import { getConflictLabelBounds, getConflictLabelCommands } from './conflictCopies';
+import { getConflictLabelBounds, getConflictLabelCommands } from './conflictLabelCommands';
 import { createId } from '../../utils/createId';
 import { expandBounds, uniteBounds } from '../geometry/bounds';
 import { CONFLICT_LABEL } from '../records/conflictLabel';

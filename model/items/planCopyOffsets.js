@@ -1,4 +1,4 @@
-import { COPY_GAP, DEFAULT_COPY_OFFSET } from './conflictCopies';
+import { COPY_GAP, DEFAULT_COPY_OFFSET } from './moveBesideOriginal';
 import { compareStrings, groupBy } from '../../utils/collections';
 import { containsPoint, getCorners } from '../geometry/bounds';
 import { getRecordType, getSurfaceId } from '../records/recordTypes';

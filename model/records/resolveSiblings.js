@@ -2,7 +2,7 @@
 import { appendConflictLabel } from './conflictLabel';
 import { getRecordType } from './recordTypes';
 import { listVersions } from './versions';
-import { moveBesideOriginal } from '../items/conflictCopies';
+import { moveBesideOriginal } from '../items/moveBesideOriginal';
 
 /**
  * @typedef {object} Resolution

@@ -1,6 +1,6 @@
 import { createItem } from '../../model/items/items';
 import { getNextOrder } from '../../model/records/ordering';
-import { layoutScans, layoutSketches } from '../../model/scan/layoutScans';
+import { layOutScans, layOutSketches } from '../../model/scan/scanLayouts';
 
 /**
  * Adds the rendered `pages` (`ScanPage[]`) to the notebook as one undo step and returns the new items:
@@ -22,8 +22,8 @@ export async function saveScanPages({
       size: output.size,
     });
   }
-  const layoutImages = surface.type === 'frame' ? layoutSketches : layoutScans;
-  const layout = layoutImages({
+  const layOutImages = surface.type === 'frame' ? layOutSketches : layOutScans;
+  const layout = layOutImages({
     images,
     surface,
     surfaces: session.getRecords(surface.type),

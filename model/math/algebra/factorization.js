@@ -19,7 +19,7 @@ function expandTerm({ coefficient, factors }) {
   return product;
 }
 
-/** Each bracket adds a term to a product, so n brackets take at least n² multiplications of 6 steps. */
+/** A bracket usually adds a term to a product, so n brackets take about n² multiplications of 6 steps. */
 function estimateExpansionSteps({ factors }) {
   const bracketCount = factors
     .filter(isExpandable)

@@ -13,7 +13,7 @@ function getScanFields({ imageUri }, bounds) {
   return { type: 'scan', imageUri, bounds, recognizedText: '', status: 'pending' };
 }
 
-function layoutRow({ images, surface, center }) {
+function layOutRow({ images, surface, center }) {
   let previousBounds = null;
   return images.map((image) => {
     const bounds = centerSize(fitSize(image.size, MAX_SCAN_SIZE), center);
@@ -30,8 +30,8 @@ function layoutRow({ images, surface, center }) {
  * Scans form a row that starts at `center`. In a study notebook, several scans take one note page
  * each instead: the open page if `isSurfaceEmpty`, then new pages at the end.
  */
-export function layoutScans({ images, surface, surfaces, center, isSurfaceEmpty }) {
-  if (surface.isUnbounded || images.length === 1) return layoutRow({ images, surface, center });
+export function layOutScans({ images, surface, surfaces, center, isSurfaceEmpty }) {
+  if (surface.isUnbounded || images.length === 1) return layOutRow({ images, surface, center });
   const pages = [...surfaces];
   return images.map((image, index) => {
     const page =
@@ -45,7 +45,7 @@ export function layoutScans({ images, surface, surfaces, center, isSurfaceEmpty 
 }
 
 /** The first paper sketch fills the open frame, and each further one a new frame of the same device. */
-export function layoutSketches({ images, surface, surfaces }) {
+export function layOutSketches({ images, surface, surfaces }) {
   const frames = [...surfaces];
   return images.map(({ imageUri }, index) => {
     if (index > 0)

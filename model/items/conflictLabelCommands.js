@@ -1,24 +1,7 @@
-// Where a conflict copy of an item is shown, and the label that marks it.
 import { buildRectanglePath } from '../geometry/pathData';
-import { createTranslation } from '../geometry/transform';
 import { CONFLICT_LABEL } from '../records/conflictLabel';
-import { getRecordType } from '../records/recordTypes';
 
 const LABEL = { width: 72, height: 20, overlap: 6, fontSize: 13 };
-export const COPY_GAP = 20;
-/** Strokes share this offset, so that handwriting stays legible. */
-export const DEFAULT_COPY_OFFSET = { x: 0, y: 56 };
-const UNLIMITED_SURFACE = { width: Infinity, height: Infinity };
-
-/** Returns `item` moved from its stored position by `plannedOffset` (see `planCopyOffsets`), or by the default. */
-export function moveBesideOriginal(item, copyIndex, plannedOffset) {
-  const stagger = copyIndex * COPY_GAP;
-  const { x, y } = plannedOffset ?? {
-    x: DEFAULT_COPY_OFFSET.x + stagger,
-    y: DEFAULT_COPY_OFFSET.y + stagger,
-  };
-  return getRecordType(item.type).applyTransform(item, createTranslation(x, y), UNLIMITED_SURFACE);
-}
 
 /** Returns the label's bounds: on the top edge of `itemBounds`, or inside it at the top of a surface. */
 export function getConflictLabelBounds({ x, y }) {
