@@ -25,6 +25,7 @@ test.each([
   'deleteAccount',
   'getEntitlement',
   'preparePurchase',
+  'recheckSubscription',
   'startTrial',
   'verifyPurchase',
 ])('%s refuses a signed-out client', async (name) => {

@@ -64,6 +64,13 @@ describe('verifyPurchase', () => {
   });
 });
 
+test('recheckSubscription picks up a cancellation at once', async () => {
+  const user = await createInProcessUser('plus');
+  await user.addTransaction('plus', { renewal: { autoRenewStatus: 0 } });
+
+  expect(await user.callFunction('recheckSubscription')).toMatchObject({ plan: 'plus', willRenew: false });
+});
+
 describe('without any report from the app', () => {
   test('a renewal resets the credits when the period ends', async () => {
     const user = await createInProcessUser('plus');
