@@ -1,7 +1,7 @@
 // Builds what a phone would run, as far as that is possible without the platforms' SDKs.
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.resolve('build/bundles');
@@ -18,7 +18,9 @@ function runExpo(expoArguments, cwd) {
 
 function exportBundles(projectDirectory, outputName, options) {
   const outputDirectory = path.join(OUTPUT_DIRECTORY, outputName);
-  runExpo(['export', '--output-dir', outputDirectory, ...options], projectDirectory);
+  // Metro's default is one worker on two cores.
+  const workerOptions = ['--max-workers', String(availableParallelism())];
+  runExpo(['export', '--output-dir', outputDirectory, ...workerOptions, ...options], projectDirectory);
   return outputDirectory;
 }
 
