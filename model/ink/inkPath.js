@@ -11,64 +11,35 @@ export function getPenRadius(width, pressure) {
   return width * (0.25 + 0.5 * pressure);
 }
 
-// A cross-section of the stroke is its center `x`, `y` and the `offsetX`, `offsetY` to its left edge.
-
-/** Returns the cross-section midway between two ink points, with the unit normal there. */
-function describeEdge(start, end, width) {
-  'worklet';
-  const dx = end[0] - start[0];
-  const dy = end[1] - start[1];
-  const length = Math.sqrt(dx * dx + dy * dy);
-  const normalX = length === 0 ? 0 : dy / length;
-  const normalY = length === 0 ? -1 : -dx / length;
-  const radius = getPenRadius(width, (start[2] + end[2]) / 2);
-  return {
-    x: start[0] + dx / 2,
-    y: start[1] + dy / 2,
-    offsetX: normalX * radius,
-    offsetY: normalY * radius,
-    normalX,
-    normalY,
-  };
-}
-
-/** Returns the mitered cross-section at `point` between two edges whose normals have the dot product `cosine`. */
-function describeJoint(point, incoming, outgoing, cosine, width) {
-  'worklet';
-  const scale = getPenRadius(width, point[2]) / (1 + cosine);
-  const offsetX = (incoming.normalX + outgoing.normalX) * scale;
-  const offsetY = (incoming.normalY + outgoing.normalY) * scale;
-  return { x: point[0], y: point[1], offsetX, offsetY };
-}
-
-function describeEndpoint(point, edge, width) {
-  'worklet';
-  return describeJoint(point, edge, edge, 1, width);
-}
+// The `left` and `right` side of a contour are flat lists of x and y values: the start, and then for each curve
+// the joint of its first piece, the joint of its last piece and its end.
+const VALUES_PER_CURVE = 6;
 
 /**
- * Appends the left (`side` 1) or right (`side` -1) edge along `sections`. Two consecutive pieces become
- * one cubic curve with the same ends, end tangents and midpoint, which halves the size of the path.
+ * Appends `side`. Two consecutive pieces become one cubic curve with the same ends, end tangents and midpoint,
+ * which halves the size of the path. `step` is 2 to follow `side` forwards, and -2 backwards.
  */
-function appendSide(path, sections, side) {
+function appendSide(path, side, step) {
   'worklet';
-  const lastIndex = sections.length - 1;
-  let startX = sections[0].x + sections[0].offsetX * side;
-  let startY = sections[0].y + sections[0].offsetY * side;
-  for (let index = 0; index < lastIndex; index += 4) {
-    const endIndex = index + 4 <= lastIndex ? index + 4 : lastIndex;
-    const first = sections[index + 1];
-    const second = sections[endIndex - 1];
-    const end = sections[endIndex];
-    const endX = end.x + end.offsetX * side;
-    const endY = end.y + end.offsetY * side;
-    const weight = (endIndex - index) / 3;
+  let index = step > 0 ? 0 : side.length - 2;
+  let startX = side[index];
+  let startY = side[index + 1];
+  for (let curveCount = (side.length - 2) / VALUES_PER_CURVE; curveCount > 0; curveCount -= 1) {
+    const firstX = side[index + step];
+    const firstY = side[index + step + 1];
+    const lastX = side[index + 2 * step];
+    const lastY = side[index + 2 * step + 1];
+    index += 3 * step;
+    const endX = side[index];
+    const endY = side[index + 1];
+    const isSinglePiece = firstX === lastX && firstY === lastY;
+    const weight = isSinglePiece ? 2 / 3 : 4 / 3;
     path.push([
       CUBIC_TO,
-      startX + (first.x + first.offsetX * side - startX) * weight,
-      startY + (first.y + first.offsetY * side - startY) * weight,
-      endX + (second.x + second.offsetX * side - endX) * weight,
-      endY + (second.y + second.offsetY * side - endY) * weight,
+      startX + (firstX - startX) * weight,
+      startY + (firstY - startY) * weight,
+      endX + (lastX - endX) * weight,
+      endY + (lastY - endY) * weight,
       endX,
       endY,
     ]);
@@ -77,54 +48,101 @@ function appendSide(path, sections, side) {
   }
 }
 
-/** Returns a round cap from `side` of a cross-section to its other side. */
-function createCap(section, side) {
+/** Returns a clockwise round cap between the positions at `index` of two sides. */
+function createCap(startSide, endSide, index) {
   'worklet';
-  const { x, y } = section;
-  const offsetX = section.offsetX * side;
-  const offsetY = section.offsetY * side;
-  const tipX = x - (offsetY * 4) / 3;
-  const tipY = y + (offsetX * 4) / 3;
-  return [CUBIC_TO, tipX + offsetX, tipY + offsetY, tipX - offsetX, tipY - offsetY, x - offsetX, y - offsetY];
+  const startX = startSide[index];
+  const startY = startSide[index + 1];
+  const endX = endSide[index];
+  const endY = endSide[index + 1];
+  const tipX = ((endY - startY) * 2) / 3;
+  const tipY = ((startX - endX) * 2) / 3;
+  return [CUBIC_TO, startX + tipX, startY + tipY, endX + tipX, endY + tipY, endX, endY];
 }
 
-/** Appends one closed clockwise contour. `sections` alternate on-curve and control cross-sections. */
-function appendContour(path, sections) {
+/** Appends one closed clockwise contour. */
+function appendContour(path, { left, right }) {
   'worklet';
-  const startCap = createCap(sections[0], -1);
-  path.push([MOVE_TO, startCap[5], startCap[6]]);
-  appendSide(path, sections, 1);
-  sections.reverse();
-  path.push(createCap(sections[0], 1));
-  appendSide(path, sections, -1);
-  path.push(startCap, [CLOSE]);
+  // An odd number of pieces leaves a last curve with one joint.
+  if ((left.length - 2) % VALUES_PER_CURVE !== 0)
+    [left, right].forEach((side) => side.splice(-2, 0, side[side.length - 4], side[side.length - 3]));
+  path.push([MOVE_TO, left[0], left[1]]);
+  appendSide(path, left, 2);
+  path.push(createCap(left, right, left.length - 2));
+  appendSide(path, right, -2);
+  path.push(createCap(right, left, 0), [CLOSE]);
 }
 
-/** Returns the pressure-aware outline, to be filled, of `points` from `startIndex` up to `endIndex`. */
+/** Adds the positions on either side of `x`, `y`. The offset leads to the left one. */
+function addCrossSection({ left, right }, x, y, offsetX, offsetY) {
+  'worklet';
+  left.push(x + offsetX, y + offsetY);
+  right.push(x - offsetX, y - offsetY);
+}
+
+/** The start or end of a contour at a point is also the joint of that point's piece. */
+function addEndpoint(contour, x, y, offsetX, offsetY) {
+  'worklet';
+  addCrossSection(contour, x, y, offsetX, offsetY);
+  addCrossSection(contour, x, y, offsetX, offsetY);
+}
+
+/**
+ * Returns the pressure-aware outline, to be filled, of `points` from `startIndex` up to `endIndex`. Opening a
+ * page runs this loop for every point in view, so it creates no object per point.
+ */
 export function buildOutlinePath(points, width, startIndex, endIndex) {
   'worklet';
   const lastIndex = points.length - 1;
-  const firstIndex = Math.max(startIndex, 1);
-  const stopIndex = Math.min(endIndex, lastIndex);
+  const firstIndex = Math.max(startIndex - 1, 0);
   const path = [];
-  let incoming = describeEdge(points[firstIndex - 1], points[Math.min(firstIndex, lastIndex)], width);
-  let sections =
-    startIndex === 0 ? [describeEndpoint(points[0], incoming, width), incoming, incoming] : [incoming];
-  for (let index = firstIndex; index < stopIndex; index += 1) {
-    const outgoing = describeEdge(points[index], points[index + 1], width);
-    const cosine = incoming.normalX * outgoing.normalX + incoming.normalY * outgoing.normalY;
-    if (cosine < CORNER_COSINE) {
-      const corner = describeEndpoint(points[index], incoming, width);
-      sections.push(corner, corner);
-      appendContour(path, sections);
-      sections = [describeEndpoint(points[index], outgoing, width), outgoing, outgoing];
-    } else {
-      sections.push(describeJoint(points[index], incoming, outgoing, cosine, width), outgoing);
+  let contour = { left: [], right: [] };
+  let radius = getPenRadius(width, points[firstIndex][2]);
+  // With no previous normal, the first point counts as a corner.
+  let previousNormalX = 0;
+  let previousNormalY = 0;
+  for (let index = firstIndex; index < endIndex; index += 1) {
+    const x = points[index][0];
+    const y = points[index][1];
+    const next = points[index < lastIndex ? index + 1 : index];
+    const nextRadius = getPenRadius(width, next[2]);
+    const dx = next[0] - x;
+    const dy = next[1] - y;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const normalX = length === 0 ? 0 : dy / length;
+    const normalY = length === 0 ? -1 : -dx / length;
+    const cosine = previousNormalX * normalX + previousNormalY * normalY;
+
+    const isEndpoint = index === lastIndex || cosine < CORNER_COSINE;
+    if (!isEndpoint) {
+      const miterScale = radius / (1 + cosine);
+      addCrossSection(
+        contour,
+        x,
+        y,
+        (previousNormalX + normalX) * miterScale,
+        (previousNormalY + normalY) * miterScale,
+      );
+    } else if (index >= startIndex) {
+      if (index > 0) {
+        addEndpoint(contour, x, y, previousNormalX * radius, previousNormalY * radius);
+        if (index === lastIndex) break;
+        appendContour(path, contour);
+        contour = { left: [], right: [] };
+      }
+      addEndpoint(contour, x, y, normalX * radius, normalY * radius);
     }
-    incoming = outgoing;
+
+    const endsCurve = contour.left.length % VALUES_PER_CURVE === 0 || index === endIndex - 1;
+    if (endsCurve) {
+      const edgeRadius = (radius + nextRadius) / 2;
+      addCrossSection(contour, x + dx / 2, y + dy / 2, normalX * edgeRadius, normalY * edgeRadius);
+    }
+    radius = nextRadius;
+    previousNormalX = normalX;
+    previousNormalY = normalY;
   }
-  if (endIndex > lastIndex) sections.push(incoming, describeEndpoint(points[lastIndex], incoming, width));
-  appendContour(path, sections);
+  appendContour(path, contour);
   return path;
 }
 

@@ -17,7 +17,7 @@ export function createScene(session, surfaceId) {
   const entriesById = new Map();
   const referringIds = new Set();
   const initialItems = session.getItems(surfaceId);
-  const tree = new RBush(32).load(initialItems.map(createEntry));
+  const tree = new RBush(128).load(initialItems.map(createEntry));
   let nextOrder = getNextOrder(initialItems);
 
   function createEntry(item) {

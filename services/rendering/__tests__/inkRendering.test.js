@@ -1,3 +1,4 @@
+import { buildOutlinePath } from '../../../model/ink/inkPath';
 import { getItemCommands } from '../../../model/items/items';
 import { buildFrame, buildStroke } from '../../../test/builders/recordBuilders';
 import { createTestRenderer, rasterizeDrawing } from '../../../test/pixels';
@@ -54,6 +55,29 @@ test('a pen stroke that doubles back has no gap at the turn', async () => {
 
   expect([60, 140, 150, 152].map((x) => getAlpha(x, 50))).toEqual([255, 255, 255, 255]);
 });
+
+test.each([1, 2, 3, 40])(
+  'an outline that is built in ranges of %i points covers every point',
+  async (rangeLength) => {
+    const renderer = await createTestRenderer();
+    const points = Array.from({ length: 40 }, (_, index) => [
+      20 + index * 4,
+      20 + 30 * Math.abs(Math.sin(index / 4)),
+      0.5,
+    ]);
+    const path = points.flatMap((_, index) =>
+      index % rangeLength === 0
+        ? buildOutlinePath(points, 8, index, Math.min(index + rangeLength, points.length))
+        : [],
+    );
+
+    const { getAlpha } = rasterizeDrawing((canvas) =>
+      renderer.drawCommands(canvas, [{ kind: 'path', path, fill: '#000000' }]),
+    );
+
+    expect(points.filter(([x, y]) => getAlpha(x, Math.floor(y)) < 255)).toEqual([]);
+  },
+);
 
 describe('coarse ink', () => {
   const PIXEL_SIZE = 2;
