@@ -27,7 +27,7 @@ test('a word in each kind of item is found and opened', async ({ app, page }) =>
     await test.step(hitName, async () => {
       await openHit(app, query, hitName);
       await expect(page.getByRole('img', { name: itemName })).toBeInViewport();
-      await expect(page.getByRole('toolbar', { name: 'Selection' })).toBeAttached();
+      await expect(app.getButton('Delete')).toBeAttached();
       await app.tapButton('Back');
     });
   }
