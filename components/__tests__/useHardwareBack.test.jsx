@@ -9,8 +9,10 @@ function pressBack(navigation) {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onBack = jest.fn();
-  const wrapper = ({ children }) => <NavigationContext value={navigation}>{children}</NavigationContext>;
-  renderHook(() => useHardwareBack(onBack), { wrapper });
+  const NavigationProvider = ({ children }) => (
+    <NavigationContext value={navigation}>{children}</NavigationContext>
+  );
+  renderHook(() => useHardwareBack(onBack), { wrapper: NavigationProvider });
   const isHandled = addEventListener.mock.lastCall[1]();
   return { isHandled, callCount: onBack.mock.calls.length };
 }
