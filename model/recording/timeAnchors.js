@@ -6,11 +6,14 @@ function getUnpausedTimeSec({ startedAt, startSec }, timestamp) {
   return startSec + (timestamp - startedAt) / 1000;
 }
 
-/** Returns `timeAnchors`, with one more if the audio, which is `elapsedSec` long at `now`, has been paused. */
-export function updateTimeAnchors(timeAnchors, now, elapsedSec) {
+/**
+ * Returns `timeAnchors`, with one more if the audio, which is `elapsedSec` long at `now`, `wasPaused` since the last
+ * update or has drifted from the clock.
+ */
+export function updateTimeAnchors(timeAnchors, { now, elapsedSec, wasPaused }) {
   const lastAnchor = timeAnchors.at(-1);
   const isInStep = lastAnchor && Math.abs(getUnpausedTimeSec(lastAnchor, now) - elapsedSec) <= MAX_DRIFT_SEC;
-  return isInStep ? timeAnchors : [...timeAnchors, { startedAt: now, startSec: elapsedSec }];
+  return isInStep && !wasPaused ? timeAnchors : [...timeAnchors, { startedAt: now, startSec: elapsedSec }];
 }
 
 /** Returns the audio time at the clock time `timestamp`, or null if that was before or after the recording. */

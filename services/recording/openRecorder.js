@@ -20,6 +20,7 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
   const state = createStore(() => ({ ...IDLE_STATE, hasUnsavedAudio: false, notice: null }));
   let capture = null;
   let pollTimer = null;
+  let wasPaused = false;
 
   /** `causesByFileName` says why a capture just stopped: 'user', 'limit' or 'system'. The others are a 'recovery'. */
   async function saveFiles(causesByFileName = {}) {
@@ -56,7 +57,8 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
 
   function updateDraft(elapsedSec, level) {
     const draft = captureFiles.getDraft(capture.fileName);
-    const timeAnchors = updateTimeAnchors(draft.timeAnchors, clock.now(), elapsedSec);
+    const timeAnchors = updateTimeAnchors(draft.timeAnchors, { now: clock.now(), elapsedSec, wasPaused });
+    wasPaused = false;
     const levelTrack = addLevelSample(draft.levelTrack, elapsedSec, level);
     if (timeAnchors !== draft.timeAnchors || levelTrack !== draft.levelTrack)
       captureFiles.updateDraft(capture.fileName, { timeAnchors, levelTrack });
@@ -112,6 +114,7 @@ export async function openRecorder(adapters, { store, library, media, onSaved })
     pauseRecording() {
       if (!capture) return;
       capture.pause();
+      wasPaused = true;
       state.setState({ phase: 'paused' });
     },
 

@@ -139,6 +139,20 @@ test('a phone call interrupts the recording, and later ink keeps its audio time'
   expect(getAudioTimeSec(await device.stopRecording(), strokeTimestamp)).toBe(15);
 });
 
+test('ink written after a pause of 300 ms keeps its audio time', async () => {
+  const device = await openDeviceWhileRecording();
+  const { clock } = device.adapters;
+  device.services.recorder.pauseRecording();
+  clock.advanceBy(300);
+
+  device.services.recorder.resumeRecording();
+  await device.captureAudio(5);
+  const strokeTimestamp = clock.now();
+  await device.captureAudio(5);
+
+  expect(getAudioTimeSec(await device.stopRecording(), strokeTimestamp)).toBe(15);
+});
+
 test('a recording that the user paused stays paused when the system resumes it', async () => {
   const device = await openDeviceWhileRecording();
   const { capture } = device.adapters.audioRecorder;
