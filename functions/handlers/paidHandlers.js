@@ -12,6 +12,9 @@ const attemptSchema = z.object({ attemptId: z.guid() });
 /** A retry keeps its `requestId` and takes a new `attemptId`. */
 const envelopeSchema = attemptSchema.extend({ requestId: z.guid() });
 
+/** How long after the model's deadline a charge may be written. A later answer would not reach the app in time. */
+const CHARGE_GRACE_MS = 2000;
+
 async function measureCost(feature, payload, assistant) {
   if (feature !== 'transcribe') return FEATURES[feature].cost;
   return getTranscriptionCost(await assistant.measureAudio(payload));
@@ -30,12 +33,19 @@ async function handlePaidCall({ name: feature, user, data }, dependencies) {
   const updateLedger = (operation) =>
     accounts.updateAccount(user.accountId, (account) => operation(account, attempt, clock.now()));
 
+  // Concurrent calls of one account delay the write, so each of its retries checks the time.
+  function commitInTime(account, reservedAttempt, now) {
+    if (now > deadline + CHARGE_GRACE_MS)
+      throw new ServerError('request-timeout', `the charge is ${now - deadline} ms past the deadline`);
+    return commitCredits(account, reservedAttempt, now);
+  }
+
   await updateLedger(reserveCredits);
   try {
     const timeoutMs = Math.max(0, deadline - clock.now());
     const reply = parseReply(feature, payload, await assistant[feature](payload, { timeoutMs }));
     if (!reply) throw new ServerError('bad-reply', `the reply does not match the schema of ${feature}`);
-    return { reply, entitlement: toEntitlement(await updateLedger(commitCredits), clock.now()) };
+    return { reply, entitlement: toEntitlement(await updateLedger(commitInTime), clock.now()) };
   } catch (error) {
     await updateLedger(releaseCredits);
     throw error;
