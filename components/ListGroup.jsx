@@ -6,6 +6,10 @@ import { useCurrentOverlay } from '../context/OverlaysContext';
 import { createStylesHook } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
 
+export function ListDivider() {
+  return <View style={useStyles().divider} />;
+}
+
 /** A rounded group of rows with dividers between them, under an optional `title`. */
 export function ListGroup({ title, style, children }) {
   const styles = useStyles();
@@ -20,7 +24,7 @@ export function ListGroup({ title, style, children }) {
       <View style={[styles.group, isInOverlay && styles.insetGroup, style]}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <ListDivider />}
             {row}
           </Fragment>
         ))}

@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 import { SPACING } from '../theme/metrics';
 import { useLayout } from './hooks/useLayout';
 
+export const MIN_ROW_HEIGHT = 52;
+
 /** A row of a `ListGroup`. `children` are its trailing content; `leading` replaces the icon. */
 export function ListRow({
   icon,
@@ -56,7 +58,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getCardTitles, renderSeededLibrary } from '../../../test/drivers/libraryDriver';
 import { pressButton, TABLET_WINDOW } from '../../../test/drivers/renderApp';
@@ -65,6 +65,19 @@ describe('folders', () => {
     await pressButton('Move');
 
     expect(screen.getByRole('button', { name: /^Move to/ })).toHaveAccessibleName('Move to Library');
+  });
+
+  test('of 500 destinations, only those in view are rendered', async () => {
+    const { library } = await renderSeededLibrary();
+    await pressButton(/^Semester 3, folder/);
+    await act(async () => {
+      for (let index = 0; index < 500; index += 1) library.createFolder({ name: `Course ${index}` });
+    });
+    await pressButton('Folder options');
+
+    await pressButton('Move');
+
+    expect(screen.getAllByRole('button', { name: /^Move to/ }).length).toBeLessThan(50);
   });
 
   test('deleting a folder warns with the number of notebooks at any depth', async () => {

@@ -29,7 +29,6 @@ export function AssignTagsSheet({ subject, notebookIds, onCreateTag }) {
     const checkedState = getCheckedState(notebooks, tag);
     return (
       <ListRow
-        key={tag.id}
         role="checkbox"
         aria-label={tag.name}
         aria-checked={checkedState}

@@ -13,7 +13,6 @@ export function EditTagsSheet({ onCreate, onRename, onDelete }) {
   function renderTag(tag) {
     return (
       <ListRow
-        key={tag.id}
         icon="pound"
         title={tag.name}
         detail={formatCount(view.countTaggedNotebooks(tag.id), 'notebook')}

@@ -1,9 +1,9 @@
 import { Button } from '../../../components/Button';
 import { useLibraryView } from '../../../components/hooks/useLibraryView';
 import { Icon } from '../../../components/Icon';
-import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { SheetListGroup } from '../../../components/SheetListGroup';
 import { getFolderIndent } from '../gridMetrics';
 import { TOP_LEVEL_FOLDER } from '../topLevelFolder';
 
@@ -26,7 +26,6 @@ export function MoveSheet({ subject, sourceFolderIds, movedFolderId, onCreateFol
     const marginLeft = getFolderIndent(folderTree.getPath(folder.id).length);
     return (
       <ListRow
-        key={String(folder.id)}
         aria-label={`Move to ${folder.name}`}
         leading={<Icon name={folder.id ? 'folder-outline' : 'bookshelf'} style={{ marginLeft }} />}
         title={folder.name}
@@ -40,11 +39,12 @@ export function MoveSheet({ subject, sourceFolderIds, movedFolderId, onCreateFol
   return (
     <Sheet
       title={`Move ${subject}`}
+      isContentDraggable={false}
       action={
         <Button variant="secondary" icon="folder-plus-outline" label="New folder" onPress={moveToNewFolder} />
       }
     >
-      <ListGroup>{[TOP_LEVEL_FOLDER, ...folders].map(renderDestination)}</ListGroup>
+      <SheetListGroup records={[TOP_LEVEL_FOLDER, ...folders]} renderRow={renderDestination} />
     </Sheet>
   );
 }

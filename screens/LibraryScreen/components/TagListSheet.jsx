@@ -1,6 +1,6 @@
 import { Button } from '../../../components/Button';
-import { ListGroup } from '../../../components/ListGroup';
 import { Sheet } from '../../../components/Sheet';
+import { SheetListGroup } from '../../../components/SheetListGroup';
 
 const EMPTY_MESSAGE = 'No tags yet. A tag such as “exam” gathers notebooks from any folder.';
 
@@ -10,9 +10,10 @@ export function TagListSheet({ title, tags, renderTag, onCreate }) {
     <Sheet
       title={title}
       subtitle={tags.length === 0 && EMPTY_MESSAGE}
+      isContentDraggable={false}
       action={<Button variant="secondary" icon="plus" label="New tag" onPress={onCreate} />}
     >
-      {tags.length > 0 && <ListGroup>{tags.map(renderTag)}</ListGroup>}
+      {tags.length > 0 && <SheetListGroup records={tags} renderRow={renderTag} />}
     </Sheet>
   );
 }
