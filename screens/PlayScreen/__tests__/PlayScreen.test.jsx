@@ -68,6 +68,17 @@ test('Android’s back button returns to the previous frame', async () => {
   expect(await screen.findByLabelText('Playing Frame 1')).toBeOnTheScreen();
 });
 
+test('a screen reader finds the text on the playing frame', async () => {
+  const { editor, session } = await renderLinkedFrames();
+  await pressButton('Play');
+
+  await act(async () =>
+    session.commitChange({ upserts: [buildItem('textBox', editor.getSurface(), { text: 'Sign in' })] }),
+  );
+
+  expect(screen.getByRole('img', { name: /Sign in$/ })).toBeOnTheScreen();
+});
+
 test('the screen is kept awake in Play and not in the editor', async () => {
   useKeepAwake.mockClear();
   await renderLinkedFrames();

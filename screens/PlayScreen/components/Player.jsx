@@ -3,18 +3,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { FrameAccessibilityLayer } from './FrameAccessibilityLayer';
 import { FrameStage } from './FrameStage';
 import { MissFlash } from './MissFlash';
 import { PlayControls } from './PlayControls';
-import { getActivationProps } from '../../../components/getActivationProps';
-import { getBoundsStyle } from '../../../components/getBoundsStyle';
 import { useHardwareBack } from '../../../components/hooks/useHardwareBack';
 import { useLayout } from '../../../components/hooks/useLayout';
 import { OpenErrorState } from '../../../components/OpenErrorState';
 import { useTheme } from '../../../context/ThemeContext';
-import { getCenter } from '../../../model/geometry/bounds';
 import { fitViewport, toSurfacePoint, toViewBounds } from '../../../model/geometry/viewport';
-import { getTargetName } from '../../../model/prototype/hotspots';
 import { getSurfaceBounds } from '../../../model/records/surfaceTypes';
 import { useFramePictures } from '../hooks/useFramePictures';
 
@@ -69,15 +66,13 @@ export function Player({ session, playback, controls, missPoint, onTap, onBack }
               />
             </View>
           )}
-          {hotspots.map((hotspot, index) => (
-            <View
-              key={hotspot.id}
-              role="link"
-              aria-label={`Go to ${getTargetName(hotspot, session.getRecord)}`}
-              {...getActivationProps(() => onTap(getCenter(hotspot.bounds)))}
-              style={[styles.inert, getBoundsStyle(hotspotBounds[index])]}
-            />
-          ))}
+          <FrameAccessibilityLayer
+            session={session}
+            frame={frame}
+            hotspots={hotspots}
+            viewport={viewport}
+            onTap={onTap}
+          />
           {missPoint && (
             <MissFlash missPoint={missPoint} hotspots={hotspots} viewport={viewport} canGoBack={canGoBack} />
           )}
@@ -88,4 +83,4 @@ export function Player({ session, playback, controls, missPoint, onTap, onBack }
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });
