@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Capsule } from '../../components/Capsule';
 import { FadeView } from '../../components/FadeView';
+import { useOverlays } from '../../context/OverlaysContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useActiveTool } from '../hooks/useActiveTool';
@@ -12,6 +13,8 @@ import { useActiveTool } from '../hooks/useActiveTool';
 export function ToolPopover({ editor }) {
   const toolPopover = useStore(editor.state, (state) => state.toolPopover);
   const { tool, options } = useActiveTool(editor);
+  // A toast takes the same position as the hint.
+  const hasToast = useStore(useOverlays().state, (state) => state.toast !== null);
 
   if (toolPopover === 'options' && tool.Options) {
     return (
@@ -22,7 +25,7 @@ export function ToolPopover({ editor }) {
       </FadeView>
     );
   }
-  if (!toolPopover || !tool.hint) return null;
+  if (!toolPopover || !tool.hint || hasToast) return null;
   return (
     <FadeView key="hint" style={[styles.container, styles.inert]}>
       <Capsule style={styles.hint}>

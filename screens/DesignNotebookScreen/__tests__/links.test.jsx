@@ -142,3 +142,14 @@ describe('with a hotspot that the Link tool selected', () => {
     expect(screen.queryByText('Link to')).toBeNull();
   });
 });
+
+test("the Link tool's hint waits until a toast has left", async () => {
+  const { editor } = await renderFlow({ Home: [] });
+  await pressButton('Link');
+
+  act(() => editor.overlays.showToast('Copied'));
+
+  expect(screen.queryByText('Tap or drag over a button to link it')).toBeNull();
+  await advanceTime(5000);
+  expect(screen.getByText('Tap or drag over a button to link it')).toBeOnTheScreen();
+});
