@@ -1,7 +1,9 @@
 import { render } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { Camera, CameraView } from 'expo-camera';
+import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
+import { impactAsync } from 'expo-haptics';
 import { addEventListener } from 'expo-linking';
 import { getNetworkStateAsync } from 'expo-network';
 import { setItemAsync } from 'expo-secure-store';
@@ -10,6 +12,8 @@ import { createRef } from 'react';
 
 import { assets } from '../assets';
 import { camera } from '../camera';
+import { clipboard } from '../clipboard';
+import { haptics } from '../haptics';
 import { linking } from '../linking';
 import { network } from '../network';
 import { printer } from '../printer';
@@ -21,7 +25,9 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn() },
   CameraView: jest.fn(),
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
 jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: async () => ({ uri: 'file:///Print/1.pdf' }) }));
@@ -48,6 +54,18 @@ test('a file is shared with its MIME type, which Android needs to offer the righ
     mimeType: 'application/pdf',
     dialogTitle: 'Notes.pdf',
   });
+});
+
+test('markup is copied without an inputFormat, which means plain text', async () => {
+  await clipboard.copyText('<b>x</b>');
+
+  expect(setStringAsync.mock.calls).toEqual([['<b>x</b>']]);
+});
+
+test("an impact is light, where the library's default is medium", async () => {
+  await haptics.playImpact();
+
+  expect(impactAsync).toHaveBeenCalledWith('light');
 });
 
 describe('camera', () => {
