@@ -1,3 +1,6 @@
+// React's development build captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 15;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
