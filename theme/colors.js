@@ -14,6 +14,8 @@ const SHARED_COLORS = {
   capsuleAccent: '#FB923C',
   capsuleLink: '#93C5FD',
   capsuleDanger: '#FCA5A5',
+  /** Dark enough that the text of a page in the viewfinder does not compete with the bar's own. */
+  cameraBar: '#000000E0',
   shadow: '#000000',
   sticky: { yellow: '#FDE68A', orange: '#FED7AA', pink: '#FBCFE8', green: '#BBF7D0', blue: '#BFDBFE' },
   stickyText: '#1A1A1A',

@@ -88,11 +88,16 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, backgroundColor: colors.scrim },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    backgroundColor: colors.cameraBar,
+  },
   titles: { flex: 1, alignItems: 'center' },
   subtitle: { textAlign: 'center' },
   headerAction: { width: MIN_TOUCH_SIZE },
-  panel: { flexGrow: 0, backgroundColor: colors.scrim },
+  panel: { flexGrow: 0, backgroundColor: colors.cameraBar },
   controls: {
     flexGrow: 1,
     width: '100%',
