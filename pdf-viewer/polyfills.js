@@ -6,7 +6,7 @@ Promise.withResolvers ??= function withResolvers() {
   return resolvers;
 };
 
-AbortSignal.any ??= function any(signals) {
+AbortSignal.any ??= function combineSignals(signals) {
   const controller = new AbortController();
   for (const signal of signals) {
     if (signal.aborted) controller.abort(signal.reason);

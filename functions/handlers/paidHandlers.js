@@ -34,7 +34,7 @@ async function handlePaidCall({ name: feature, user, data }, dependencies) {
     accounts.updateAccount(user.accountId, (account) => operation(account, attempt, clock.now()));
 
   // Concurrent calls of one account delay the write, so each of its retries checks the time.
-  function commitInTime(account, reservedAttempt, now) {
+  function commitCreditsInTime(account, reservedAttempt, now) {
     if (now > deadline + CHARGE_GRACE_MS)
       throw new ServerError('request-timeout', `the charge is ${now - deadline} ms past the deadline`);
     return commitCredits(account, reservedAttempt, now);
@@ -45,7 +45,7 @@ async function handlePaidCall({ name: feature, user, data }, dependencies) {
     const timeoutMs = Math.max(0, deadline - clock.now());
     const reply = parseReply(feature, payload, await assistant[feature](payload, { timeoutMs }));
     if (!reply) throw new ServerError('bad-reply', `the reply does not match the schema of ${feature}`);
-    return { reply, entitlement: toEntitlement(await updateLedger(commitInTime), clock.now()) };
+    return { reply, entitlement: toEntitlement(await updateLedger(commitCreditsInTime), clock.now()) };
   } catch (error) {
     await updateLedger(releaseCredits);
     throw error;

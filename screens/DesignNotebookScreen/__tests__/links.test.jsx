@@ -143,7 +143,7 @@ describe('with a hotspot that the Link tool selected', () => {
   });
 });
 
-test("the Link tool's hint waits until a toast has left", async () => {
+test("the Link tool's hint is hidden for as long as a toast is shown", async () => {
   const { editor } = await renderFlow({ Home: [] });
   await pressButton('Link');
 
