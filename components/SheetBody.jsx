@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
-import { useFocusedFieldScroll } from './hooks/useFocusedFieldScroll';
+import { ErrorLayoutContext, useFocusedFieldScroll } from './hooks/useFocusedFieldScroll';
 import { useLayout } from './hooks/useLayout';
 import { IconButton } from './IconButton';
 import { createStylesHook } from '../context/ThemeContext';
@@ -20,7 +20,6 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
   const { height, isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const { ref: scrollRef, onLayout } = useFocusedFieldScroll();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -35,6 +34,7 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
   // Above the keyboard, a pinned footer would take the room of the focused field.
   const hasFooter = buttons && !isKeyboardVisible;
   const footerClearance = footerHeight + (isOverflowing ? SPACING.md : 0);
+  const { ref: scrollRef, onLayout, onErrorLayout } = useFocusedFieldScroll(hasFooter ? footerHeight : 0);
 
   useEffect(() => {
     if (endKey) scrollRef.current.scrollToEnd({ animated: false });
@@ -70,7 +70,7 @@ export function SheetBody({ title, subtitle, action, secondaryAction, endKey, on
         </View>
         <View style={[styles.content, { paddingBottom: hasFooter ? footerClearance : bottomPadding }]}>
           {Boolean(subtitle) && <AppText color="secondaryText">{subtitle}</AppText>}
-          {children}
+          <ErrorLayoutContext value={onErrorLayout}>{children}</ErrorLayoutContext>
           {!hasFooter && buttons}
         </View>
       </BottomSheetScrollView>

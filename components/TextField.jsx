@@ -3,6 +3,7 @@ import { use } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { ErrorLayoutContext } from './hooks/useFocusedFieldScroll';
 import { IsInSheetContext } from './Sheet';
 import { createStylesHook, useTheme } from '../context/ThemeContext';
 import { RADII, SPACING } from '../theme/metrics';
@@ -22,6 +23,7 @@ export function TextField({ label, value, error, lengthLimit, showsCounter, styl
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const onErrorLayout = use(ErrorLayoutContext);
   const lengthError = getLengthError(value, lengthLimit);
   const message = lengthError ?? error;
 
@@ -48,7 +50,7 @@ export function TextField({ label, value, error, lengthLimit, showsCounter, styl
         style={[styles.input, inputProps.multiline && styles.multiline, message && styles.invalid, style]}
       />
       {Boolean(message) && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger" onLayout={onErrorLayout}>
           {message}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import { PRINTER_PORT } from '../../dev/backendAddresses';
 import { openExportSheet } from '../support/exportDriver';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('export', async ({ app, page, saveScreenshot }) => {
   await app.runDevCommand('Add Recipe app');
@@ -17,6 +17,7 @@ test('export', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('export-study');
   await app.tapButton('Marked', 'tab');
   await page.getByLabel('Note pages to export').fill('1-7');
+  await expect(page.getByText(/^Use numbers from 1 to/)).toBeInViewport({ ratio: 1 });
   await saveScreenshot('export-study-range-error');
   await app.tapButton('Close');
 
