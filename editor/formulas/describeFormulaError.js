@@ -56,6 +56,18 @@ const MESSAGES_BY_ERROR = {
     title: 'Is that number the base?',
     message: 'Write log_2(x) for base 2, or log(2x) for a product.',
   },
+  ambiguousRoot: {
+    title: 'Is the power under the root?',
+    message: 'Add brackets, as in √(x²) or (√x)².',
+  },
+  ambiguousList: {
+    title: 'Is that a list or a decimal?',
+    message: 'Write x≠1, x≠2 for two points, or x≠1.2 for one.',
+  },
+  piecesOutsideCases: {
+    title: 'Does this function have several pieces?',
+    message: 'Put them in one formula with the cases key.',
+  },
   ambiguousNumber: {
     title: 'A number can be read in two ways',
     message: 'Write numbers in full, as in 1500 or 0.001, and decimals as 1.5 or 1,5.',

@@ -83,22 +83,34 @@ function replaceArgumentParentheses(latex) {
   });
 }
 
-/** Without braces, LaTeX takes only the first character of `x^10`, `e^-x`, `\sqrt|x|` or `\log_10`. */
+/** Without braces, LaTeX takes only the first character of `x^10`, `e^-x`, `e^sin(x)`, `\sqrt|x|` or `\log_10`. */
 function addArgumentBraces(latex) {
   return latex.replace(
-    /(\^|\\sqrt(?:\[\d+\])?|\\log _)\s*(-?\d+(?:\.\d+)?|-[a-zA-Z]|-?\|[^|]+\|)/g,
+    /(\^|\\sqrt(?:\[\d+\])?|\\log _)\s*(-?\d+(?:\.\d+)?|-[a-zA-Z]|-?\|[^|]+\||\\(?:sin|cos|tan|ln) \([^()]*\))/g,
     '$1{$2}',
+  );
+}
+
+/** Rewrites the symbols of `source` as LaTeX, without deciding yet where an argument ends. */
+export function normalizeSymbols(source) {
+  const trimmedSource = source.trim();
+  if (trimmedSource.length > MAX_LATEX_LENGTH)
+    throw new AppError('tooLong', `source.length (${trimmedSource.length}) exceeds ${MAX_LATEX_LENGTH}`);
+  return REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    trimmedSource.replace(MATH_DELIMITER_PATTERN, '$1'),
   );
 }
 
 /** Turns a formula as people type it into LaTeX. The page and the study both read the result. */
 export function normalizeLatex(source) {
-  const trimmedSource = source.trim();
-  if (trimmedSource.length > MAX_LATEX_LENGTH)
-    throw new AppError('tooLong', `source.length (${trimmedSource.length}) exceeds ${MAX_LATEX_LENGTH}`);
-  const latex = REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    trimmedSource.replace(MATH_DELIMITER_PATTERN, '$1'),
-  );
-  return addArgumentBraces(replaceArgumentParentheses(latex.replace(LETTERS_PATTERN, addCommands)));
+  const latex = normalizeSymbols(source).replace(LETTERS_PATTERN, addCommands);
+  return addArgumentBraces(replaceArgumentParentheses(latex));
+}
+
+/** Returns LaTeX that other programs read as the page does. A `source` that already is such LaTeX stays as typed. */
+export function toPortableLatex(source) {
+  const latex = normalizeLatex(source);
+  const removeOptionalSyntax = (text) => text.replace(/\{(\w)\}/g, '$1').replace(/\s/g, '');
+  return removeOptionalSyntax(latex) === removeOptionalSyntax(source) ? source.trim() : latex.trim();
 }

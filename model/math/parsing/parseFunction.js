@@ -1,3 +1,4 @@
+import { assertUnambiguous } from './assertUnambiguous';
 import { isConditionPrefix, isRelation, parseCases } from './parseCases';
 import { parseExpression } from './parseExpression';
 import { joinTokens, readTokens, splitTokens } from './readTokens';
@@ -8,7 +9,7 @@ import { normalizeLatex } from '../latex/normalizeLatex';
 /** Matches `y`, `f(x)`, `f_1'(x)` and `f(x,y)` as `joinTokens` writes them. */
 const HEAD_PATTERN = /^(\p{L}(?:_[\p{L}\d]+)?)(?:\^[′″‴]+)?(?:\((\p{L}(?:_\w+)?(?:,\p{L}(?:_\w+)?)*)\))?$/u;
 const MEMBERSHIP_PATTERN =
-  /(\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\left)?([[(\]])([^,;]+)[,;]([^\])[]+?)(?:\\right)?([\])[])/g;
+  /(\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\left)?([[(\]])([^;\])[]+(?=;)|[^,;]+)[,;]([^\])[]+?)(?:\\right)?([\])[])/g;
 const REAL_MEMBERSHIP_PATTERN =
   /(?:\\[a-z]+|[a-zα-ω])\s*(?:\\in|∈)\s*(?:\\mathbb\s*(?:R|\{R\})|ℝ)(?=\s*(?:[,;.]|$))/g;
 
@@ -17,24 +18,8 @@ const AMBIGUOUS_NUMBER_PATTERNS = [
   /(?:^|[^\d.])[1-9]\d{0,2}(?:,|\{,\})\d{3}(?!\d)/,
   /\de-?\d|(?:\b1|\.\d+)e\+\d/,
 ];
-/** `[errorCode, pattern]` pairs. They test the source as typed, because normalization picks one reading. */
-const AMBIGUOUS_SOURCE_PATTERNS = [
-  // e^2x and 2^-0.5t
-  ['ambiguousExponent', /[e\d](?:\^|\*\*)[-−]?\d+(?:\.\d+)?[a-df-z]/],
-  // x^1/2 and x^0,5
-  ['ambiguousExponent', /(?:\^|\*\*)[-−]?[01](?:\/|,\d)/],
-  // log2 x
-  ['ambiguousLogarithm', /(?:^|[^\\])log\d+\s+[a-z|]/i],
-];
 /** Refuses, before MathJax reads it, a formula that would exceed the limit on nodes. */
 const MAX_SYMBOL_COUNT = 800;
-
-function assertUnambiguous(source) {
-  for (const [errorCode, pattern] of AMBIGUOUS_SOURCE_PATTERNS) {
-    const [match] = source.match(pattern) ?? [];
-    if (match) throw new AppError(errorCode, `"${match}" has two readings`);
-  }
-}
 
 /** Drops `x \in ℝ`, and rewrites `x \in [a, b)` as `a ≤ x < b`, so that its comma is not read as a decimal one. */
 function replaceMemberships(latex) {
