@@ -1,4 +1,5 @@
 import { collapseWhitespace, isWebUrl, listPaddedRows, prefixLines, splitLines } from './textLines';
+import { toPortableLatex } from '../math/latex/normalizeLatex';
 
 const INLINE_MARKUP_PATTERN = /[\\`*_[\]<>#|~$]|&(?=#?\w+;)/g;
 /** What a reader without maths support would take for HTML, a link, code or a new block. */
@@ -37,7 +38,7 @@ function formatCode({ text, language = '' }) {
 }
 
 function formatMath({ text }) {
-  const latex = text.trim();
+  const latex = toPortableLatex(text);
   return MARKUP_IN_LATEX_PATTERN.test(latex) ? formatCode({ text: latex, language: 'math' }) : `$$${latex}$$`;
 }
 

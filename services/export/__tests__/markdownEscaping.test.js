@@ -64,6 +64,19 @@ test('writes a LaTeX source unchanged between dollar signs', () => {
   expect(formatMarkdown([{ kind: 'math', text: '\\frac{a_1}{b}' }])).toBe('$$\\frac{a_1}{b}$$\n');
 });
 
+test.each([
+  ['x^10', 'x^{10}'],
+  ['sqrt(x+1)', '\\sqrt{x+1}'],
+  ['$x^2$', 'x^{2}'],
+  ['50%', '50\\%'],
+])('the plainly typed formula %s is written as the LaTeX %s', (text, expectedLatex) => {
+  expect(formatMarkdown([{ kind: 'math', text }])).toBe(`$$${expectedLatex}$$\n`);
+});
+
+test('LaTeX that lacks only optional braces is written as typed', () => {
+  expect(formatMarkdown([{ kind: 'math', text: '\\sin x^2' }])).toBe('$$\\sin x^2$$\n');
+});
+
 test.each(['x$$ <img src=a>', 'a\n\n# b', '[a](b)'])(
   'fences the LaTeX source %j, which holds markup',
   (text) => {
