@@ -18,7 +18,7 @@ const EMPTY_HINT = {
 };
 
 export function CanvasNotebookScreen({ notebook, session, target }) {
-  const { activeSurface: page } = useActiveSurface({ session, type: 'page', target });
+  const { activeSurface: page, openSurface } = useActiveSurface({ session, type: 'page', target });
   const editor = useEditor({ session, surface: page, tools: PAGE_TOOLS, target });
   const { isTablet } = useLayout();
   const { viewport, changeZoom, fitToScreen } = editor.view;
@@ -37,7 +37,7 @@ export function CanvasNotebookScreen({ notebook, session, target }) {
         menuActions={menuActions}
       >
         {isTablet && <IconButton icon="fit-to-screen-outline" label="Fit to content" onPress={fitToScreen} />}
-        <UndoButtons session={session} />
+        <UndoButtons session={session} editor={editor} onOpenSurface={openSurface} />
         <MentorButton editor={editor} />
       </EditorHeader>
       <EditorView editor={editor} />

@@ -79,7 +79,7 @@ export function DesignNotebookScreen({ notebook, session, target }) {
         subtitle={frame && `${frame.name} · ${activeIndex + 1} of ${frames.length}`}
         menuActions={menuActions}
       >
-        <UndoButtons session={session} />
+        <UndoButtons session={session} editor={editor} onOpenSurface={openFrame} />
         {isStripVertical && frame && <FlowMapButton session={session} onPress={showFlowMap} />}
         {isStripVertical && frame && <MentorButton editor={editor} />}
         <PlayButton session={session} />

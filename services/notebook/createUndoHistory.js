@@ -36,10 +36,13 @@ export function createUndoHistory({ applyChange, getRecord }) {
     ];
   }
 
+  /** Reverts the top step of `sourceStack`, and returns the step that did so. */
   function moveStep(sourceStack, targetStack) {
-    if (sourceStack.length === 0) return;
-    targetStack.push(applyStep(revertUpdates(sourceStack.pop(), getRecord)));
+    if (sourceStack.length === 0) return [];
+    const step = applyStep(revertUpdates(sourceStack.pop(), getRecord));
+    targetStack.push(step);
     publishState();
+    return step;
   }
 
   /**

@@ -92,6 +92,7 @@ export async function openNotebookSession(store, notebookId) {
     notebookId,
     /** Zustand store of `{canUndo, canRedo}`. */
     historyState: history.state,
+    /** Like `redo`, returns the `{previous, current}` of each record that it changed. */
     undo: history.undo,
     redo: history.redo,
     listHistoryRecords: history.listRecords,

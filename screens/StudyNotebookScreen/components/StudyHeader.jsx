@@ -90,7 +90,7 @@ export function StudyHeader({ notebook, study, editor, notePages }) {
         <IconButton key={action.label} {...action} />
       ))}
       {showsPageControls && <PageStepper notePages={notePages} style={styles.stepper} />}
-      {showsPage && <UndoButtons session={session} />}
+      {showsPage && <UndoButtons session={session} editor={editor} onOpenSurface={notePages.openPage} />}
       {showsPageControls && notePages.page && <MentorButton editor={editor} />}
     </EditorHeader>
   );
