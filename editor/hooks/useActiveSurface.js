@@ -9,15 +9,18 @@ import { useRecords } from '../../context/ServicesContext';
 export function useActiveSurface({ session, type, target, initialId }) {
   const surfaces = useRecords(session, type);
   const [choice, setChoice] = useState({ target, id: target?.surfaceId ?? initialId ?? surfaces[0]?.id });
-  const [lastIndex, setLastIndex] = useState(0);
+  const [lastActive, setLastActive] = useState({ id: undefined, index: 0 });
   const chosenId = choice.target === target ? choice.id : (target?.surfaceId ?? choice.id);
-  const chosenIndex = surfaces.findIndex((surface) => surface.id === chosenId);
-  if (chosenIndex >= 0 && chosenIndex !== lastIndex) setLastIndex(chosenIndex);
-  const activeIndex = chosenIndex >= 0 ? chosenIndex : Math.min(lastIndex, surfaces.length - 1);
+  const findSurface = (id) => surfaces.find((surface) => surface.id === id);
+  const activeSurface =
+    findSurface(chosenId) ?? findSurface(lastActive.id) ?? surfaces[lastActive.index] ?? surfaces.at(-1);
+  const activeIndex = surfaces.indexOf(activeSurface);
+  if (activeSurface && (activeSurface.id !== lastActive.id || activeIndex !== lastActive.index))
+    setLastActive({ id: activeSurface.id, index: activeIndex });
 
   return {
     surfaces,
-    activeSurface: surfaces[activeIndex],
+    activeSurface,
     activeIndex,
     openSurface: (id) => setChoice({ target, id }),
   };

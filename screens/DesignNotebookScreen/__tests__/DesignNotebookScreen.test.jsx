@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createReorderChange } from '../../../model/records/ordering';
 import { renderNewNotebook } from '../../../test/drivers/editorDriver';
-import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
+import { advanceTime, pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 import { renderFlow } from '../../../test/drivers/renderFlow';
 import { renderLinkedFrames } from '../../../test/drivers/renderLinkedFrames';
 
@@ -168,4 +168,15 @@ describe('after the open frame is moved from first to last', () => {
 
     expect(screen.getByText('Search · 2 of 2')).toBeOnTheScreen();
   });
+});
+
+test('the frame that replaced a deleted one stays open when an earlier frame is deleted', async () => {
+  const { editor, session, framesByName } = await renderFlow({ A: [], B: [], C: [], D: [] });
+  await pressAndSettle('B');
+  await act(() => session.deleteSurface(framesByName.B));
+
+  await act(() => session.deleteSurface(framesByName.A));
+  await advanceTime(20);
+
+  expect(editor.getSurface().name).toBe('C');
 });
