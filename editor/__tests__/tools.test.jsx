@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { decodePoints } from '../../model/ink/pointCodec';
+import { buildItem } from '../../test/builders/itemBuilders';
 import { renderNewNotebook } from '../../test/drivers/editorDriver';
 import { advanceTime, pressButton } from '../../test/drivers/renderApp';
 import { ToolSlots } from '../components/ToolSlots';
@@ -95,6 +96,25 @@ describe('hold to snap', () => {
 });
 
 describe('precise eraser', () => {
+  test('a connector stays attached to what is left of a shape', async () => {
+    const { editor, session, dragPointer, getItems } = await renderNewNotebook('canvas');
+    const page = editor.getSurface();
+    const box = buildItem('shape', page, { bounds: { x: 40, y: 40, w: 100, h: 100 } });
+    const sticky = buildItem('sticky', page, { bounds: { x: 40, y: 400, w: 168, h: 148 } });
+    const connector = buildItem('connector', page, { fromId: box.id, toId: sticky.id });
+    act(() => void session.commitChange({ upserts: [box, sticky, connector] }));
+    await chooseToolOptions('Eraser', 'Precise');
+
+    await dragPointer([
+      [90, 30],
+      [90, 42],
+    ]);
+
+    expect(getItems('connector').map(({ fromId, toId }) => [session.getRecord(fromId).type, toId])).toEqual([
+      ['stroke', sticky.id],
+    ]);
+  });
+
   test('splits a stroke in one undo step', async () => {
     const { dragPointer, getItems } = await renderNewNotebook('canvas');
     await dragPointer(WAVY_LINE);

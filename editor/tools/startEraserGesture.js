@@ -1,7 +1,8 @@
+import { buildEraserChange } from './buildEraserChange';
 import { expandBounds } from '../../model/geometry/bounds';
 import { buildEllipsePath } from '../../model/geometry/pathData';
 import { splitItem } from '../../model/ink/splitItem';
-import { createItem, getItemCommands } from '../../model/items/items';
+import { getItemCommands } from '../../model/items/items';
 import { getRecordType } from '../../model/records/recordTypes';
 
 function getCursorCommands({ end, radius }, colors) {
@@ -38,18 +39,6 @@ function createPreview(editor) {
       });
     },
   };
-}
-
-/** The first fragment of a stroke keeps its id, so that its connectors stay attached. */
-function buildChange(erasures, surface) {
-  const change = { upserts: [], deletions: [] };
-  for (const { item, fragments } of erasures) {
-    const strokes = fragments.map((fragment) => createItem(fragment, surface, item.order));
-    if (item.type === 'stroke' && strokes.length > 0) strokes[0].id = item.id;
-    else change.deletions.push(item);
-    change.upserts.push(...strokes);
-  }
-  return change;
 }
 
 /** Hides what the pointer touches, previews what is left of it, and commits one change when it lifts. */
@@ -90,7 +79,7 @@ export function startEraserGesture(editor, startSample) {
       const currentErasures = [...erasures.values()].filter(
         ({ item }) => editor.session.getRecord(item.id) === item,
       );
-      editor.session.commitChange(buildChange(currentErasures, editor.getSurface()));
+      editor.session.commitChange(buildEraserChange(currentErasures, editor.getSurface(), editor.getScene()));
     },
     onCancel: preview.dispose,
   };
