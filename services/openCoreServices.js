@@ -24,7 +24,7 @@ export async function openCoreServices({ fileStore, cacheStore, keyValueStore, c
   const library = createLibrary({ store, clock });
   const renderer = createSkiaRenderer({ fontProvider, imageCache: createImageCache({ fileStore, media }) });
   const sessions = createSessionPool(store);
-  const itemClipboard = createStore(() => ({ items: [], bounds: null }));
+  const itemClipboard = createStore(() => ({ items: [], bounds: null, anchorBounds: null }));
   const trash = createTrash({ store, library, media, sessions, itemClipboard, settings, clock });
   const thumbnails = createThumbnailCache({ store, cacheStore, renderer, library });
   return { store, settings, media, library, renderer, sessions, itemClipboard, trash, thumbnails };

@@ -1,4 +1,4 @@
-import { getMoveTransform } from './selectionGeometry';
+import { getAnchorBounds, getPasteTransform } from './surfaceLimits';
 import { containsPoint, getCenter } from '../../model/geometry/bounds';
 import { copyItems } from '../../model/items/copyItems';
 import { getItemText } from '../../model/items/items';
@@ -7,12 +7,23 @@ import { formatCount } from '../../utils/formatting';
 
 const DUPLICATE_OFFSET = { x: 20, y: 20 };
 
-/** Adds copies of `items`, whose united bounds are `bounds`, moved by `offset`, and selects them. */
-function addCopies(editor, { items, bounds }, offset) {
+/** Returns the selected `items` with their united `bounds` and their `anchorBounds`. */
+function getSelectionContent(editor) {
+  const { items, bounds } = editor.state.getState().selection;
+  return {
+    items,
+    bounds,
+    anchorBounds: getAnchorBounds(items, editor.getSurface(), editor.session.getRecord),
+  };
+}
+
+/** Adds copies of `content` (see `getSelectionContent`), moved by `offset`, and selects them. */
+function addCopies(editor, content, offset) {
+  const { items } = content;
   const surface = editor.getSurface();
   const copies = copyItems(items, {
     surface,
-    transform: getMoveTransform(bounds, offset, surface),
+    transform: getPasteTransform(content, offset, surface),
     firstOrder: editor.getScene().getNextOrder(),
     getRecord: editor.session.getRecord,
   });
@@ -46,9 +57,9 @@ function canPaste(editor) {
 }
 
 function copySelection(editor) {
-  const { items, bounds } = editor.state.getState().selection;
-  editor.services.itemClipboard.setState({ items, bounds });
-  const text = items.map(getItemText).filter(Boolean).join('\n\n');
+  const content = getSelectionContent(editor);
+  editor.services.itemClipboard.setState(content);
+  const text = content.items.map(getItemText).filter(Boolean).join('\n\n');
   if (text) editor.adapters.clipboard.copyText(text);
 }
 
@@ -61,7 +72,7 @@ export const duplicateAction = {
   icon: 'plus-box-multiple-outline',
   isIconOnly: true,
   isSecondary: true,
-  run: (editor) => addCopies(editor, editor.state.getState().selection, DUPLICATE_OFFSET),
+  run: (editor) => addCopies(editor, getSelectionContent(editor), DUPLICATE_OFFSET),
 };
 
 export const copyAction = {

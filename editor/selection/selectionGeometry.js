@@ -1,8 +1,7 @@
+import { getMaxScales } from './surfaceLimits';
 import { containsPoint, expandBounds, getCenter, getCorners, getDistance } from '../../model/geometry/bounds';
-import { createScaling, createTranslation } from '../../model/geometry/transform';
+import { createScaling } from '../../model/geometry/transform';
 import { getRecordType } from '../../model/records/recordTypes';
-import { getSurfaceBounds } from '../../model/records/surfaceTypes';
-import { clampNumber } from '../../utils/clampNumber';
 
 // In view points.
 export const SELECTION_PADDING = 6;
@@ -35,31 +34,28 @@ export function isOnSelection(selection, sample) {
   return containsPoint(touchBounds, sample) || findHandleIndex(selection, sample) >= 0;
 }
 
-/** Returns the translation by `offset`, limited so that the center of `bounds` stays on `surface`. */
-export function getMoveTransform(bounds, offset, surface) {
-  const surfaceBounds = getSurfaceBounds(surface);
-  if (!surfaceBounds) return createTranslation(offset.x, offset.y);
-  const center = getCenter(bounds);
-  return createTranslation(
-    clampNumber(offset.x, -center.x, surfaceBounds.w - center.x),
-    clampNumber(offset.y, -center.y, surfaceBounds.h - center.y),
-  );
-}
-
 function getAxisScale(length, growth) {
   return length === 0 ? 1 : Math.max(length + growth, Math.min(length, MIN_RESIZED_LENGTH)) / length;
 }
 
-/** Returns the scaling that moves the corner `handleIndex` by `offset` and keeps the opposite one. */
-export function getResizeTransform(selection, handleIndex, offset) {
+/**
+ * Returns the scaling that moves the corner `handleIndex` by `offset` and keeps the opposite one, limited so that
+ * `anchorBounds` stays on `surface`.
+ */
+export function getResizeTransform({ selection, handleIndex, anchorBounds, surface }, offset) {
   const { w, h } = selection.bounds;
   const corners = getCorners(selection.bounds);
   const origin = corners[(handleIndex + 2) % 4];
   const growthX = offset.x * Math.sign(corners[handleIndex].x - origin.x);
   const growthY = offset.y * Math.sign(corners[handleIndex].y - origin.y);
-  if (getResizeMode(selection) === 'free')
-    return createScaling(origin, getAxisScale(w, growthX), getAxisScale(h, growthY));
+  const maxScales = getMaxScales(anchorBounds, origin, surface);
+  if (getResizeMode(selection) === 'free') {
+    const scaleX = Math.min(getAxisScale(w, growthX), maxScales.x);
+    const scaleY = Math.min(getAxisScale(h, growthY), maxScales.y);
+    return createScaling(origin, scaleX, scaleY);
+  }
   const diagonal = Math.hypot(w, h);
-  const scale = getAxisScale(diagonal, (growthX * w + growthY * h) / diagonal);
+  const growth = (growthX * w + growthY * h) / diagonal;
+  const scale = Math.min(getAxisScale(diagonal, growth), maxScales.x, maxScales.y);
   return createScaling(origin, scale, scale);
 }

@@ -1,4 +1,5 @@
-import { getMoveTransform, getResizeTransform } from './selectionGeometry';
+import { getResizeTransform } from './selectionGeometry';
+import { getAnchorBounds, getMoveTransform } from './surfaceLimits';
 import { uniteBounds } from '../../model/geometry/bounds';
 import { transformBounds } from '../../model/geometry/transform';
 import { getItemCommands, getItemsBounds, sortItems, transformItem } from '../../model/items/items';
@@ -65,13 +66,15 @@ function startPreview(editor, items) {
 
 /** The gesture that moves `selection`, or resizes it if `handleIndex` names a corner. */
 export function startSelectionDrag(editor, { selection, startSample, handleIndex }) {
+  const surface = editor.getSurface();
+  const anchorBounds = getAnchorBounds(selection.items, surface, editor.session.getRecord);
   let preview = null;
 
   function getTransform(sample) {
     const offset = { x: sample.x - startSample.x, y: sample.y - startSample.y };
     return handleIndex >= 0
-      ? getResizeTransform(selection, handleIndex, offset)
-      : getMoveTransform(selection.bounds, offset, editor.getSurface());
+      ? getResizeTransform({ selection, handleIndex, anchorBounds, surface }, offset)
+      : getMoveTransform(anchorBounds, offset, surface);
   }
 
   return {
