@@ -4,12 +4,21 @@ import { typesetLatex } from '../../model/math/latex/typesetLatex';
 /** Inline math cannot wrap, so a wider formula gets its own scrolling line. */
 export const MAX_INLINE_WIDTH_EM = 15;
 
+/** Pandoc's rule, which leaves prices as text: no space inside either delimiter, and no digit after the last. */
+const DOLLAR_MATH_PATTERN = /\$(?!\s)((?:\\.|[^$\\])*(?:\\.|[^$\\\s]))\$(?!\d)/y;
+const PARENTHESIS_MATH_PATTERN = /\\\(([\s\S]+?)\\\)/y;
+const INLINE_MATH_PATTERN = new RegExp(
+  `${DOLLAR_MATH_PATTERN.source}|${PARENTHESIS_MATH_PATTERN.source}`,
+  'g',
+);
+/** Matches a fenced code block, or else captures a row of a table. */
+const TABLE_ROW_PATTERN = /^```[\s\S]*?^```|^( *\|.*)/gm;
+
 const MATH_SYNTAXES = [
   { isDisplay: true, pattern: /\$\$([\s\S]+?)\$\$[.,]?/y },
   { isDisplay: true, pattern: /\\\[([\s\S]+?)\\\][.,]?/y },
-  { isDisplay: false, pattern: /\\\(([\s\S]+?)\\\)/y },
-  // Pandoc's rule, which leaves prices as text: no space inside either delimiter, and no digit after the last.
-  { isDisplay: false, pattern: /\$(?!\s)((?:\\.|[^$\\])*(?:\\.|[^$\\\s]))\$(?!\d)/y },
+  { isDisplay: false, pattern: PARENTHESIS_MATH_PATTERN },
+  { isDisplay: false, pattern: DOLLAR_MATH_PATTERN },
 ];
 const DISPLAY_DELIMITERS = [
   { opening: '$$', closing: '$$' },
@@ -56,7 +65,16 @@ function readMathLines(state, startLine, endLine, isSilent) {
   return true;
 }
 
+/** A table splits its rows at each bar before math is read, which would cut `$|x|$` into cells. */
+function replaceBarsInTableMath(state) {
+  const replaceBars = (math) => math.replace(/\\?\|/g, (bar) => (bar === '|' ? '\\vert{}' : bar));
+  state.src = state.src.replace(TABLE_ROW_PATTERN, (match, row) =>
+    row ? row.replace(INLINE_MATH_PATTERN, replaceBars) : match,
+  );
+}
+
 export function mathPlugin(parser) {
+  parser.core.ruler.before('block', 'table_math', replaceBarsInTableMath);
   parser.inline.ruler.before('escape', 'math', readMath);
   parser.block.ruler.after('fence', 'math_lines', readMathLines, { alt: ['paragraph'] });
 }

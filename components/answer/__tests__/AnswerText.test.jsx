@@ -24,6 +24,8 @@ test.each([
   ['It costs $5 or $10, and \\$3 more.', []],
   ['From $5-$10.', []],
   ['Type `$x$` here.', []],
+  ['| f | g |\n|---|---|\n| $\\ln|x|$ | $1/x$ |', ['\\ln\\vert{}x\\vert{}', '1/x']],
+  ['| Plus | Pro |\n|---|---|\n|$5|$12|', []],
   ['An unclosed $$ delimiter.', []],
 ])('finds the formulas in %j', (markdown, expectedFormulas) => {
   renderAnswer(markdown);
