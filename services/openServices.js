@@ -18,11 +18,11 @@ import { openSync } from './sync/openSync';
 
 /** Builds the app's long-lived services on top of `adapters`. Screens reach them with `useServices`. */
 export async function openServices(adapters) {
-  const { fileStore, keyValueStore, clock, firebase } = adapters;
+  const { fileStore, keyValueStore, clock, firebase, network } = adapters;
   const core = await openCoreServices(adapters);
   const { store } = core;
   const account = await openAccount(adapters);
-  const cloud = createCloud({ account, firebase });
+  const cloud = createCloud({ account, firebase, network });
   const pdf = await openPdfService(adapters);
   const search = await openSearch(adapters, { ...core, pdf });
   const editTimes = await openEditTimes({ store, keyValueStore });

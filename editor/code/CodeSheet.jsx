@@ -62,7 +62,7 @@ export function CodeSheet({ block, startsRun, onSave, onClose }) {
     if (startsRun) runOnOpen();
   }, [startsRun]);
 
-  // Retry would send the program as it was when it failed.
+  // The error was about the program before this edit.
   const clearError = useEffectEvent(() => action.error && action.cancel());
   useEffect(() => {
     clearError();
@@ -118,7 +118,8 @@ export function CodeSheet({ block, startsRun, onSave, onClose }) {
         style={styles.stdin}
       />
       {lastRun && !action.isBusy && <RunOutput run={lastRun} isStale={isRunStale(lastRun, program)} />}
-      <CloudStatus action={action} />
+      {/* The code may have been edited while it ran, so Retry sends it as it is now. */}
+      <CloudStatus action={{ ...action, retry: runProgram }} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { createCancellationQueue } from './createCancellationQueue';
 import { parsePayload } from '../../functions/contract/payloads';
 import { FEATURES } from '../../functions/contract/plans';
 import { parseReply } from '../../functions/contract/replies';
@@ -12,18 +13,12 @@ function validatePayload(feature, input) {
 }
 
 /** The one path by which content leaves the device. docs/cloud.md describes payloads, replies and errors. */
-export function createCloud({ account, firebase }) {
-  /** The server cannot see that the app stopped waiting, and would charge for an answer that nobody reads. */
-  function cancelAttempt(attemptId) {
-    account
-      .callServer(() => firebase.callFunction('cancelRequest', { attemptId }))
-      .catch((error) => {
-        if (error.code !== 'no-connection') console.warn(`cannot cancel attempt ${attemptId}`, error);
-      });
-  }
+export function createCloud({ account, firebase, network }) {
+  const cancellations = createCancellationQueue({ account, firebase, network });
 
   function callUntilAborted(feature, data, signal) {
     assertNotAborted(signal, 'request-cancelled');
+    cancellations.dropCancellations(data.requestId);
     return new Promise((resolve, reject) => {
       const handleAbort = () =>
         reject(new AppError('request-cancelled', `attempt ${data.attemptId} was aborted`));
@@ -34,7 +29,7 @@ export function createCloud({ account, firebase }) {
         .finally(() => signal?.removeEventListener('abort', handleAbort));
     }).catch((error) => {
       if (['request-cancelled', 'request-timeout', 'no-connection'].includes(error.code))
-        cancelAttempt(data.attemptId);
+        cancellations.cancelAttempt(data);
       throw error;
     });
   }
@@ -46,6 +41,7 @@ export function createCloud({ account, firebase }) {
   async function sendRequest({ feature, payload, requestId, signal }) {
     const data = { requestId, attemptId: createId(), payload };
     const result = await account.callServer(() => callUntilAborted(feature, data, signal));
+    cancellations.resendCancellations();
     const reply = parseReply(feature, payload, result.reply);
     if (!reply) throw new AppError('reply-rejected', `the reply does not match the schema of ${feature}`);
     return reply;

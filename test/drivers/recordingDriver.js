@@ -38,7 +38,7 @@ export async function openRecordingDevice({
     library,
     account,
     media: await openMediaFiles(fileStore),
-    cloud: createCloud({ account, firebase }),
+    cloud: createCloud({ ...adapters, account }),
   };
   const services = { ...baseServices, ...(await openRecordingServices(adapters, baseServices)) };
   const session = await openNotebookSession(

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { usePlanCheck } from './usePlanCheck';
-import { useOverlays } from '../../../context/OverlaysContext';
+import { useCurrentOverlay, useOverlays } from '../../../context/OverlaysContext';
 import { useServices } from '../../../context/ServicesContext';
 import { createId } from '../../../utils/createId';
 import { ConsentSheet } from '../ConsentSheet';
@@ -12,7 +12,8 @@ const IDLE_STATE = { status: 'idle' };
 
 /**
  * Runs the cloud `feature` from a component, with the paywall and the consent sheet. `onReply(reply, payload)`
- * is called on success. Unmounting cancels the request. Pass the result to `CloudStatus`.
+ * is called on success. Closing its sheet or unmounting cancels the request.
+ * Pass the result to `CloudStatus`.
  *
  * `run(payload)` also takes `async ({signal, onProgress}) => payload`, which is called once the checks have
  * passed. `status` is 'idle', 'confirming', 'preparing', 'sending' or 'failed'.
@@ -23,8 +24,10 @@ export function useCloudAction(feature, onReply) {
   const ensurePlan = usePlanCheck();
   const [state, setState] = useState(IDLE_STATE);
   const controllerRef = useRef(null);
+  const isClosing = useCurrentOverlay()?.isClosing;
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  // The cleanup runs when the sheet starts to close, after which it could not keep a reply.
+  useEffect(() => () => controllerRef.current?.abort(), [isClosing]);
 
   async function runRequest(request) {
     if (controllerRef.current) return;
@@ -77,7 +80,8 @@ export function useCloudAction(feature, onReply) {
     fraction: state.fraction,
     error: state.error,
     isBusy: state.status !== 'idle' && state.status !== 'failed',
-    run: (payload) => runRequest({ feature, payload, requestId: createId() }),
+    /** After a failure it keeps the `requestId`, so that an answer that was lost is not charged twice. */
+    run: (payload) => runRequest({ feature, payload, requestId: state.request?.requestId ?? createId() }),
     retry: () => runRequest({ ...state.request, isRetry: true }),
 
     /** Stops the request, uncharged, or clears the error. */

@@ -14,7 +14,7 @@ async function openAs(planId) {
   const account = await openAccount(adapters);
   const app = { adapters, services: { account } };
   await signInAs(app, planId);
-  return { app, adapters, account, cloud: createCloud({ account, firebase: adapters.firebase }) };
+  return { app, adapters, account, cloud: createCloud({ ...adapters, account }) };
 }
 
 const buildChunkRequest = () => ({
