@@ -95,7 +95,7 @@ export async function openSync({ fileStore, clock, drive, network }, services) {
   return {
     /** Zustand store of the fields of `INITIAL_STATE`. What outlasts a restart is in the settings. */
     state,
-    conflicts: { state: engine.conflictMonitor.state, ...createConflictResolver({ store, library }) },
+    conflicts: { state: engine.conflictMonitor.state, ...createConflictResolver({ store, library, clock }) },
     /** Resolves after a run. A failure is reported in `state`. */
     syncNow: scheduler.requestRun,
     /** Turns sync on at the saved location. */

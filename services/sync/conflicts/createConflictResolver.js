@@ -17,15 +17,18 @@ function listRestoringUpserts({ records, revisions }) {
   );
 }
 
-function createKeepChange({ record, versions, resolutions }, versionIndex) {
+function createKeepChange({ record, versions, resolutions }, versionIndex, now) {
   if (versionIndex === 0 || getSurfaceId(record)) {
     return { deletions: versions.filter((_, index) => index !== versionIndex).flat() };
   }
-  return { upserts: [resolutions[0].revisions[versionIndex]], deletions: versions.slice(1).flat() };
+  const revision = resolutions[0].revisions[versionIndex];
+  // A notebook that this moves to the Trash gets the whole retention period, however old the conflict is.
+  const keptRecord = revision.deletedAt ? { ...revision, deletedAt: now } : revision;
+  return { upserts: [keptRecord], deletions: versions.slice(1).flat() };
 }
 
 /** The user's decisions on a `Conflict`. A record that changed after the list was shown is left as it is. */
-export function createConflictResolver({ store, library }) {
+export function createConflictResolver({ store, library, clock }) {
   function deleteContents(records) {
     return withNotebookSession(store, records[0].notebookId, async (session) => {
       await session.loadInk(getSurfaceId(records[0]) ?? records[0].id);
@@ -62,7 +65,7 @@ export function createConflictResolver({ store, library }) {
     /** Keeps one version and deletes the others. Resolves to an async function that reverts it. */
     keepVersion: (conflict, versionIndex) =>
       withUnchangedPart(conflict, (part) => {
-        store.applyChange(createKeepChange(part, versionIndex));
+        store.applyChange(createKeepChange(part, versionIndex, clock.now()));
         if (versionIndex > 0)
           store.applyChange({ upserts: redirectReferences(part.versions[versionIndex], getSourceId) });
         return () => store.loadAndApplyChange({ upserts: part.resolutions.flatMap(listRestoringUpserts) });

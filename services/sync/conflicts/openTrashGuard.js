@@ -44,10 +44,14 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
   });
 
   store.subscribeBeforeWrite(({ origin, updates }) => {
-    if (!ledger.isInitialized()) return;
     for (const { previous, current } of updates) {
       const { id, type } = current ?? previous;
       if (type !== 'notebook' || previous?.deletedAt === current?.deletedAt) continue;
+      // Before the first sync, a notebook from a backup may already have newer work on the drive.
+      if (!ledger.isInitialized()) {
+        locallyTrashedIds.setIsPresent(id, isMoveToTrash({ previous, current }));
+        continue;
+      }
       locallyTrashedIds.setIsPresent(id, origin === 'local' && Boolean(current?.deletedAt));
       if (origin === 'remote' && current?.deletedAt) ledger.getTrashArrivalTimes()[id] = clock.now();
       else delete ledger.getTrashArrivalTimes()[id];
