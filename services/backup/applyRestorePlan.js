@@ -1,4 +1,5 @@
 import { createDatedCopy } from './datedCopies';
+import { isMissingOrDeleted } from './planRestore';
 import { listMediaFileNames } from './readNotebookRevisions';
 import { readSavedRevisions } from './readSavedRevisions';
 import { restoreAtomically } from './restoreJournal';
@@ -24,7 +25,7 @@ function renewExpiredRetention(revision, now) {
 }
 
 async function restoreNotebook(services, plan, { id, action, revisions, copySeed }) {
-  const { library, fileStore, clock } = services;
+  const { store, library, fileStore, clock } = services;
   if (action === 'untrash') return library.restoreFromTrash(id);
 
   const contents = await readSavedRevisions(fileStore, plan, id);
@@ -35,6 +36,8 @@ async function restoreNotebook(services, plan, { id, action, revisions, copySeed
   const fileNames = listMediaFileNames(contents);
   return services.media.withRetainedFiles(fileNames, async () => {
     await restoreMedia(services, plan, fileNames);
+    if (action === 'restore' && !isMissingOrDeleted(store, id))
+      throw new AppError('restore-stale', `notebook ${id} arrived by sync after the restore was planned`);
     await restoreAtomically(
       services,
       action === 'copy'
@@ -56,7 +59,9 @@ export async function applyRestorePlan(services, plan, { copyIds = [], ...progre
       .map((notebook) => ({ ...notebook, action: 'copy' })),
   ];
   await restoreMedia(services, plan, plan.lostFileNames);
-  await services.store.restoreRecords(plan.libraryRevisions);
+  await services.store.restoreRecords(
+    plan.libraryRevisions.filter(({ id }) => isMissingOrDeleted(services.store, id)),
+  );
   const result = await services.library.throttleNotifications(() =>
     processNotebooks(notebooks, (notebook) => restoreNotebook(services, plan, notebook), progress),
   );

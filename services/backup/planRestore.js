@@ -16,7 +16,7 @@ import { MEDIA_DIRECTORY } from '../storage/openMediaFiles';
  * @property {string[]} mediaFileNames The files that its records on this device refer to.
  */
 
-function isMissingOrDeleted(store, id) {
+export function isMissingOrDeleted(store, id) {
   return store.libraryPartition.getSiblings(id).every((sibling) => sibling.isTombstone);
 }
 
