@@ -1,4 +1,5 @@
 import { createSnippet } from './createSnippet';
+import { joinUnspacedLines } from './tokenizeText';
 import { formatTime } from '../recording/formatTime';
 import { getRecordType, getSurfaceId } from '../records/recordTypes';
 import { joinWrappedLines } from '../scan/joinWrappedLines';
@@ -39,7 +40,7 @@ export function createPdfNameDocument({ id, type, name }) {
 
 export function createPdfPageDocument({ id, type, name }, { pdfPage, pageLabel, text }) {
   const caption = formatCaption(`p. ${pageLabel}`, name);
-  return { type, text: joinWrappedLines(text), caption, target: { pdfId: id, pdfPage } };
+  return { type, text: joinUnspacedLines(joinWrappedLines(text)), caption, target: { pdfId: id, pdfPage } };
 }
 
 /** An item with timed `segments` has a document for its title and one for each segment. */

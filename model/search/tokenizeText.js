@@ -14,7 +14,9 @@ const RUN_PATTERN = new RegExp(`([${UNSPACED_RANGES}]+)|${WORD}|[${SYMBOL_RANGES
 /** One character with the kana voicing marks or Hangul jamo that compose with it. */
 const GRAPHEME_PATTERN = /.[\u3099\u309a\uff9e\uff9f\u1160-\u11ff]*/gu;
 const UNSPACED_PATTERN = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
-const CAMEL_CASE_PATTERN = /[a-z](?=[A-Z])/g;
+const UNSPACED_LINE_BREAK_PATTERN = new RegExp(`([${UNSPACED_RANGES}])\\n(?=[${UNSPACED_RANGES}])`, 'gu');
+/** The last letter before each part of `parseHTTPResponse`. A plural, such as `PDFs`, is one part. */
+const CAMEL_CASE_PATTERN = /[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]{2})/g;
 /** The definite article, with the conjunction and preposition that Arabic attaches before it. */
 const ARABIC_ARTICLE_PATTERN = /^[\u0648\u0641]?(?:[\u0628\u0643]?\u0627\u0644|\u0644\u0644)(?=..)/;
 const ARABIC_PROCLITIC_PATTERN = /^[\u0648\u0641\u0628\u0643\u0644](?=...)/;
@@ -30,6 +32,11 @@ function listMatches(text, pattern) {
 
 export function isUnspacedTerm(term) {
   return UNSPACED_PATTERN.test(term);
+}
+
+/** Removes the line breaks of a printed page within scripts that wrap in the middle of a word. */
+export function joinUnspacedLines(text) {
+  return text.replace(UNSPACED_LINE_BREAK_PATTERN, '$1');
 }
 
 /** Returns one token per character of `run`: the bigram that it starts or, for the last, itself. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { assertProperty } from '../../../test/assertProperty';
 import { createSearchIndex } from '../createSearchIndex';
+import { createPdfPageDocument } from '../documents';
 import { listHits } from '../listHits';
 import { buildShard } from '../shards';
 
@@ -35,6 +36,7 @@ test.each([
   ['a stroked letter', 'lodz', '[Łódź]'],
   ['a ligature', 'efficient', 'an [eﬃcient] engine'],
   ['a soft hyphen', 'entropy', '[en\u00adtropy]'],
+  ['a part after an acronym', 'response', 'parseHTTP[Response]()'],
   ['a prefix', 'thermo', 'in [thermodynamics]'],
   ['the first letter of the last word', 'second l', 'the [second law]'],
   ['words in another order', 'engine heat', '[heat] drives an [engine]'],
@@ -118,4 +120,10 @@ test('every snippet of arbitrary text has a match and no broken character', () =
       expect(snippet.isWellFormed()).toBe(true);
     }),
   );
+});
+
+test('a Japanese word that wraps on a PDF page is found', async () => {
+  const { text } = createPdfPageDocument({ name: 'Book' }, { pageLabel: '1', text: 'これは機械学\n習の本' });
+
+  expect(await findSnippets('機械学習', [text])).toEqual(['これは[機械学習]の本']);
 });
