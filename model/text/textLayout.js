@@ -51,21 +51,44 @@ function getFinishedBounds(draft, measureText) {
   );
 }
 
-/** Returns `draft` with its finished bounds, and a smaller font if it would be taller than its surface. */
-function fitToSurface(draft, { surface, measureText }) {
-  const bounds = getFinishedBounds(draft, measureText);
-  if (surface.isUnbounded || draft.type === 'sticky' || bounds.h <= surface.height)
-    return { ...draft, bounds };
-  return fitToSurface({ ...draft, fontSize: draft.fontSize * FONT_SHRINK_FACTOR }, { surface, measureText });
+/** Returns a finished item for each of `texts`, small enough that all of them fit in `maxHeight` together. */
+function fitParts(draft, texts, maxHeight, measureText) {
+  const parts = texts.map((text) => ({
+    ...draft,
+    text,
+    bounds: getFinishedBounds({ ...draft, text }, measureText),
+  }));
+  const totalHeight = parts.reduce((sum, { bounds }) => sum + bounds.h, 0);
+  if (totalHeight <= maxHeight) return parts;
+  if (draft.type === 'textBox')
+    return fitParts(
+      { ...draft, fontSize: draft.fontSize * FONT_SHRINK_FACTOR },
+      texts,
+      maxHeight,
+      measureText,
+    );
+  // A sticky fits its font to its bounds.
+  return parts.map((part) => ({
+    ...part,
+    bounds: { ...part.bounds, h: (part.bounds.h * maxHeight) / totalHeight },
+  }));
 }
 
 /** Returns the items that hold the text of `draft`: itself, then one below it for each part over the limit. */
 export function splitDraft(draft, { surface, measureText }) {
-  let { y } = draft.bounds;
-  return splitText(draft.text, MAX_LENGTHS[draft.type]).map((text) => {
-    const item = fitToSurface({ ...draft, text }, { surface, measureText });
-    const bounds = { ...item.bounds, y };
+  const texts = splitText(draft.text, MAX_LENGTHS[draft.type]);
+  const gapHeight = (texts.length - 1) * CONTINUATION_GAP;
+  const parts = fitParts(
+    draft,
+    texts,
+    surface.isUnbounded ? Infinity : surface.height - gapHeight,
+    measureText,
+  );
+  const stackHeight = parts.reduce((sum, { bounds }) => sum + bounds.h, gapHeight);
+  let { y } = constrainToSurface({ ...draft.bounds, h: stackHeight }, surface);
+  return parts.map((part) => {
+    const bounds = constrainToSurface({ ...part.bounds, y }, surface);
     y += bounds.h + CONTINUATION_GAP;
-    return { ...item, bounds: constrainToSurface(bounds, surface) };
+    return { ...part, bounds };
   });
 }

@@ -64,6 +64,24 @@ test('text that is taller than its page gets a font small enough to show it all'
   expect(measureText(getTextBoxCommand(textBox)).height).toBeLessThanOrEqual(surface.height);
 });
 
+test.each([
+  ['sticky', 45],
+  ['textBox', 70],
+])('the parts of a long %s lie below each other on their page', async (type, sentenceCount) => {
+  const { measureText } = await createTestRenderer();
+  const surface = createPage({});
+  const text = 'Entropy never falls in a closed system. '.repeat(sentenceCount);
+  const draft = { type, text, fontSize: 17, bounds: { x: 100, y: 350, w: 320, h: 148 } };
+
+  const parts = splitDraft(draft, { surface, measureText });
+
+  const edges = [0, ...parts.flatMap(({ bounds }) => [bounds.y, bounds.y + bounds.h]), surface.height].map(
+    Math.round,
+  );
+  expect(parts.length).toBeGreaterThan(1);
+  expect(edges).toEqual([...edges].sort((first, second) => first - second));
+});
+
 test('typing brings small text from under the keyboard into view at a legible size', () => {
   const bounds = { x: 40, y: 800, w: 200, h: 30 };
 
