@@ -1,5 +1,5 @@
-import { expandBounds, getDistance, getPointsBounds } from '../geometry/bounds';
-import { fitHotspotBounds } from '../prototype/hotspots';
+import { containsPoint, expandBounds, getDistance, getPointsBounds } from '../geometry/bounds';
+import { findHotspotAtPoint, fitHotspotBounds } from '../prototype/hotspots';
 
 /** In frame units. Taps this close to a common one were probably aimed at the same element. */
 const CLUSTER_RADIUS = 56;
@@ -25,4 +25,14 @@ export function findMissClusters(misses, frame) {
     clusters.push({ missCount: members.length, bounds });
   }
   return clusters.sort((first, second) => second.missCount - first.missCount);
+}
+
+/** Returns the one of `hotspots` that would now take most of the `misses` within a cluster's `bounds`, if any. */
+export function findCoveringHotspot(hotspots, misses, bounds) {
+  const hitHotspots = misses
+    .filter((miss) => containsPoint(bounds, miss))
+    .map((miss) => findHotspotAtPoint(hotspots, miss));
+  return hotspots.find(
+    (hotspot) => hitHotspots.filter((hit) => hit === hotspot).length > hitHotspots.length / 2,
+  );
 }

@@ -1,5 +1,5 @@
 import { buildFlow } from '../../../test/builders/buildFlow';
-import { findMissClusters } from '../missClusters';
+import { findCoveringHotspot, findMissClusters } from '../missClusters';
 import { getMissesByFrame, getTaskResults } from '../results';
 import { formatRunDuration } from '../resultText';
 import { createRun, extendRun, recordTap, recordVisit } from '../runs';
@@ -81,6 +81,25 @@ test('lists the misses on a frame across tasks', () => {
     { x: 10, y: 20, taskText: 'Water it' },
     { x: 10, y: 20, taskText: 'Add one' },
   ]);
+});
+
+describe('misses on both sides of a link', () => {
+  const misses = [
+    { x: 70, y: 194 },
+    { x: 70, y: 246 },
+  ];
+  const [{ bounds }] = findMissClusters(misses, Home);
+  const missedHotspot = { id: 'missed', order: 0, bounds: { x: 20, y: 200, w: 100, h: 40 } };
+
+  test('are not covered by that link', () => {
+    expect(findCoveringHotspot([missedHotspot], misses, bounds)).toBeUndefined();
+  });
+
+  test('are covered by a link over their cluster', () => {
+    const addedHotspot = { id: 'added', order: 1, bounds };
+
+    expect(findCoveringHotspot([missedHotspot, addedHotspot], misses, bounds)).toBe(addedHotspot);
+  });
 });
 
 test('nearby misses form a cluster, and a lone miss does not', () => {

@@ -11,10 +11,9 @@ import { useOverlays } from '../../../context/OverlaysContext';
 import { useRecords } from '../../../context/ServicesContext';
 import { createStylesHook, useTheme } from '../../../context/ThemeContext';
 import { promptNewLink } from '../../../editor/prototype/linkPrompts';
-import { getCenter } from '../../../model/geometry/bounds';
 import { getHotspotAreaCommands } from '../../../model/items/hotspot';
-import { filterFrameHotspots, findHotspotAtPoint, getTargetName } from '../../../model/prototype/hotspots';
-import { findMissClusters } from '../../../model/usability/missClusters';
+import { filterFrameHotspots, getTargetName } from '../../../model/prototype/hotspots';
+import { findCoveringHotspot, findMissClusters } from '../../../model/usability/missClusters';
 import { formatFrameName } from '../../../model/usability/resultText';
 import { getClusterCommands, getTapMarkCommands } from '../../../model/usability/tapMarks';
 import { RADII, SPACING } from '../../../theme/metrics';
@@ -67,7 +66,7 @@ export function FrameTapsCard({ session, frame, hits, misses }) {
   ];
 
   function renderCluster({ missCount, bounds }, index) {
-    const hotspot = findHotspotAtPoint(hotspots, getCenter(bounds));
+    const hotspot = findCoveringHotspot(hotspots, misses, bounds);
     return (
       <MissClusterRow
         key={index}
