@@ -12,7 +12,7 @@ const MAX_REPEAT_COUNT = 200;
  */
 export function planRepeatedFrames(frames, hotspots, exportedIds = frames.map(({ id }) => id)) {
   const getFrameHotspots = indexHotspotsByFrame(hotspots);
-  const backTargets = findBackTargets(frames, hotspots);
+  const backTargets = findBackTargets(frames, hotspots, exportedIds);
   const repeatableIds = new Set(exportedIds.filter((id) => getFrameHotspots(id).some(isBackHotspot)));
 
   function extendRoute(route) {

@@ -37,6 +37,14 @@ test('links each hotspot to its target, and Back to the frame nearest the start'
   expect(notices).toEqual([]);
 });
 
+test('in a range, Back leads to an exported frame', async () => {
+  const { exportPdf } = await openFlow({ Home: ['List', 'Detail'], List: ['Detail'], Detail: ['back'] });
+
+  const { pages } = await exportPdf({ pageNumbers: [2, 3] });
+
+  expect(listLinkTargets(pages)).toEqual([[2], [1]]);
+});
+
 describe('with exact Back links', () => {
   const options = { hasExactBackLinks: true };
 

@@ -12,7 +12,12 @@ const getRoute = ({ route, surfaceId }) => route ?? [surfaceId];
  * pdfPage)` returns an appended source page, if any. Returns the number of links to frames that are not exported.
  */
 export function addPageLinks(pdf, { session, pages, findSourcePage }) {
-  const backTargets = findBackTargets(session.getRecords('frame'), session.getRecords('hotspot'));
+  const exportedIds = pages.map(({ surfaceId }) => surfaceId);
+  const backTargets = findBackTargets(
+    session.getRecords('frame'),
+    session.getRecords('hotspot'),
+    exportedIds,
+  );
   const pdfPages = pdf.getPages();
   const pdfPagesByRoute = new Map(pages.map((page, index) => [getRoute(page).join(), pdfPages[index]]));
   let unresolvedLinkCount = 0;
