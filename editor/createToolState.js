@@ -41,6 +41,7 @@ export function createToolState({ state, tools, settings }) {
     /** Shows `message` and resolves to the next point that the user touches, or null if they cancel. */
     requestPoint(message) {
       cancelPointRequest();
+      state.getState().textEditing?.finishEditing();
       return new Promise((resolve) => {
         function resolveRequest(point) {
           state.setState({ pointRequest: null });

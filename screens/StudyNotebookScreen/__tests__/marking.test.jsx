@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../test/drivers/renderApp';
 import {
@@ -16,6 +16,17 @@ async function pressToastUndo() {
 }
 
 describe('links', () => {
+  test('Link to note ends typing, so that its prompt shows', async () => {
+    const { editor, dragPointer } = await renderStudy({ isTablet: true });
+    act(() => editor.chooseTool('text'));
+    await dragPointer([[100, 300]]);
+    await selectPassage();
+
+    await pressButton('Link to note');
+
+    expect(await screen.findByText('Tap where the link should go')).toBeOnTheScreen();
+  });
+
   test('tapping a chip shows the PDF at its passage', async () => {
     const { linkPassage, dragPointer, getItems } = await renderStudy();
     await linkPassage();
