@@ -1,7 +1,7 @@
 import { AppError } from '../../../utils/AppError';
 import { normalizeSymbols } from '../latex/normalizeLatex';
 
-const INEQUALITY_PATTERN = /[<>≤≥]|\\[lg]eq?\b/;
+const INEQUALITY_PATTERN = /[<>≤≥∈]|\\(?:[lg]eq?(?:slant)?|[lg]t|in)(?![a-z])/;
 
 /** `[errorCode, pattern]` pairs. They apply before braces are added, because that picks one reading. */
 const AMBIGUOUS_PATTERNS = [
@@ -10,15 +10,15 @@ const AMBIGUOUS_PATTERNS = [
   // x^1/2
   ['ambiguousExponent', /\^-?[01]\//],
   // x^2,5 but not x^2,0<x<5
-  ['ambiguousExponent', /\^-?\d+,\d(?![\d.\s]*(?:[<>≤≥]|\\[lg]e))/],
+  ['ambiguousExponent', /\^-?\d+,\d(?!(?:[\d.\s/π]|\\pi)*(?:[<>≤≥]|\\[lg]e))/],
   // e^-x^2
   ['ambiguousExponent', /\^-[a-z]\^/],
   // √x²
-  ['ambiguousRoot', /\\sqrt +(?:[a-z]|\([^()]*\))\^/],
+  ['ambiguousRoot', /sqrt *[a-zA-Zθ]\^|\\sqrt +\([^()]*\)\^/],
   // log2 x
   ['ambiguousLogarithm', /(?:^|[^\\])log\d+\s+[a-z|]/i],
   // sin²(x) and sin⁻¹(x), pasted as sin2(x) and sin-1(x)
-  ['ambiguousPower', /(?:sin|cos|tan|cot|sec|csc)h?(?:-1(?![\d.,])|\d\()/],
+  ['ambiguousPower', /(?:^|[^\\])(?:sin|cos|tan|cot|sec|csc)h?(?:-1(?![\d.,])|\d\()/i],
   // x≠1,2
   ['ambiguousList', /(?:≠|\\neq?)\s*-?\d+,\d/],
 ];
@@ -31,7 +31,7 @@ export function assertUnambiguous(source) {
     if (match) throw new AppError(errorCode, `"${match}" has two readings`);
   }
   // LaTeX reads a line break as a space, which would multiply one piece's bound by the next piece.
-  const conditionCount = text.split('\n').filter((line) => INEQUALITY_PATTERN.test(line)).length;
+  const conditionCount = text.split(/\n|\\\\/).filter((line) => INEQUALITY_PATTERN.test(line)).length;
   if (conditionCount > 1 && !text.includes('\\begin'))
     throw new AppError(
       'piecesOutsideCases',
