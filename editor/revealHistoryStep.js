@@ -1,6 +1,6 @@
 import { intersectsBounds } from '../model/geometry/bounds';
 import { getItemBounds, getItemsBounds } from '../model/items/items';
-import { getSurfaceId } from '../model/records/recordTypes';
+import { getReferenceIds, getSurfaceId } from '../model/records/recordTypes';
 
 const DESCRIPTIONS_BY_TYPE = {
   frame: 'a frame',
@@ -17,9 +17,11 @@ function getAffectedSurfaceId(record) {
 
 /** Scrolls to the items among `records` that are on the open surface, unless one of them is in view. */
 function revealItems(editor, records) {
-  const items = records.filter((record) => getSurfaceId(record) === editor.getSurface().id);
-  // A deleted connector takes its bounds from items that may have been deleted with it.
+  // A connector takes its bounds from items that may have been deleted, with it or by sync.
   const getRecord = (id) => editor.session.getRecord(id) ?? records.find((record) => record.id === id);
+  const items = records.filter(
+    (record) => getSurfaceId(record) === editor.getSurface().id && getReferenceIds(record).every(getRecord),
+  );
   const visibleBounds = editor.view.getVisibleBounds();
   const isInView = (item) => intersectsBounds(getItemBounds(item, getRecord), visibleBounds);
   if (items.length > 0 && !items.some(isInView)) editor.view.revealBounds(getItemsBounds(items, getRecord));

@@ -82,6 +82,19 @@ test('a group enlarged past the edge keeps each item on the frame', async () => 
   expect(countShapesOnFrame(notebook)).toBe(2);
 });
 
+test('an item that overhangs the edge stays on the frame when it shrinks toward its outer corner', async () => {
+  const notebook = await renderFlow({ Home: [] });
+  addSelectedShapes(notebook, [{ x: -120, y: 200, w: 300, h: 400 }]);
+
+  await notebook.dragPointer([
+    [186, 606],
+    [120, 450],
+    [10, 300],
+  ]);
+
+  expect(notebook.getItems('shape')[0].bounds).toMatchObject({ x: -120, w: 240 });
+});
+
 test('a group that is wider than the frame shrinks to fit when it is pasted', async () => {
   const notebook = await renderFlow({ Home: [] });
   await pressButton('Add frame');

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getCenter, containsPoint } from '../../model/geometry/bounds';
 import { buildItem } from '../../test/builders/itemBuilders';
 import { renderNewNotebook } from '../../test/drivers/editorDriver';
+import { mergeRemoteDeletion } from '../../test/drivers/remoteEdits';
 import { advanceTime, pressAndSettle, pressButton } from '../../test/drivers/renderApp';
 import { renderFlow } from '../../test/drivers/renderFlow';
 import { renderStudy, selectPassage } from '../../test/drivers/studyDriver';
@@ -77,4 +78,19 @@ test('Undo of a change in view leaves the view where it is', async () => {
   await advanceTime(1000);
 
   expect(editor.view.getViewport()).toEqual(viewport);
+});
+
+test('Undo removes a connector whose end sync has deleted', async () => {
+  const { editor, session, services } = await renderNewNotebook('canvas');
+  const page = editor.getSurface();
+  const [from, to] = [40, 400].map((y) =>
+    buildItem('sticky', page, { bounds: { x: 40, y, w: 168, h: 148 } }),
+  );
+  const connector = buildItem('connector', page, { fromId: from.id, toId: to.id });
+  act(() => [[from, to], [connector]].forEach((upserts) => session.commitChange({ upserts })));
+  await act(() => mergeRemoteDeletion(services.store, session.getRecord(to.id)));
+
+  await pressAndSettle('Undo');
+
+  expect(session.getRecord(connector.id)).toBeUndefined();
 });

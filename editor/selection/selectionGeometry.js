@@ -1,4 +1,4 @@
-import { getMaxScales } from './surfaceLimits';
+import { createScaleLimits } from './surfaceLimits';
 import { containsPoint, expandBounds, getCenter, getCorners, getDistance } from '../../model/geometry/bounds';
 import { createScaling } from '../../model/geometry/transform';
 import { getRecordType } from '../../model/records/recordTypes';
@@ -48,14 +48,15 @@ export function getResizeTransform({ selection, handleIndex, anchorBounds, surfa
   const origin = corners[(handleIndex + 2) % 4];
   const growthX = offset.x * Math.sign(corners[handleIndex].x - origin.x);
   const growthY = offset.y * Math.sign(corners[handleIndex].y - origin.y);
-  const maxScales = getMaxScales(anchorBounds, origin, surface);
-  if (getResizeMode(selection) === 'free') {
-    const scaleX = Math.min(getAxisScale(w, growthX), maxScales.x);
-    const scaleY = Math.min(getAxisScale(h, growthY), maxScales.y);
-    return createScaling(origin, scaleX, scaleY);
-  }
+  const { limitScaleX, limitScaleY } = createScaleLimits(anchorBounds, origin, surface);
+  if (getResizeMode(selection) === 'free')
+    return createScaling(
+      origin,
+      limitScaleX(getAxisScale(w, growthX)),
+      limitScaleY(getAxisScale(h, growthY)),
+    );
   const diagonal = Math.hypot(w, h);
   const growth = (growthX * w + growthY * h) / diagonal;
-  const scale = Math.min(getAxisScale(diagonal, growth), maxScales.x, maxScales.y);
+  const scale = limitScaleX(limitScaleY(getAxisScale(diagonal, growth)));
   return createScaling(origin, scale, scale);
 }

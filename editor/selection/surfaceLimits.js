@@ -47,20 +47,23 @@ export function getPasteTransform({ bounds, anchorBounds }, offset, surface) {
   return { ...scaling, dx: scaling.dx + dx, dy: scaling.dy + dy };
 }
 
-/** Returns the largest scale about `origin` that keeps the range from `start` to `end` between 0 and `length`. */
-function getMaxAxisScale(origin, start, end, length) {
-  return Math.min(
+/** Returns the `[minimum, maximum]` scale about `origin` that keeps `start` to `end` between 0 and `length`. */
+function getAxisScaleRange(origin, start, end, length) {
+  if (origin < 0) return [origin / (origin - start), (length - origin) / (end - origin)];
+  if (origin > length) return [(length - origin) / (end - origin), origin / (origin - start)];
+  const maximum = Math.min(
     start < origin ? origin / (origin - start) : Infinity,
     end > origin ? (length - origin) / (end - origin) : Infinity,
   );
+  return [0, maximum];
 }
 
-/** Returns the largest `{x, y}` scales about `origin` that keep `anchorBounds` on `surface`. */
-export function getMaxScales({ x, y, w, h }, origin, surface) {
+/** Returns functions that limit a scale about `origin`, on one axis each, so that `anchorBounds` stays on `surface`. */
+export function createScaleLimits({ x, y, w, h }, origin, surface) {
   const surfaceBounds = getSurfaceBounds(surface);
-  if (!surfaceBounds) return { x: Infinity, y: Infinity };
+  if (!surfaceBounds) return { limitScaleX: (scale) => scale, limitScaleY: (scale) => scale };
   return {
-    x: getMaxAxisScale(origin.x, x, x + w, surfaceBounds.w),
-    y: getMaxAxisScale(origin.y, y, y + h, surfaceBounds.h),
+    limitScaleX: (scale) => clampNumber(scale, ...getAxisScaleRange(origin.x, x, x + w, surfaceBounds.w)),
+    limitScaleY: (scale) => clampNumber(scale, ...getAxisScaleRange(origin.y, y, y + h, surfaceBounds.h)),
   };
 }
