@@ -11,8 +11,8 @@ const INLINE_MATH_PATTERN = new RegExp(
   `${DOLLAR_MATH_PATTERN.source}|${PARENTHESIS_MATH_PATTERN.source}`,
   'g',
 );
-/** Matches a fenced code block, or else captures a row of a table. */
-const TABLE_ROW_PATTERN = /^```[\s\S]*?^```|^( *\|.*)/gm;
+/** Matches a fenced code block, or else captures the rows of a table. */
+const TABLE_PATTERN = /^```[\s\S]*?^```|^( *\|.*(?:\n *\|.*)+)/gm;
 
 const MATH_SYNTAXES = [
   { isDisplay: true, pattern: /\$\$([\s\S]+?)\$\$[.,]?/y },
@@ -65,12 +65,22 @@ function readMathLines(state, startLine, endLine, isSilent) {
   return true;
 }
 
+const countCells = (row) => row.trim().replace(/\|$/, '').split('|').length;
+const replaceBars = (math) => math.replace(/\\?\|/g, (bar) => (bar === '|' ? '\\vert{}' : bar));
+
+/** Only a row with more cells than the delimiter row changes, because two dollar signs may be in two cells. */
+function replaceBarsInRows(table) {
+  const rows = table.split('\n');
+  return rows
+    .map((row) =>
+      countCells(row) > countCells(rows[1]) ? row.replace(INLINE_MATH_PATTERN, replaceBars) : row,
+    )
+    .join('\n');
+}
+
 /** A table splits its rows at each bar before math is read, which would cut `$|x|$` into cells. */
 function replaceBarsInTableMath(state) {
-  const replaceBars = (math) => math.replace(/\\?\|/g, (bar) => (bar === '|' ? '\\vert{}' : bar));
-  state.src = state.src.replace(TABLE_ROW_PATTERN, (match, row) =>
-    row ? row.replace(INLINE_MATH_PATTERN, replaceBars) : match,
-  );
+  state.src = state.src.replace(TABLE_PATTERN, (match, table) => (table ? replaceBarsInRows(table) : match));
 }
 
 export function mathPlugin(parser) {

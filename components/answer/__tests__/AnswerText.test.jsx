@@ -25,7 +25,7 @@ test.each([
   ['From $5-$10.', []],
   ['Type `$x$` here.', []],
   ['| f | g |\n|---|---|\n| $\\ln|x|$ | $1/x$ |', ['\\ln\\vert{}x\\vert{}', '1/x']],
-  ['| Plus | Pro |\n|---|---|\n|$5|$12|', []],
+  ['| Price ($) | Cost ($) |\n|---|---|\n|$5|$12|', []],
   ['An unclosed $$ delimiter.', []],
 ])('finds the formulas in %j', (markdown, expectedFormulas) => {
   renderAnswer(markdown);
