@@ -45,8 +45,11 @@ export function Paywall({ feature, onClose }) {
   const { entitlement } = useAccount();
   const [initialEntitlement] = useState(entitlement);
   const operations = usePaywallOperations();
+  // The sign-in before a purchase can reveal a lesser plan, whose confirmation would hide the purchase's outcome.
   const isUnlocked =
-    isUpgrade(initialEntitlement, entitlement) && (!feature || includesFeature(entitlement.plan, feature));
+    !operations.isPurchaseIncomplete &&
+    isUpgrade(initialEntitlement, entitlement) &&
+    (!feature || includesFeature(entitlement.plan, feature));
   const scrollRef = useRef(null);
   const chooserOffsetRef = useRef(0);
 

@@ -34,8 +34,10 @@ export function usePaywallOperations() {
   const { account } = useServices();
   const [busyOperation, setBusyOperation] = useState(null);
   const [notice, setNotice] = useState(null);
+  const [orderedPlanId, setOrderedPlanId] = useState(null);
 
-  async function runOperation(name, performOperation) {
+  async function runOperation(name, performOperation, planId = null) {
+    setOrderedPlanId(planId);
     setBusyOperation(name);
     setNotice(null);
     try {
@@ -71,6 +73,8 @@ export function usePaywallOperations() {
 
   return {
     notice,
+    /** Whether the last operation is a purchase that has not granted its plan. */
+    isPurchaseIncomplete: orderedPlanId !== null && !isSubscribedTo(orderedPlanId),
     /** Returns the `Button` props for the operation `name`: one operation runs at a time. */
     getButtonProps: (name) => ({
       isBusy: busyOperation === name,
@@ -78,7 +82,7 @@ export function usePaywallOperations() {
     }),
     signIn: () => runOperation('signIn'),
     startTrial: () => runOperation('trial', startTrial),
-    purchasePlan: (planId) => runOperation('purchase', () => purchasePlan(planId)),
+    purchasePlan: (planId) => runOperation('purchase', () => purchasePlan(planId), planId),
     restorePurchases: () => runOperation('restore', restorePurchases),
     manageSubscription: () => runOperation('manage', account.manageSubscription),
   };

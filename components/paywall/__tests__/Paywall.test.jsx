@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { createBilling } from '../../../platform/cloud/createBilling';
 import { deleteAccount, renderSettings } from '../../../test/drivers/accountDriver';
-import { pressButton } from '../../../test/drivers/renderApp';
+import { pressAndSettle, pressButton } from '../../../test/drivers/renderApp';
 import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 
 const PLAN_CARD = /^Nibfolio (Free|Plus|Pro),/;
@@ -47,6 +47,18 @@ describe('the paywall', () => {
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(services.account.getEntitlement().plan).toBe('free');
+  });
+
+  test('shows a pending purchase although signing in revealed a trial', async () => {
+    const { adapters } = await renderSettings({ planId: 'trial' });
+    await pressButton('Signed in with Apple');
+    await pressAndSettle('Sign out');
+    adapters.billing.storeKit.getOutcome.mockReturnValue('pending');
+    await pressButton(PLAN_CARD);
+
+    await pressButton('Subscribe to Pro');
+
+    expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   });
 
   test('confirms Plus when it is bought during the trial', async () => {
