@@ -94,6 +94,20 @@ test('a second finger cancels a finger stroke and zooms', async () => {
   expect(editor.view.getViewport().scale).toBe(2);
 });
 
+test.each([
+  ['has been drawing keeps its stroke', [200, 100], 1],
+  ['has been resting leaves no dot', [82, 100], 0],
+])('a finger that %s when a second one lands', async (_, position, expectedCount) => {
+  const { sendTouch, getItems } = await renderNewNotebook('canvas');
+  sendTouch('down', [80, 100]);
+  await advanceTime(1000);
+  sendTouch('move', position);
+
+  sendTouch('down', [380, 600], SECOND_FINGER);
+
+  expect(getItems('stroke')).toHaveLength(expectedCount);
+});
+
 test('a stylus stroke that the system cancels is kept', async () => {
   const { sendTouch, getItems } = await renderNewNotebook('canvas');
 

@@ -12,6 +12,8 @@ const NAVIGATION_SLOP = 12;
 const TAP_TIMEOUT_MS = 300;
 /** A touch this close in time to stylus contact belongs to the writing hand. */
 const PALM_WINDOW_MS = 400;
+/** The two fingers of a pinch land within this time of each other. */
+const PINCH_WINDOW_MS = 400;
 
 export function createRouterState() {
   return { toolPointer: null, fingers: [], navigation: null, stylusLiftTime: 0 };
@@ -30,7 +32,13 @@ function startTool(state, touch, { pointerType, time }) {
   if (wasPalmMovingPage) actions.push({ type: 'revertNavigation' });
   state.fingers = [];
   state.navigation = null;
-  state.toolPointer = { ...touch, isStylus: pointerType === 'stylus' };
+  state.toolPointer = {
+    ...touch,
+    isStylus: pointerType === 'stylus',
+    origin: touch,
+    startTime: time,
+    hasMoved: false,
+  };
   return [...actions, { ...createToolAction('start', touch), isStylus: state.toolPointer.isStylus }];
 }
 
@@ -38,7 +46,10 @@ function addFinger(state, touch, time) {
   'worklet';
   const actions = [];
   const touches = state.toolPointer ? [state.toolPointer, touch] : [touch];
-  if (state.toolPointer) actions.push(createToolAction('cancel', state.toolPointer));
+  if (state.toolPointer) {
+    const isDeliberate = state.toolPointer.hasMoved && time - state.toolPointer.startTime > PINCH_WINDOW_MS;
+    actions.push(createToolAction(isDeliberate ? 'end' : 'cancel', state.toolPointer));
+  }
   state.toolPointer = null;
   state.fingers = [...state.fingers, ...touches.map(({ id, x, y }) => ({ id, x, y, origin: { x, y } }))];
   if (!state.navigation) {
@@ -73,7 +84,9 @@ function routeMove(state, touches) {
   'worklet';
   const toolTouch = touches.find((touch) => touch.id === state.toolPointer?.id);
   if (toolTouch) {
-    state.toolPointer = { ...state.toolPointer, ...toolTouch };
+    const hasMoved =
+      state.toolPointer.hasMoved || getDistance(state.toolPointer.origin, toolTouch) > NAVIGATION_SLOP;
+    state.toolPointer = { ...state.toolPointer, ...toolTouch, hasMoved };
     return [createToolAction('move', toolTouch)];
   }
   if (!state.navigation) return [];
