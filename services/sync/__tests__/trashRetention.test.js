@@ -6,9 +6,11 @@ import { buildStroke } from '../../../test/builders/recordBuilders';
 import { openNewDevice, openSyncedDevices, syncDevices } from '../../../test/sync/openSyncedDevices';
 import { createConflictResolver } from '../conflicts/createConflictResolver';
 
-/** Returns the synced devices, and a `newPhone` that has restored their backup and has never synced. */
+/** Returns devices that drew and erased a stroke, and a `newPhone` that has restored their backup and never synced. */
 async function restoreOnNewPhone() {
   const devices = await openSyncedDevices();
+  await devices.phone.store.loadAndApplyChange({ deletions: [devices.stroke] });
+  await syncDevices(devices.phone, devices.tablet);
   const archives = await (await addBackups(devices.phone)).backUpLibrary();
   const newPhone = await addBackups(await openNewDevice('fresh', devices.files));
   newPhone.clock.advanceBy(millisecondsInDay);

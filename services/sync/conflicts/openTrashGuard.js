@@ -6,10 +6,8 @@ function isMoveToTrash({ previous, current }) {
   return previous?.type === 'notebook' && !previous.deletedAt && Boolean(current?.deletedAt);
 }
 
-function listEditedNotebookIds(revisions) {
-  return revisions
-    .filter((revision) => !revision.isTombstone && !revision.restoredFrom)
-    .map((revision) => revision.notebookId);
+function isEdit(revision) {
+  return !revision.isTombstone && !revision.restoredFrom;
 }
 
 /**
@@ -20,6 +18,8 @@ function listEditedNotebookIds(revisions) {
 export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }) {
   const locallyTrashedIds = await openMarkerSet({ store, fileStore }, 'sync/trashed');
   const remotelyEditedIds = await openMarkerSet({ store, fileStore }, 'sync/edited-in-trash');
+  /** The ids of the live edited records, by notebook. They are unknown after a restart, so the notebook's id stands in. */
+  const editedRecordIds = new Map(remotelyEditedIds.list().map((id) => [id, new Set([id])]));
 
   function restoreNotebooks(ids) {
     const notebooks = [...new Set(ids)]
@@ -37,10 +37,23 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
       .some(({ restoredFrom, deletedAt }) => restoredFrom && deletedAt === null);
   }
 
+  /** A record that a later batch deletes is no work to keep. The first sync replays every such record. */
+  function trackRemoteEdits({ revisions, updates }) {
+    for (const { id, notebookId } of revisions.filter(isEdit)) {
+      if (!locallyTrashedIds.has(notebookId)) continue;
+      remotelyEditedIds.add(notebookId);
+      editedRecordIds.set(notebookId, (editedRecordIds.get(notebookId) ?? new Set()).add(id));
+    }
+    for (const { previous, current } of updates) {
+      if (!current) editedRecordIds.get(previous.notebookId)?.delete(previous.id);
+    }
+  }
+
   // A notebook stays open, and editable, when another device's move to the Trash arrives.
   store.subscribe(({ origin, revisions }) => {
     if (origin !== 'local' || !ledger.isInitialized()) return;
-    restoreNotebooks(listEditedNotebookIds(revisions).filter((id) => id in ledger.getTrashArrivalTimes()));
+    const editedIds = revisions.filter(isEdit).map(({ notebookId }) => notebookId);
+    restoreNotebooks(editedIds.filter((id) => id in ledger.getTrashArrivalTimes()));
   });
 
   store.subscribeBeforeWrite(({ origin, updates }) => {
@@ -74,12 +87,17 @@ export async function openTrashGuard({ store, fileStore, ledger, outbox, clock }
           .map((notebook) => ({ ...notebook, deletedAt: null })),
       });
       restoreNotebooks(trashedNotebooks.map(({ id }) => id).filter((id) => outbox.listScopes().includes(id)));
-      listEditedNotebookIds(revisions).filter(locallyTrashedIds.has).forEach(remotelyEditedIds.add);
+      trackRemoteEdits({ revisions, updates });
     },
 
     /** Call after a pull. The library is merged last, and shows whether an edit followed a restore. */
     restoreEditedNotebooks() {
-      restoreNotebooks(remotelyEditedIds.list().filter(locallyTrashedIds.has));
+      restoreNotebooks(
+        remotelyEditedIds
+          .list()
+          .filter((id) => locallyTrashedIds.has(id) && editedRecordIds.get(id).size > 0),
+      );
+      editedRecordIds.clear();
       remotelyEditedIds.list().forEach(remotelyEditedIds.delete);
     },
   };
