@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildStroke } from '../../test/builders/recordBuilders';
 import { attachEditor, renderNewNotebook } from '../../test/drivers/editorDriver';
@@ -153,4 +154,11 @@ describe('a bar that wraps', () => {
 
     expect(getItems('stroke')).toHaveLength(3);
   });
+});
+
+test('the bar has no area to take touches until it has been measured', async () => {
+  await selectStroke();
+
+  const { transform } = StyleSheet.flatten(screen.getByTestId('selection-bar').props.style);
+  expect(transform).toContainEqual({ scale: 0 });
 });

@@ -73,10 +73,11 @@ function SelectionActions({ actions, overlays, viewBounds, area }) {
     const topIfAbove = y - BAR_GAP - barHeight;
     const top = topIfAbove >= area.y ? topIfAbove : y + h + BAR_GAP;
     return {
-      opacity: barWidth > 0 ? 1 : 0,
       transform: [
         { translateX: clampNumber(x + (w - barWidth) / 2, area.x, area.x + area.w - barWidth) },
         { translateY: clampNumber(top, area.y, area.y + area.h - barHeight) },
+        // Until it is measured it lies over the selection, where it would take touches even if it were transparent.
+        { scale: barWidth > 0 ? 1 : 0 },
       ],
     };
   });
@@ -88,7 +89,7 @@ function SelectionActions({ actions, overlays, viewBounds, area }) {
   }
 
   return (
-    <Animated.View style={[styles.bar, { maxWidth: area.w }, positionStyle]}>
+    <Animated.View testID="selection-bar" style={[styles.bar, { maxWidth: area.w }, positionStyle]}>
       {/* The key forces a layout event even if collapsing leaves the size unchanged. */}
       <View key={String(isCollapsed)} onLayout={handleLayout}>
         <ActionBar label="Selection" actions={isCollapsed ? collapseActions(actions, overlays) : actions} />
