@@ -2,10 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The app imports zod and `functions/contract/` requires it, which would bundle and initialize both of its builds.
+// The app imports zod, while `functions/contract/` and the AI library require it, which would bundle both builds.
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   context.resolveRequest(
-    moduleName === 'zod' ? { ...context, isESMImport: true } : context,
+    moduleName.split('/')[0] === 'zod' ? { ...context, isESMImport: true } : context,
     moduleName,
     platform,
   );
