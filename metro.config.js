@@ -2,10 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The app imports zod, while `functions/contract/` and the AI library require it, which would bundle both builds.
+// `functions/contract/` and the AI library get zod's CommonJS build, so the app's imports would bundle a second one.
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   context.resolveRequest(
-    moduleName.split('/')[0] === 'zod' ? { ...context, isESMImport: true } : context,
+    moduleName === 'zod' ? { ...context, isESMImport: false } : context,
     moduleName,
     platform,
   );
