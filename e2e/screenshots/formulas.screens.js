@@ -40,6 +40,18 @@ test('formulas', async ({ app, page, saveScreenshot }) => {
   await app.tapButton('Save');
   await app.tapButton('Study');
   await saveScreenshot('formulas-study-invalid');
+
+  for (const [name, source] of [
+    ['root', '√x²'],
+    ['list', '1/(x^2-x), x≠0,1'],
+    ['pieces', 'x^2, x<0\nx, x≥0'],
+  ]) {
+    await app.tapButton('Edit formula');
+    await page.getByRole('textbox', { name: 'LaTeX' }).fill(source);
+    await app.tapButton('Save');
+    await app.tapButton('Study');
+    await saveScreenshot(`formulas-study-ambiguous-${name}`);
+  }
 });
 
 test('unsaved formula', async ({ app, page, saveScreenshot }) => {
