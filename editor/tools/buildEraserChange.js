@@ -20,7 +20,7 @@ function reattachConnectors({ strokeIdsByShapeId, deletions }, surface, scene) {
 
 /**
  * Returns the change that replaces the `item` of each of `erasures` with its `fragments`. The largest fragment takes
- * over the item's connectors: by keeping a stroke's id, or through copies, because a shape is deleted with its own.
+ * over the item's connectors. It keeps a stroke's id. A shape is deleted with its connectors, so those are copied.
  */
 export function buildEraserChange(erasures, surface, scene) {
   const upserts = [];
